@@ -1,0 +1,4 @@
+export * from './arv';
+export * from './comp';
+export * from './filters';
+export * from './select';

@@ -1,0 +1,4 @@
+export * from './financing';
+export * from './profit';
+export * from './rehab';
+export * from './worksheet';

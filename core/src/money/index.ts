@@ -1,0 +1,4 @@
+export * from './format';
+export * from './parse';
+export * from './ranges';
+export * from './round';

@@ -1,0 +1,4 @@
+export * from './facts';
+export * from './property';
+export * from './record';
+export * from './sale';
