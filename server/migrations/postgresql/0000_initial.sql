@@ -1,0 +1,78 @@
+CREATE TABLE "sessions" (
+	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"user_id" text COLLATE "C" NOT NULL,
+	"created_at" text COLLATE "C" NOT NULL,
+	"expires_at" text COLLATE "C" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"email" text COLLATE "C" NOT NULL,
+	"email_confirmed" boolean DEFAULT false NOT NULL,
+	"password_hash" text COLLATE "C" NOT NULL,
+	"name" text COLLATE "C" NOT NULL,
+	"phone" text COLLATE "C",
+	"role" text COLLATE "C" DEFAULT 'member' NOT NULL,
+	"is_active" boolean DEFAULT true NOT NULL,
+	"state" text COLLATE "C" NOT NULL,
+	"flips_completed" bigint NOT NULL,
+	"muted_topics" text NOT NULL,
+	"created_at" text COLLATE "C" NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "users_role" CHECK (role in ('member', 'expert', 'admin'))
+);
+--> statement-breakpoint
+CREATE TABLE "audit_log" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"actor_id" text COLLATE "C",
+	"action" text COLLATE "C" NOT NULL,
+	"subject_id" text COLLATE "C",
+	"details" text NOT NULL,
+	"at" text COLLATE "C" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "jobs" (
+	"name" text COLLATE "C" NOT NULL,
+	"key" text COLLATE "C" NOT NULL,
+	"input" text,
+	"due_at" text COLLATE "C" NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"failures" bigint DEFAULT 0 NOT NULL,
+	"lease_id" text COLLATE "C",
+	"leased_until" text COLLATE "C",
+	CONSTRAINT "jobs_name_key_pk" PRIMARY KEY("name","key")
+);
+--> statement-breakpoint
+CREATE TABLE "outbox" (
+	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"user_id" text COLLATE "C",
+	"recipient" text COLLATE "C" NOT NULL,
+	"subject" text COLLATE "C" NOT NULL,
+	"text_body" text COLLATE "C" NOT NULL,
+	"html_body" text COLLATE "C" NOT NULL,
+	"unsubscribe_url" text COLLATE "C",
+	"attempts" bigint DEFAULT 0 NOT NULL,
+	"last_error" text COLLATE "C",
+	"failed_at" text COLLATE "C",
+	"created_at" text COLLATE "C" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "secrets" (
+	"name" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"value" text COLLATE "C" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "throttles" (
+	"key" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"count" bigint NOT NULL,
+	"resets_at" text COLLATE "C" NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_by_role" ON "users" USING btree ("role");--> statement-breakpoint
+CREATE INDEX "audit_log_by_subject" ON "audit_log" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "audit_log_by_action" ON "audit_log" USING btree ("action","id");--> statement-breakpoint
+CREATE INDEX "jobs_by_due" ON "jobs" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "outbox_by_user" ON "outbox" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "throttles_by_reset" ON "throttles" USING btree ("resets_at");

@@ -1,0 +1,20 @@
+import type { NotificationTopic } from '@flipwright/core/accounts';
+import { eq } from 'drizzle-orm';
+import type { Transaction } from '../infra/database/database';
+import type { Letter } from '../infra/mail/letter';
+import { queueMail } from '../infra/mail/outbox';
+import type { Services } from '../infra/services';
+import { users } from './schema';
+
+/** Emails a user whose address is confirmed and who has not muted the topic. A null topic cannot be muted. */
+export async function notify(
+  services: Services,
+  tx: Transaction,
+  userId: string,
+  topic: NotificationTopic | null,
+  letter: Letter,
+): Promise<void> {
+  const [user] = await tx.select().from(users).where(eq(users.id, userId));
+  if (!user?.emailConfirmed || !user.isActive || (topic && user.mutedTopics.includes(topic))) return;
+  await queueMail(services, tx, { userId, email: user.email }, letter);
+}

@@ -1,0 +1,68 @@
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import SqliteConnection from 'better-sqlite3';
+import { drizzle } from 'drizzle-orm/better-sqlite3';
+import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
+import { MIGRATIONS_FOLDER } from '../../paths';
+import { systemCode } from '../errors';
+import type { Database, Reader, Transaction } from './database';
+
+export const SQLITE_FILE_NAME = 'flipwright.db';
+const LOCK_WAIT_MS = 3000;
+
+export function openSqlite(dataFolder: string): Database {
+  const file = join(dataFolder, SQLITE_FILE_NAME);
+  const writer = new SqliteConnection(file, { timeout: LOCK_WAIT_MS });
+  writer.pragma('journal_mode = WAL');
+  // An acknowledged write must survive a power cut, and deleted data must not linger in free pages.
+  writer.pragma('synchronous = FULL');
+  writer.pragma('secure_delete = ON');
+  writer.pragma('foreign_keys = ON');
+  // The driver's own wait would block the whole process; takeWriteLock waits without doing so.
+  writer.pragma('busy_timeout = 0');
+  const reader = new SqliteConnection(file, { readonly: true, timeout: 200 });
+  const writes = drizzle(writer, { casing: 'snake_case' });
+  const begin = writer.prepare('BEGIN IMMEDIATE');
+  let queue: Promise<unknown> = Promise.resolve();
+
+  async function takeWriteLock(deadline: number): Promise<void> {
+    for (;;) {
+      try {
+        begin.run();
+        return;
+      } catch (error) {
+        if (!systemCode(error).startsWith('SQLITE_BUSY') || performance.now() > deadline) throw error;
+        await sleep(1);
+      }
+    }
+  }
+
+  async function runTransaction<T>(work: (tx: Transaction) => Promise<T>, deadline: number): Promise<T> {
+    await takeWriteLock(deadline);
+    try {
+      const result = await work(writes as unknown as Transaction);
+      writer.exec('COMMIT');
+      return result;
+    } finally {
+      if (writer.inTransaction) writer.exec('ROLLBACK');
+    }
+  }
+
+  return {
+    read: drizzle(reader, { casing: 'snake_case' }) as unknown as Reader,
+    transaction(work) {
+      const deadline = performance.now() + LOCK_WAIT_MS;
+      const result = queue.then(() => runTransaction(work, deadline));
+      queue = result.catch(() => undefined);
+      return result;
+    },
+    async migrate() {
+      migrate(writes, { migrationsFolder: join(MIGRATIONS_FOLDER, 'sqlite') });
+    },
+    async close() {
+      await queue;
+      reader.close();
+      writer.close();
+    },
+  };
+}

@@ -1,0 +1,61 @@
+import type { IncomingMessage } from 'node:http';
+import { text } from 'node:stream/consumers';
+import { DEFAULT_MAX_BODY_BYTES, MEGABYTE, sendsJson, type Endpoint } from '@flipwright/core/api/endpoint';
+import { fieldErrors } from '@flipwright/core/api/errors';
+import type { HttpBindings } from '@hono/node-server';
+import type { Context } from 'hono';
+import { AppError } from '../errors';
+
+export type HttpContext = Context<{ Bindings: HttpBindings }>;
+
+export async function* limitedBody(
+  incoming: IncomingMessage,
+  { maxBytes = DEFAULT_MAX_BODY_BYTES }: Endpoint,
+): AsyncIterable<Uint8Array> {
+  const refuseOver = (size: number): void => {
+    if (size > maxBytes) throw new AppError('too_large', `That is too large. The limit is ${maxBytes / MEGABYTE} MB.`);
+  };
+  refuseOver(Number(incoming.headers['content-length'] ?? 0));
+  let size = 0;
+  for await (const chunk of incoming.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
+    refuseOver((size += chunk.length));
+    yield chunk;
+  }
+}
+
+// PostgreSQL cannot store it, and nobody types it.
+function refuseNul(encoded: string, nul: RegExp): void {
+  if (nul.test(encoded)) throw new AppError('invalid_input', 'Text cannot hold a NUL character.');
+}
+
+async function readJson(http: HttpContext, endpoint: Endpoint): Promise<object> {
+  // A mail provider's one-click unsubscribe posts a form, with all that matters in the query.
+  if (
+    /^(application\/x-www-form-urlencoded|multipart\/form-data)/.test(http.req.header('content-type') ?? '') &&
+    http.req.url.includes('?')
+  )
+    return {};
+  const body = await text(limitedBody(http.env.incoming, endpoint));
+  refuseNul(body, /(?<!\\)(?:\\\\)*\\u0000/);
+  try {
+    return Object(JSON.parse(body || '{}')) as object;
+  } catch {
+    throw new AppError('invalid_input', 'The request body is not valid JSON.');
+  }
+}
+
+export async function readInput(http: HttpContext, endpoint: Endpoint): Promise<Record<string, unknown>> {
+  refuseNul(http.req.url, /%00/);
+  const body = sendsJson(endpoint) ? await readJson(http, endpoint) : {};
+  const parsed = endpoint.input.safeParse({ ...http.req.query(), ...body, ...http.req.param() });
+  if (parsed.success) return parsed.data;
+  const fields = Object.fromEntries(Object.entries(fieldErrors(parsed.error)).slice(-50));
+  const [first] = parsed.error.issues;
+  throw new AppError('invalid_input', `Check ${first?.path.join('.') || 'the request'}: ${first?.message}`, { fields });
+}
+
+/** Each trusted proxy appends the address that it saw; entries before those are the client's own claim. */
+export function clientAddress({ req, env }: HttpContext, trustedProxies: number): string {
+  const forwarded = trustedProxies > 0 ? req.header('x-forwarded-for')?.split(',').at(-trustedProxies) : undefined;
+  return forwarded?.trim() ?? env.incoming.socket.remoteAddress ?? '';
+}

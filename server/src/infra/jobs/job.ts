@@ -1,0 +1,20 @@
+import type { Services } from '../services';
+
+/** Input and output cross threads and are stored, so both are plain JSON. */
+export interface Task<Input, Output> {
+  name: string;
+  run(services: Services, input: Input): Promise<Output>;
+}
+
+/** A task in the durable queue. A crash runs it again, so it must be safe to repeat. */
+export interface Job<Input> extends Task<Input, unknown> {
+  /** Long work goes to a worker thread. */
+  inWorker?: boolean;
+  /** Also runs this often with a null input, on a schedule that survives restarts. */
+  everyMs?: number;
+  /** The wait before each retry. By default a job is retried for good, ever more slowly. */
+  retryDelaysMs?: readonly number[];
+}
+
+export type AnyTask = Task<never, unknown>;
+export type AnyJob = Job<never>;

@@ -1,0 +1,58 @@
+import { html } from 'hono/html';
+
+export interface Link {
+  label: string;
+  url: string;
+}
+
+/** An email's content. All of it is plain text, and is escaped in the HTML part. */
+export interface Letter {
+  subject: string;
+  paragraphs: string[];
+  items?: (Link & { detail: string })[];
+  action?: Link;
+  footer?: string;
+  /** For bulk mail: an address that unsubscribes on a POST, with no sign-in (RFC 8058). */
+  unsubscribeUrl?: string;
+}
+
+export function letterAsText({ paragraphs, items = [], action, footer, unsubscribeUrl }: Letter): string {
+  return [
+    ...paragraphs,
+    ...items.map(({ label, detail, url }) => `${label}\n${detail}\n${url}`),
+    action && `${action.label}: ${action.url}`,
+    footer,
+    unsubscribeUrl && `Unsubscribe: ${unsubscribeUrl}`,
+  ]
+    .filter(Boolean)
+    .join('\n\n');
+}
+
+export async function letterAsHtml({
+  paragraphs,
+  items = [],
+  action,
+  footer,
+  unsubscribeUrl,
+}: Letter): Promise<string> {
+  const page = await html`<!doctype html>
+    <html lang="en">
+      <body style="margin:0;padding:24px;background:#FAF7F0;color:#1A2238;font:16px/1.5 Helvetica,Arial,sans-serif">
+        <div style="max-width:560px;margin:auto">
+          <p style="font:600 22px Georgia,serif;padding-bottom:8px;border-bottom:1px solid #1A2238">Flipwright</p>
+          ${paragraphs.map((paragraph) => html`<p>${paragraph}</p>`)}
+          ${items.map(
+            ({ label, detail, url }) =>
+              html`<p style="padding-bottom:12px;border-bottom:1px solid #DDD6C6">
+                <a href="${url}" style="color:#1F3A78;font-weight:600">${label}</a><br />${detail}
+              </p>`,
+          )}
+          ${action && html`<p><a href="${action.url}" style="display:inline-block;padding:12px 20px;border-radius:4px;background:#1F3A78;color:#FFFFFF;text-decoration:none">${action.label}</a></p>`}
+          <p style="font-size:13px;color:#596075">
+            ${footer} ${unsubscribeUrl && html`<a href="${unsubscribeUrl}" style="color:#596075">Unsubscribe</a>`}
+          </p>
+        </div>
+      </body>
+    </html>`;
+  return page.toString();
+}

@@ -1,0 +1,8 @@
+import { fileURLToPath } from 'node:url';
+
+// This file and the bundles in dist/ sit at the same depth, so the paths hold from both.
+const fromServerRoot = (path: string): string => fileURLToPath(new URL(`../${path}`, import.meta.url));
+
+export const MIGRATIONS_FOLDER = fromServerRoot('migrations');
+export const WORKER_BUNDLE = fromServerRoot('dist/worker.js');
+export const WEB_APP_FOLDER = fromServerRoot('../app/dist');
