@@ -3,6 +3,8 @@ import { calendarDateSchema, timestampSchema } from '../calendar';
 import { assumptionsSchema, worksheetSchema } from '../deals';
 import { byId, defineEndpoint, idSchema, MEGABYTE, noInput, noOutput } from './endpoint';
 
+export const MAX_DEALS = 1000;
+
 export const dealStatusSchema = z.enum(['draft', 'saved', 'archived']);
 export type DealStatus = z.infer<typeof dealStatusSchema>;
 

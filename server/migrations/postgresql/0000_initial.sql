@@ -22,6 +22,37 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_role" CHECK (role in ('member', 'expert', 'admin'))
 );
 --> statement-breakpoint
+CREATE TABLE "deal_worksheets" (
+	"deal_id" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"worksheet" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "deals" (
+	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"user_id" text COLLATE "C" NOT NULL,
+	"version" bigint NOT NULL,
+	"status" text COLLATE "C" NOT NULL,
+	"property_id" text COLLATE "C",
+	"label" text COLLATE "C" NOT NULL,
+	"is_sample" boolean NOT NULL,
+	"dated_as_of" text COLLATE "C",
+	"purchase_price" bigint,
+	"rehab_total" bigint NOT NULL,
+	"arv_computed" bigint,
+	"arv" bigint,
+	"profit" bigint,
+	"roi_pct" double precision,
+	"updated_at" text COLLATE "C" NOT NULL,
+	CONSTRAINT "deals_status" CHECK (status in ('draft', 'saved', 'archived'))
+);
+--> statement-breakpoint
+CREATE TABLE "member_assumptions" (
+	"user_id" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"buy_closing_pct" double precision NOT NULL,
+	"holding_pct" double precision NOT NULL,
+	"selling_pct" double precision NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "audit_log" (
 	"id" bigserial PRIMARY KEY NOT NULL,
 	"actor_id" text COLLATE "C",
@@ -69,8 +100,12 @@ CREATE TABLE "throttles" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deal_worksheets" ADD CONSTRAINT "deal_worksheets_deal_id_deals_id_fk" FOREIGN KEY ("deal_id") REFERENCES "public"."deals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deals" ADD CONSTRAINT "deals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "member_assumptions" ADD CONSTRAINT "member_assumptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_by_role" ON "users" USING btree ("role");--> statement-breakpoint
+CREATE INDEX "deals_by_user" ON "deals" USING btree ("user_id","updated_at");--> statement-breakpoint
 CREATE INDEX "audit_log_by_subject" ON "audit_log" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "audit_log_by_action" ON "audit_log" USING btree ("action","id");--> statement-breakpoint
 CREATE INDEX "jobs_by_due" ON "jobs" USING btree ("due_at");--> statement-breakpoint

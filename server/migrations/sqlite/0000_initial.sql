@@ -25,6 +25,41 @@ CREATE TABLE `users` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `users_email_unique` ON `users` (`email`);--> statement-breakpoint
 CREATE INDEX `users_by_role` ON `users` (`role`);--> statement-breakpoint
+CREATE TABLE `deal_worksheets` (
+	`deal_id` text PRIMARY KEY NOT NULL,
+	`worksheet` text NOT NULL,
+	FOREIGN KEY (`deal_id`) REFERENCES `deals`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `deals` (
+	`id` text PRIMARY KEY NOT NULL,
+	`user_id` text NOT NULL,
+	`version` integer NOT NULL,
+	`status` text NOT NULL,
+	`property_id` text,
+	`label` text NOT NULL,
+	`is_sample` integer NOT NULL,
+	`dated_as_of` text,
+	`purchase_price` integer,
+	`rehab_total` integer NOT NULL,
+	`arv_computed` integer,
+	`arv` integer,
+	`profit` integer,
+	`roi_pct` real,
+	`updated_at` text NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT "deals_status" CHECK(status in ('draft', 'saved', 'archived'))
+);
+--> statement-breakpoint
+CREATE INDEX `deals_by_user` ON `deals` (`user_id`,`updated_at`);--> statement-breakpoint
+CREATE TABLE `member_assumptions` (
+	`user_id` text PRIMARY KEY NOT NULL,
+	`buy_closing_pct` real NOT NULL,
+	`holding_pct` real NOT NULL,
+	`selling_pct` real NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `audit_log` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`actor_id` text,
