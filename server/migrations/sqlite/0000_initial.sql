@@ -110,4 +110,17 @@ CREATE TABLE `throttles` (
 	`resets_at` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `throttles_by_reset` ON `throttles` (`resets_at`);
+CREATE INDEX `throttles_by_reset` ON `throttles` (`resets_at`);--> statement-breakpoint
+CREATE TABLE `invitations` (
+	`id` text PRIMARY KEY NOT NULL,
+	`token_hash` text NOT NULL,
+	`email` text,
+	`role` text NOT NULL,
+	`invited_by` text,
+	`expires_at` text NOT NULL,
+	FOREIGN KEY (`invited_by`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT "invitations_role" CHECK(role in ('expert', 'admin'))
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `invitations_tokenHash_unique` ON `invitations` (`token_hash`);--> statement-breakpoint
+CREATE UNIQUE INDEX `invitations_email_unique` ON `invitations` (`email`);

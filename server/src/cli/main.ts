@@ -1,6 +1,8 @@
-import { Command } from 'commander';
+import { Command, Option } from 'commander';
 import { FEATURES } from '../features';
 import { asAppError, rootCause } from '../infra/errors';
+import { serveDemo } from './demo';
+import { DEFAULT_DEMO_FOLDER } from './demo-folder';
 import { serve } from './serve';
 import { withServices } from './with-services';
 
@@ -8,7 +10,12 @@ const program = new Command('flipwright').description('Comps, after-repair value
 program
   .command('serve')
   .description('serve the API and the web app')
-  .action(() => withServices(serve));
+  .addOption(
+    new Option('--demo [folder]', 'use a separate, filled data folder, and print sign-ins for each role').preset(
+      DEFAULT_DEMO_FOLDER,
+    ),
+  )
+  .action(({ demo }: { demo?: string }) => (demo === undefined ? withServices(serve) : serveDemo(demo)));
 for (const feature of FEATURES) feature.addCommands?.(program, withServices);
 
 try {

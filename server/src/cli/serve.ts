@@ -1,12 +1,24 @@
-import { once } from 'node:events';
 import { AppError, systemCode } from '../infra/errors';
 import { JobRunner } from '../infra/jobs/runner';
 import type { Services } from '../infra/services';
 import { publicLink } from '../infra/settings';
 import { listen } from '../listen';
+import { firstAdminLink } from '../staff/first-admin';
 
-/** Resolves after a clean shutdown. */
-export async function serve(services: Services): Promise<void> {
+export const STOP_SIGNALS = ['SIGINT', 'SIGTERM'] as const;
+
+// The handlers stay, as a terminal and npm can both pass on one Ctrl-C, and the second must not cut the shutdown short.
+function stopRequested(): Promise<unknown> {
+  return new Promise((resolve) => STOP_SIGNALS.forEach((signal) => process.on(signal, resolve)));
+}
+
+async function offerFirstAdmin(services: Services): Promise<string | null> {
+  const link = await firstAdminLink(services);
+  return link && `There is no administrator yet. To become the first, open this link. It works once.\n  ${link}`;
+}
+
+/** `welcome` runs once the features are prepared, and gives a text to print. Resolves after a clean shutdown. */
+export async function serve(services: Services, welcome = offerFirstAdmin): Promise<void> {
   const listener = await listen(services).catch((error: unknown) => {
     if (systemCode(error) !== 'EADDRINUSE') throw error;
     throw new AppError('conflict', `Port ${services.settings.PORT} is in use. Set PORT to another.`);
@@ -14,9 +26,11 @@ export async function serve(services: Services): Promise<void> {
   const jobs = new JobRunner(services);
   try {
     for (const feature of services.features) await feature.prepare?.(services);
+    const text = await welcome(services);
     await jobs.start();
-    console.log(`Flipwright is ready at ${publicLink(services.settings, '')}`);
-    await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+    const stopped = stopRequested();
+    console.log([text, `Flipwright is ready at ${publicLink(services.settings, '')}`].filter(Boolean).join('\n\n'));
+    await stopped;
   } finally {
     await Promise.all([listener.close(), jobs.stop()]);
   }
