@@ -1,0 +1,7 @@
+export * from './arrange';
+export * from './buy-box';
+export * from './lead';
+export * from './limits';
+export * from './match';
+export * from './preview';
+export * from './wording';

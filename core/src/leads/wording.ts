@@ -1,0 +1,33 @@
+import { daysBetween, type CalendarDate } from '../calendar';
+import { DEFAULT_HOLD_MONTHS } from '../deals';
+import { formatCount, formatMoney } from '../money';
+import type { BuyBox } from './buy-box';
+import type { Lead, LeadKind } from './lead';
+
+export function daysOnMarket({ home }: Lead, today: CalendarDate): number | null {
+  const { listedOn } = home.listing;
+  return listedOn === null ? null : Math.max(0, daysBetween(listedOn, today));
+}
+
+export function describeDaysOnMarket(lead: Lead, today: CalendarDate): string | null {
+  const days = daysOnMarket(lead, today);
+  return days === null ? null : days === 0 ? 'Listed today' : `${formatCount(days, 'day')} on market`;
+}
+
+export function describeBasis(kind: LeadKind, { rehabPerSqft }: BuyBox): string {
+  const price = kind === 'lead' ? 'list price' : 'the offer price';
+  return `At ${price}, all cash, ${DEFAULT_HOLD_MONTHS} months, rehab at $${rehabPerSqft} per sqft`;
+}
+
+export function describeSecondOpinion({ secondOpinion: opinion }: Lead): string {
+  if (!('value' in opinion))
+    return opinion.verdict === 'pending' ? 'Getting a second opinion…' : 'Too few sales here for a second opinion.';
+  const outcome = `${formatMoney(Math.abs(opinion.profit))} ${opinion.profit < 0 ? 'loss' : 'profit'}`;
+  const opening = opinion.verdict === 'confirmed' ? 'Confirmed by the second opinion' : 'The two estimates disagree';
+  return `${opening}: renovated value ${formatMoney(opinion.value)}, for a ${outcome}.`;
+}
+
+/** Where the analyzer opens on a lead's own numbers. */
+export function analyzerPath({ propertyId, purchasePrice, estRehab }: Lead): `/analyzer?${string}` {
+  return `/analyzer?propertyId=${encodeURIComponent(propertyId)}&purchase=${purchasePrice}&rehab=${estRehab}`;
+}
