@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import { calculateFlip, DEFAULT_ASSUMPTIONS, monthlyPayment, type Financing } from '../deals';
+import { roundDollars } from '../money';
+import { CHECK_NAMES, findShortfalls, loanLimit } from './checks';
+import type { LoanProduct } from './product';
+import type { Scenario } from './scenario';
+
+export const eligibilitySchema = z.object({
+  productId: z.string(),
+  eligible: z.boolean(),
+  /** Names the first check that failed. */
+  reason: z.string().nullable(),
+  /** Every failed check, each with the smallest change that passes it. */
+  shortfalls: z.array(
+    z.object({ check: z.enum(CHECK_NAMES), reason: z.string(), change: z.string(), loanAmount: z.int().nullable() }),
+  ),
+  maxLoan: z.int(),
+  maxLoanBasis: z.string(),
+  /** What the costs are worked on: the amount asked for, capped at the maximum. */
+  loanAmount: z.int(),
+  months: z.int(),
+  monthsFrom: z.enum(['hold', 'term']),
+  interest: z.int(),
+  pointsCost: z.int(),
+  fees: z.int(),
+  estCost: z.int(),
+  monthlyPayment: z.int(),
+  cashToClose: z.int(),
+});
+export type Eligibility = z.infer<typeof eligibilitySchema>;
+
+/** A product's terms as a deal holds them. */
+export function financingOf({ ratePct, points, fixedFees }: LoanProduct, loanAmount: number): Financing {
+  return { loanAmount, ratePct, points, fees: fixedFees, interestOnly: true };
+}
+
+export function checkProduct(product: LoanProduct, scenario: Scenario): Eligibility {
+  const shortfalls = findShortfalls(product, scenario);
+  const limit = loanLimit(product, scenario);
+  const loanAmount = Math.min(scenario.loanAmount ?? limit.amount, limit.amount);
+  const months = scenario.holdMonths ?? product.termMonths;
+  const financing = financingOf(product, loanAmount);
+  const assumptions = { ...DEFAULT_ASSUMPTIONS, buyClosingPct: scenario.buyClosingPct };
+  const { financing: cost, cashToClose } = calculateFlip({ ...scenario, holdMonths: months, financing, assumptions });
+  return {
+    productId: product.id,
+    eligible: shortfalls.length === 0,
+    reason: shortfalls[0]?.reason ?? null,
+    shortfalls,
+    maxLoan: limit.amount,
+    maxLoanBasis: limit.basis,
+    loanAmount,
+    months,
+    monthsFrom: scenario.holdMonths === null ? 'term' : 'hold',
+    interest: cost.interest,
+    pointsCost: cost.points,
+    fees: cost.fees,
+    estCost: cost.total,
+    monthlyPayment: roundDollars(monthlyPayment(financing)),
+    cashToClose,
+  };
+}
+
+export interface Quote {
+  product: LoanProduct;
+  eligibility: Eligibility;
+}
+
+/** Active products only: the eligible ones first, then by rate. */
+export function quoteProducts(products: readonly LoanProduct[], scenario: Scenario): Quote[] {
+  return products
+    .filter((product) => product.active)
+    .map((product) => ({ product, eligibility: checkProduct(product, scenario) }))
+    .sort(
+      (a, b) =>
+        Number(b.eligibility.eligible) - Number(a.eligibility.eligible) || a.product.ratePct - b.product.ratePct,
+    );
+}
