@@ -1,6 +1,9 @@
-import { floorDollars, MAX_PRICE } from '../money';
+import { z } from 'zod';
+import { costSchema, floorDollars, MAX_PRICE, numberBetween } from '../money';
 import { calculateFlip, type Flip } from './profit';
 import { highestPassing } from './search';
+
+export const targetSchema = z.object({ profit: costSchema, roiPct: numberBetween(0, 1000) });
 
 /** What a flip must earn. With both set it must meet both; with neither it must break even. */
 export interface Target {
