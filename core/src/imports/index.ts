@@ -1,0 +1,4 @@
+export * from './choices';
+export * from './fields';
+export * from './limits';
+export * from './place';

@@ -1,0 +1,50 @@
+import { IMPORT_LIMITS } from '@flipwright/core/imports';
+import { formatNumber } from '@flipwright/core/money';
+import { AppError } from '../../infra/errors';
+import { isKnownHeader } from '../records/synonyms';
+import type { TableRow } from './table';
+
+export const HEADER_SEARCH_ROWS = 30;
+
+export interface Header {
+  index: number;
+  cells: string[];
+  /** Higher for a likelier header: known names count first, then width. */
+  score: number;
+}
+
+const filled = (cells: string[]): string[] => cells.filter((cell) => cell.trim() !== '');
+
+/** The row with the most known names or, when no row has two, the first that is about as wide as the table. */
+export function findHeader(rows: string[][]): Header | null {
+  const candidates = rows.slice(0, HEADER_SEARCH_ROWS).map((cells, index) => {
+    return { index, cells, known: new Set(cells.filter(isKnownHeader)).size, width: filled(cells).length };
+  });
+  const mostKnown = Math.max(...candidates.map(({ known }) => known));
+  const widest = Math.max(...candidates.map(({ width }) => width));
+  const header = candidates.find(({ known, width }) => (mostKnown >= 2 ? known === mostKnown : width > widest * 0.6));
+  if (!header || header.width < 2) return null;
+  return { index: header.index, cells: header.cells, score: header.known * IMPORT_LIMITS.columns + header.width };
+}
+
+export function checkColumnCount(count: number): void {
+  if (count > IMPORT_LIMITS.columns)
+    throw new AppError('too_large', `A file can have ${formatNumber(IMPORT_LIMITS.columns)} columns at most.`);
+}
+
+/** A blank header becomes "Column 3", and a repeated one "Price (column 7)". */
+export function columnNames(header: string[]): string[] {
+  checkColumnCount(header.length);
+  const names = header.map((cell) => cell.replace(/\s+/g, ' ').trim().slice(0, 200));
+  return names.map((name, index) => {
+    if (name === '') return `Column ${index + 1}`;
+    return names.indexOf(name) < index ? `${name} (column ${index + 1})` : name;
+  });
+}
+
+/** False for blank rows, repeats of the header, and the one-cell notice that Redfin puts under it. */
+export function isDataRow({ line, cells }: TableRow, header: string[], headerLine: number): boolean {
+  if (line <= headerLine || cells.every((cell) => cell.trim() === '')) return false;
+  if (line <= headerLine + 2 && filled(cells).length === 1 && /(\S+ ){6}/.test(cells[0] ?? '')) return false;
+  return !header.every((name, index) => name === cells[index]);
+}
