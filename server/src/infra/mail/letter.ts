@@ -14,15 +14,17 @@ export interface Letter {
   footer?: string;
   /** For bulk mail: an address that unsubscribes on a POST, with no sign-in (RFC 8058). */
   unsubscribeUrl?: string;
+  /** For bulk mail: the page that a reader opens to unsubscribe. */
+  unsubscribePageUrl?: string;
 }
 
-export function letterAsText({ paragraphs, items = [], action, footer, unsubscribeUrl }: Letter): string {
+export function letterAsText({ paragraphs, items = [], action, footer, unsubscribePageUrl }: Letter): string {
   return [
     ...paragraphs,
     ...items.map(({ label, detail, url }) => `${label}\n${detail}\n${url}`),
     action && `${action.label}: ${action.url}`,
     footer,
-    unsubscribeUrl && `Unsubscribe: ${unsubscribeUrl}`,
+    unsubscribePageUrl && `Unsubscribe: ${unsubscribePageUrl}`,
   ]
     .filter(Boolean)
     .join('\n\n');
@@ -33,7 +35,7 @@ export async function letterAsHtml({
   items = [],
   action,
   footer,
-  unsubscribeUrl,
+  unsubscribePageUrl,
 }: Letter): Promise<string> {
   const page = await html`<!doctype html>
     <html lang="en">
@@ -49,7 +51,8 @@ export async function letterAsHtml({
           )}
           ${action && html`<p><a href="${action.url}" style="display:inline-block;padding:12px 20px;border-radius:4px;background:#1F3A78;color:#FFFFFF;text-decoration:none">${action.label}</a></p>`}
           <p style="font-size:13px;color:#596075">
-            ${footer} ${unsubscribeUrl && html`<a href="${unsubscribeUrl}" style="color:#596075">Unsubscribe</a>`}
+            ${footer}
+            ${unsubscribePageUrl && html`<a href="${unsubscribePageUrl}" style="color:#596075">Unsubscribe</a>`}
           </p>
         </div>
       </body>
