@@ -22,6 +22,54 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_role" CHECK (role in ('member', 'expert', 'admin'))
 );
 --> statement-breakpoint
+CREATE TABLE "community_blocks" (
+	"user_id" text COLLATE "C" NOT NULL,
+	"blocked_id" text COLLATE "C" NOT NULL,
+	CONSTRAINT "community_blocks_user_id_blocked_id_pk" PRIMARY KEY("user_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "community_members" (
+	"user_id" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"display_name" text COLLATE "C" NOT NULL,
+	"terms_accepted_at" text COLLATE "C" NOT NULL,
+	"is_suspended" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "community_entries" (
+	"position" bigserial PRIMARY KEY NOT NULL,
+	"id" text COLLATE "C" NOT NULL,
+	"post_id" text COLLATE "C",
+	"author_id" text COLLATE "C" NOT NULL,
+	"state" text COLLATE "C" DEFAULT '' NOT NULL,
+	"title" text COLLATE "C" DEFAULT '' NOT NULL,
+	"body" text COLLATE "C" NOT NULL,
+	"deal" text,
+	"hidden_address" text COLLATE "C",
+	"arv" bigint,
+	"is_sample" boolean DEFAULT false NOT NULL,
+	"created_at" text COLLATE "C" NOT NULL,
+	"edited_at" text COLLATE "C",
+	CONSTRAINT "community_entries_id_unique" UNIQUE("id"),
+	CONSTRAINT "community_entries_kind" CHECK ((post_id is null) = (title <> ''))
+);
+--> statement-breakpoint
+CREATE TABLE "community_helpful_marks" (
+	"entry_id" text COLLATE "C" NOT NULL,
+	"user_id" text COLLATE "C" NOT NULL,
+	CONSTRAINT "community_helpful_marks_entry_id_user_id_pk" PRIMARY KEY("entry_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "community_reports" (
+	"entry_id" text COLLATE "C" NOT NULL,
+	"user_id" text COLLATE "C" NOT NULL,
+	"reason" text COLLATE "C" NOT NULL,
+	"note" text COLLATE "C" NOT NULL,
+	"reported_text" text COLLATE "C" NOT NULL,
+	"is_open" boolean NOT NULL,
+	"created_at" text COLLATE "C" NOT NULL,
+	CONSTRAINT "community_reports_entry_id_user_id_pk" PRIMARY KEY("entry_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "deal_worksheets" (
 	"deal_id" text COLLATE "C" PRIMARY KEY NOT NULL,
 	"worksheet" text NOT NULL
@@ -112,12 +160,28 @@ CREATE TABLE "invitations" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "community_blocks" ADD CONSTRAINT "community_blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "community_blocks" ADD CONSTRAINT "community_blocks_blocked_id_community_members_user_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."community_members"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "community_members" ADD CONSTRAINT "community_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "community_entries" ADD CONSTRAINT "community_entries_post_id_community_entries_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."community_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "community_entries" ADD CONSTRAINT "community_entries_author_id_community_members_user_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."community_members"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "community_helpful_marks" ADD CONSTRAINT "community_helpful_marks_entry_id_community_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."community_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "community_helpful_marks" ADD CONSTRAINT "community_helpful_marks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "community_reports" ADD CONSTRAINT "community_reports_entry_id_community_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."community_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "community_reports" ADD CONSTRAINT "community_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deal_worksheets" ADD CONSTRAINT "deal_worksheets_deal_id_deals_id_fk" FOREIGN KEY ("deal_id") REFERENCES "public"."deals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deals" ADD CONSTRAINT "deals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "member_assumptions" ADD CONSTRAINT "member_assumptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_by_role" ON "users" USING btree ("role");--> statement-breakpoint
+CREATE INDEX "community_blocks_by_blocked" ON "community_blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "community_entries_by_post" ON "community_entries" USING btree ("post_id","position");--> statement-breakpoint
+CREATE INDEX "community_entries_by_state" ON "community_entries" USING btree ("state","post_id","position");--> statement-breakpoint
+CREATE INDEX "community_entries_by_author" ON "community_entries" USING btree ("author_id","post_id","position");--> statement-breakpoint
+CREATE INDEX "community_marks_by_user" ON "community_helpful_marks" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "community_reports_by_user" ON "community_reports" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "community_reports_open" ON "community_reports" USING btree ("is_open","created_at");--> statement-breakpoint
 CREATE INDEX "deals_by_user" ON "deals" USING btree ("user_id","updated_at");--> statement-breakpoint
 CREATE INDEX "audit_log_by_subject" ON "audit_log" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "audit_log_by_action" ON "audit_log" USING btree ("action","id");--> statement-breakpoint

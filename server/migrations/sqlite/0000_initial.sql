@@ -25,6 +25,70 @@ CREATE TABLE `users` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `users_email_unique` ON `users` (`email`);--> statement-breakpoint
 CREATE INDEX `users_by_role` ON `users` (`role`);--> statement-breakpoint
+CREATE TABLE `community_blocks` (
+	`user_id` text NOT NULL,
+	`blocked_id` text NOT NULL,
+	PRIMARY KEY(`user_id`, `blocked_id`),
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`blocked_id`) REFERENCES `community_members`(`user_id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `community_blocks_by_blocked` ON `community_blocks` (`blocked_id`);--> statement-breakpoint
+CREATE TABLE `community_members` (
+	`user_id` text PRIMARY KEY NOT NULL,
+	`display_name` text NOT NULL,
+	`terms_accepted_at` text NOT NULL,
+	`is_suspended` integer DEFAULT false NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `community_entries` (
+	`position` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`id` text NOT NULL,
+	`post_id` text,
+	`author_id` text NOT NULL,
+	`state` text DEFAULT '' NOT NULL,
+	`title` text DEFAULT '' NOT NULL,
+	`body` text NOT NULL,
+	`deal` text,
+	`hidden_address` text,
+	`arv` integer,
+	`is_sample` integer DEFAULT false NOT NULL,
+	`created_at` text NOT NULL,
+	`edited_at` text,
+	FOREIGN KEY (`post_id`) REFERENCES `community_entries`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`author_id`) REFERENCES `community_members`(`user_id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT "community_entries_kind" CHECK((post_id is null) = (title <> ''))
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `community_entries_id_unique` ON `community_entries` (`id`);--> statement-breakpoint
+CREATE INDEX `community_entries_by_post` ON `community_entries` (`post_id`,`position`);--> statement-breakpoint
+CREATE INDEX `community_entries_by_state` ON `community_entries` (`state`,`post_id`,`position`);--> statement-breakpoint
+CREATE INDEX `community_entries_by_author` ON `community_entries` (`author_id`,`post_id`,`position`);--> statement-breakpoint
+CREATE TABLE `community_helpful_marks` (
+	`entry_id` text NOT NULL,
+	`user_id` text NOT NULL,
+	PRIMARY KEY(`entry_id`, `user_id`),
+	FOREIGN KEY (`entry_id`) REFERENCES `community_entries`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `community_marks_by_user` ON `community_helpful_marks` (`user_id`);--> statement-breakpoint
+CREATE TABLE `community_reports` (
+	`entry_id` text NOT NULL,
+	`user_id` text NOT NULL,
+	`reason` text NOT NULL,
+	`note` text NOT NULL,
+	`reported_text` text NOT NULL,
+	`is_open` integer NOT NULL,
+	`created_at` text NOT NULL,
+	PRIMARY KEY(`entry_id`, `user_id`),
+	FOREIGN KEY (`entry_id`) REFERENCES `community_entries`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `community_reports_by_user` ON `community_reports` (`user_id`);--> statement-breakpoint
+CREATE INDEX `community_reports_open` ON `community_reports` (`is_open`,`created_at`);--> statement-breakpoint
 CREATE TABLE `deal_worksheets` (
 	`deal_id` text PRIMARY KEY NOT NULL,
 	`worksheet` text NOT NULL,
