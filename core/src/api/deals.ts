@@ -4,6 +4,7 @@ import { assumptionsSchema, worksheetSchema } from '../deals';
 import { byId, defineEndpoint, idSchema, MEGABYTE, noInput, noOutput } from './endpoint';
 
 export const MAX_DEALS = 1000;
+export const MAX_WORKSHEET_BYTES = 8 * MEGABYTE;
 
 export const dealStatusSchema = z.enum(['draft', 'saved', 'archived']);
 export type DealStatus = z.infer<typeof dealStatusSchema>;
@@ -55,7 +56,7 @@ export const saveDeal = defineEndpoint({
   path: '/deals/{id}',
   summary: 'Create or change a deal. The caller picks the id; an outdated baseVersion gets 409',
   access: 'owner',
-  maxBytes: 8 * MEGABYTE,
+  maxBytes: MAX_WORKSHEET_BYTES,
   input: byId.extend({
     worksheet: worksheetSchema,
     baseVersion: z

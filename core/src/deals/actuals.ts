@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { costSchema, priceSchema, wholeNumberBetween } from '../money';
+import { costSchema, formatMoney, formatPercent, formatSignedMoney, priceSchema, wholeNumberBetween } from '../money';
 import { calculateFlip, type Flip, type FlipResult } from './profit';
 
 /** How a flip turned out. Each is null until it is known. */
@@ -17,4 +17,38 @@ export const NO_ACTUALS: Actuals = { rehab: null, months: null, salePrice: null 
 export function actualResult(forecast: Flip, { rehab, months, salePrice }: Actuals): FlipResult | null {
   if (rehab === null || months === null || salePrice === null) return null;
   return calculateFlip({ ...forecast, rehabTotal: rehab, holdMonths: months, arv: salePrice });
+}
+
+export interface OutcomeRow {
+  label: string;
+  forecast: string;
+  actual: string;
+  difference: string;
+}
+
+/** The forecast beside the actual figures, with a dash for what is not known yet. */
+export function outcomeRows(flip: Flip, actuals: Actuals): OutcomeRow[] {
+  const [forecast, actual] = [calculateFlip(flip), actualResult(flip, actuals)];
+  function row(
+    label: string,
+    planned: number | null,
+    real: number | null,
+    format: (value: number) => string,
+  ): OutcomeRow {
+    const change = planned === null || real === null ? null : real - planned;
+    const size = change === null ? '' : format(Math.abs(change)).replace('+', '').replace('%', ' pts');
+    return {
+      label,
+      forecast: planned === null ? 'n/a' : format(planned),
+      actual: real !== null ? format(real) : actual ? 'n/a' : '—',
+      difference: change === null ? '—' : `${change > 0 ? '+' : change < 0 ? '−' : ''}${size}`,
+    };
+  }
+  return [
+    row('Sale price', flip.arv, actuals.salePrice, formatMoney),
+    row('Rehab', flip.rehabTotal, actuals.rehab, formatMoney),
+    row('Months', flip.holdMonths, actuals.months, String),
+    row('Profit', forecast.profit, actual?.profit ?? null, formatSignedMoney),
+    row('ROI', forecast.roiPct, actual?.roiPct ?? null, formatPercent),
+  ];
 }

@@ -1,8 +1,12 @@
 import { formatDate } from '../calendar';
 import { wideningNotice } from '../comps';
 import { formatNumber } from '../money';
-import { HOME_TYPE_LABELS, type Subject } from '../properties';
+import { addressLabel, HOME_TYPE_LABELS, type Subject } from '../properties';
 import type { Worksheet } from './worksheet';
+
+export function dealLabel({ subject }: Worksheet): string {
+  return addressLabel(subject) || 'Home with no address';
+}
 
 export function usesSampleData({ subject, compSet }: Worksheet): boolean {
   return subject.isSample || compSet.isSample;

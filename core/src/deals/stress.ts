@@ -1,4 +1,4 @@
-import { percentOf } from '../money';
+import { formatCount, formatPercent, percentOf } from '../money';
 import { calculateFlip, MAX_HOLD_MONTHS, type Flip } from './profit';
 import { highestPassing } from './search';
 
@@ -38,8 +38,8 @@ export function breakEvenMonth(flip: Flip): number | null {
 }
 
 export function breakEvenMonthLabel(month: number | null): string {
-  if (month === null) return 'Loses from month 1';
-  return month === MAX_HOLD_MONTHS ? `${MAX_HOLD_MONTHS} months or more` : `Month ${month}`;
+  if (month === null) return 'None';
+  return month === MAX_HOLD_MONTHS ? `${MAX_HOLD_MONTHS} months or more` : formatCount(month, 'month');
 }
 
 export interface StressTest {
@@ -77,4 +77,9 @@ export function stressTest(flip: Flip): StressTest {
 
 export function cushionLabel({ cushionPct }: StressTest): string {
   return `${Math.abs(cushionPct).toFixed(1)}% ${cushionPct < 0 ? 'above' : 'below'} the ARV`;
+}
+
+/** A step of the grid: "+10%", "−5%" or "as planned". */
+export function changeLabel(percent: number): string {
+  return percent === 0 ? 'as planned' : `${percent > 0 ? '+' : ''}${formatPercent(percent, 0)}`;
 }

@@ -70,6 +70,23 @@ CREATE TABLE "community_reports" (
 	CONSTRAINT "community_reports_entry_id_user_id_pk" PRIMARY KEY("entry_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "deal_photos" (
+	"deal_id" text COLLATE "C" NOT NULL,
+	"id" text COLLATE "C" NOT NULL,
+	"file_key" text COLLATE "C" NOT NULL,
+	"added_at" text COLLATE "C" NOT NULL,
+	CONSTRAINT "deal_photos_deal_id_id_pk" PRIMARY KEY("deal_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "deal_records" (
+	"deal_id" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"version" bigint NOT NULL,
+	"notes" text COLLATE "C" NOT NULL,
+	"actual_rehab" bigint,
+	"actual_months" bigint,
+	"actual_sale_price" bigint
+);
+--> statement-breakpoint
 CREATE TABLE "deal_worksheets" (
 	"deal_id" text COLLATE "C" PRIMARY KEY NOT NULL,
 	"worksheet" text NOT NULL
@@ -99,6 +116,15 @@ CREATE TABLE "member_assumptions" (
 	"buy_closing_pct" double precision NOT NULL,
 	"holding_pct" double precision NOT NULL,
 	"selling_pct" double precision NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rehab_templates" (
+	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"user_id" text COLLATE "C" NOT NULL,
+	"name" text COLLATE "C" NOT NULL,
+	"items" text NOT NULL,
+	"contingency_pct" double precision NOT NULL,
+	"sized_for" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "audit_log" (
@@ -169,9 +195,12 @@ ALTER TABLE "community_helpful_marks" ADD CONSTRAINT "community_helpful_marks_en
 ALTER TABLE "community_helpful_marks" ADD CONSTRAINT "community_helpful_marks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "community_reports" ADD CONSTRAINT "community_reports_entry_id_community_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."community_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "community_reports" ADD CONSTRAINT "community_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deal_photos" ADD CONSTRAINT "deal_photos_deal_id_deals_id_fk" FOREIGN KEY ("deal_id") REFERENCES "public"."deals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deal_records" ADD CONSTRAINT "deal_records_deal_id_deals_id_fk" FOREIGN KEY ("deal_id") REFERENCES "public"."deals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deal_worksheets" ADD CONSTRAINT "deal_worksheets_deal_id_deals_id_fk" FOREIGN KEY ("deal_id") REFERENCES "public"."deals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deals" ADD CONSTRAINT "deals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "member_assumptions" ADD CONSTRAINT "member_assumptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rehab_templates" ADD CONSTRAINT "rehab_templates_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_by_role" ON "users" USING btree ("role");--> statement-breakpoint
@@ -183,6 +212,7 @@ CREATE INDEX "community_marks_by_user" ON "community_helpful_marks" USING btree 
 CREATE INDEX "community_reports_by_user" ON "community_reports" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "community_reports_open" ON "community_reports" USING btree ("is_open","created_at");--> statement-breakpoint
 CREATE INDEX "deals_by_user" ON "deals" USING btree ("user_id","updated_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "rehab_templates_by_name" ON "rehab_templates" USING btree ("user_id","name");--> statement-breakpoint
 CREATE INDEX "audit_log_by_subject" ON "audit_log" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "audit_log_by_action" ON "audit_log" USING btree ("action","id");--> statement-breakpoint
 CREATE INDEX "jobs_by_due" ON "jobs" USING btree ("due_at");--> statement-breakpoint

@@ -89,6 +89,25 @@ CREATE TABLE `community_reports` (
 --> statement-breakpoint
 CREATE INDEX `community_reports_by_user` ON `community_reports` (`user_id`);--> statement-breakpoint
 CREATE INDEX `community_reports_open` ON `community_reports` (`is_open`,`created_at`);--> statement-breakpoint
+CREATE TABLE `deal_photos` (
+	`deal_id` text NOT NULL,
+	`id` text NOT NULL,
+	`file_key` text NOT NULL,
+	`added_at` text NOT NULL,
+	PRIMARY KEY(`deal_id`, `id`),
+	FOREIGN KEY (`deal_id`) REFERENCES `deals`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `deal_records` (
+	`deal_id` text PRIMARY KEY NOT NULL,
+	`version` integer NOT NULL,
+	`notes` text NOT NULL,
+	`actual_rehab` integer,
+	`actual_months` integer,
+	`actual_sale_price` integer,
+	FOREIGN KEY (`deal_id`) REFERENCES `deals`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `deal_worksheets` (
 	`deal_id` text PRIMARY KEY NOT NULL,
 	`worksheet` text NOT NULL,
@@ -124,6 +143,17 @@ CREATE TABLE `member_assumptions` (
 	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `rehab_templates` (
+	`id` text PRIMARY KEY NOT NULL,
+	`user_id` text NOT NULL,
+	`name` text NOT NULL,
+	`items` text NOT NULL,
+	`contingency_pct` real NOT NULL,
+	`sized_for` text NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `rehab_templates_by_name` ON `rehab_templates` (`user_id`,`name`);--> statement-breakpoint
 CREATE TABLE `audit_log` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`actor_id` text,

@@ -1,10 +1,21 @@
 import type { DealStatus } from '@flipwright/core/api/deals';
-import type { Worksheet } from '@flipwright/core/deals';
+import type { RehabTemplate, Worksheet } from '@flipwright/core/deals';
 import { sql } from 'drizzle-orm';
 import { users } from '../accounts/schema';
-import { boolean, check, index, integer, json, real, table, text } from '../infra/database/columns';
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  json,
+  primaryKey,
+  real,
+  table,
+  text,
+  uniqueIndex,
+} from '../infra/database/columns';
 
-const owner = { onDelete: 'cascade' } as const;
+const CASCADE = { onDelete: 'cascade' } as const;
 
 export const deals = table(
   'deals',
@@ -12,7 +23,7 @@ export const deals = table(
     id: text().primaryKey(),
     userId: text()
       .notNull()
-      .references(() => users.id, owner),
+      .references(() => users.id, CASCADE),
     version: integer().notNull(),
     status: text().$type<DealStatus>().notNull(),
     propertyId: text(),
@@ -37,15 +48,54 @@ export const deals = table(
 export const dealWorksheets = table('deal_worksheets', {
   dealId: text()
     .primaryKey()
-    .references(() => deals.id, owner),
+    .references(() => deals.id, CASCADE),
   worksheet: json().$type<Worksheet>().notNull(),
 });
 
 export const memberAssumptions = table('member_assumptions', {
   userId: text()
     .primaryKey()
-    .references(() => users.id, owner),
+    .references(() => users.id, CASCADE),
   buyClosingPct: real().notNull(),
   holdingPct: real().notNull(),
   sellingPct: real().notNull(),
 });
+
+export const dealRecords = table('deal_records', {
+  dealId: text()
+    .primaryKey()
+    .references(() => deals.id, CASCADE),
+  version: integer().notNull(),
+  notes: text().notNull(),
+  actualRehab: integer(),
+  actualMonths: integer(),
+  actualSalePrice: integer(),
+});
+
+export const dealPhotos = table(
+  'deal_photos',
+  {
+    dealId: text()
+      .notNull()
+      .references(() => deals.id, CASCADE),
+    id: text().notNull(),
+    fileKey: text().notNull(),
+    addedAt: text().notNull(),
+  },
+  (row) => [primaryKey({ columns: [row.dealId, row.id] })],
+);
+
+export const rehabTemplates = table(
+  'rehab_templates',
+  {
+    id: text().primaryKey(),
+    userId: text()
+      .notNull()
+      .references(() => users.id, CASCADE),
+    name: text().notNull(),
+    items: json().$type<RehabTemplate['items']>().notNull(),
+    contingencyPct: real().notNull(),
+    sizedFor: json().$type<RehabTemplate['sizedFor']>().notNull(),
+  },
+  (row) => [uniqueIndex('rehab_templates_by_name').on(row.userId, row.name)],
+);

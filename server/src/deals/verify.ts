@@ -1,8 +1,7 @@
 import type { DealSummary } from '@flipwright/core/api/deals';
 import { scoreComp, type Comp } from '@flipwright/core/comps';
-import { analyzeWorksheet, type Worksheet } from '@flipwright/core/deals';
+import { analyzeWorksheet, dealLabel, usesSampleData, type Worksheet } from '@flipwright/core/deals';
 import { milesBetween } from '@flipwright/core/geo';
-import { addressLabel } from '@flipwright/core/properties';
 
 /** Works out again all that follows from a comp's facts, whatever the caller said of it. */
 function verifiedComp({ subject, compSet }: Worksheet, comp: Comp, isTyped: boolean): Comp {
@@ -29,8 +28,8 @@ export function totalsOf(worksheet: Worksheet): Omit<DealSummary, 'id' | 'versio
   const { arvComputed, arv, rehabTotal, result } = analyzeWorksheet(worksheet);
   return {
     propertyId: subject.propertyId,
-    label: addressLabel(subject) || 'Home with no address',
-    isSample: subject.isSample || compSet.isSample,
+    label: dealLabel(worksheet),
+    isSample: usesSampleData(worksheet),
     datedAsOf: compSet.isDated ? compSet.asOf : null,
     purchasePrice,
     rehabTotal,
