@@ -57,3 +57,8 @@ export function subjectOf({ id, source: _source, ...property }: Property): Subje
 export function addressLabel({ address, city, state }: Pick<Property, 'address' | 'city' | 'state'>): string {
   return [address, [city, state].filter(Boolean).join(' ')].filter(Boolean).join(', ');
 }
+
+export type ListedProperty = Property & { listing: Listing };
+
+export const SAMPLE_ID_PREFIX = 'sample-';
+export const isSampleId = (propertyId: string): boolean => propertyId.startsWith(SAMPLE_ID_PREFIX);

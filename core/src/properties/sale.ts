@@ -3,6 +3,7 @@ import { calendarDateSchema, type CalendarDate } from '../calendar';
 import { pointSchema } from '../geo';
 import { homeFactsSchema, type KnownFacts } from './facts';
 import { propertyIdSchema } from './property';
+import type { HomeRecord } from './record';
 
 export const MIN_USABLE_PRICE = 10_000;
 export const MIN_USABLE_SQFT = 300;
@@ -39,4 +40,13 @@ export function whyUnusable(sale: RecordedSale): string | null {
   if (sale.lat === null || sale.lng === null) return 'no latitude and longitude';
   if (sale.yearBuilt !== null && Number(sale.saleDate.slice(0, 4)) < sale.yearBuilt) return 'sold before it was built';
   return null;
+}
+
+/** The record's sale as a comp, or null when it has none that is usable. */
+export function usableSaleOf(record: HomeRecord, propertyId: string): UsableSale | null {
+  if (!record.sale) return null;
+  const { address, lat, lng, beds, baths, sqft, lotSqft, yearBuilt, homeType } = record;
+  const { price: salePrice, date: saleDate, isNonMarket } = record.sale;
+  const sale = { propertyId, address, lat, lng, beds, baths, sqft, lotSqft, yearBuilt, homeType, salePrice, saleDate };
+  return whyUnusable({ ...sale, isNonMarket }) === null ? (sale as UsableSale) : null;
 }

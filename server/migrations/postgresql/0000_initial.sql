@@ -173,6 +173,88 @@ CREATE TABLE "throttles" (
 	"resets_at" text COLLATE "C" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "address_terms" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"dataset_id" bigint NOT NULL,
+	"term" text COLLATE "C" NOT NULL,
+	"key_prefix" text COLLATE "C" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "cell_counts" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"dataset_id" bigint NOT NULL,
+	"cell" bigint NOT NULL,
+	"sale_count" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "datasets" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"owner_id" text COLLATE "C",
+	"status" text COLLATE "C" NOT NULL,
+	"name" text COLLATE "C" NOT NULL,
+	"fingerprint" text COLLATE "C" NOT NULL,
+	"is_sample" boolean NOT NULL,
+	"homes_from_id" bigint,
+	"points_from_id" bigint,
+	"imported_at" text COLLATE "C" NOT NULL,
+	"touched_at" text COLLATE "C" NOT NULL,
+	"first_sale_date" text COLLATE "C",
+	"last_sale_date" text COLLATE "C",
+	"made_from" text COLLATE "C",
+	"made_until" text COLLATE "C",
+	"places" text NOT NULL,
+	"counts" text NOT NULL,
+	"unplaced_count" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "datasets_status" CHECK (status in ('importing', 'ready', 'removed', 'retired', 'discarded'))
+);
+--> statement-breakpoint
+CREATE TABLE "home_records" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"dataset_id" bigint NOT NULL,
+	"property_id" text COLLATE "C" NOT NULL,
+	"is_linked" boolean NOT NULL,
+	"parcel_key" text COLLATE "C",
+	"address_key" text COLLATE "C",
+	"address" text COLLATE "C" NOT NULL,
+	"city" text COLLATE "C",
+	"state" text COLLATE "C",
+	"zip" text COLLATE "C",
+	"lat" double precision,
+	"lng" double precision,
+	"beds" bigint,
+	"baths" double precision,
+	"sqft" bigint,
+	"lot_sqft" bigint,
+	"year_built" bigint,
+	"home_type" text COLLATE "C",
+	"source" text COLLATE "C" NOT NULL,
+	"sale_price" bigint,
+	"sale_date" text COLLATE "C",
+	"is_non_market" boolean NOT NULL,
+	"cell" bigint,
+	"list_price" bigint,
+	"listing_status" text COLLATE "C",
+	"listed_on" text COLLATE "C",
+	"original_price" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "parcel_points" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"dataset_id" bigint NOT NULL,
+	"parcel_key" text COLLATE "C" NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "zip_centers" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"dataset_id" bigint NOT NULL,
+	"zip" text COLLATE "C" NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"home_count" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "invitations" (
 	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
 	"token_hash" text COLLATE "C" NOT NULL,
@@ -201,6 +283,7 @@ ALTER TABLE "deal_worksheets" ADD CONSTRAINT "deal_worksheets_deal_id_deals_id_f
 ALTER TABLE "deals" ADD CONSTRAINT "deals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "member_assumptions" ADD CONSTRAINT "member_assumptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rehab_templates" ADD CONSTRAINT "rehab_templates_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "datasets" ADD CONSTRAINT "datasets_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_by_role" ON "users" USING btree ("role");--> statement-breakpoint
@@ -217,4 +300,19 @@ CREATE INDEX "audit_log_by_subject" ON "audit_log" USING btree ("subject_id");--
 CREATE INDEX "audit_log_by_action" ON "audit_log" USING btree ("action","id");--> statement-breakpoint
 CREATE INDEX "jobs_by_due" ON "jobs" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "outbox_by_user" ON "outbox" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "throttles_by_reset" ON "throttles" USING btree ("resets_at");
+CREATE INDEX "throttles_by_reset" ON "throttles" USING btree ("resets_at");--> statement-breakpoint
+CREATE INDEX "address_terms_by_term" ON "address_terms" USING btree ("term","key_prefix","dataset_id");--> statement-breakpoint
+CREATE INDEX "address_terms_by_dataset" ON "address_terms" USING btree ("dataset_id");--> statement-breakpoint
+CREATE INDEX "cell_counts_by_dataset" ON "cell_counts" USING btree ("dataset_id");--> statement-breakpoint
+CREATE INDEX "datasets_by_owner" ON "datasets" USING btree ("owner_id","status");--> statement-breakpoint
+CREATE UNIQUE INDEX "datasets_once_per_owner" ON "datasets" USING btree ("owner_id","fingerprint") WHERE status = 'ready';--> statement-breakpoint
+CREATE UNIQUE INDEX "datasets_shared_once" ON "datasets" USING btree ("fingerprint") WHERE status = 'ready' and owner_id is null;--> statement-breakpoint
+CREATE INDEX "home_records_comps" ON "home_records" USING btree ("cell","home_type","sale_date","dataset_id","lat","lng","beds","baths","sqft","sale_price","lot_sqft","year_built","property_id","address") WHERE cell is not null;--> statement-breakpoint
+CREATE INDEX "home_records_by_property" ON "home_records" USING btree ("property_id","sale_date","dataset_id","sale_price");--> statement-breakpoint
+CREATE INDEX "home_records_by_dataset" ON "home_records" USING btree ("dataset_id","id");--> statement-breakpoint
+CREATE INDEX "home_records_by_address" ON "home_records" USING btree ("address_key") WHERE address_key is not null;--> statement-breakpoint
+CREATE INDEX "home_records_by_parcel" ON "home_records" USING btree ("parcel_key") WHERE parcel_key is not null;--> statement-breakpoint
+CREATE INDEX "home_records_listings" ON "home_records" USING btree ("dataset_id","id") WHERE listing_status is not null;--> statement-breakpoint
+CREATE INDEX "parcel_points_by_parcel" ON "parcel_points" USING btree ("dataset_id","parcel_key");--> statement-breakpoint
+CREATE INDEX "zip_centers_by_zip" ON "zip_centers" USING btree ("zip");--> statement-breakpoint
+CREATE INDEX "zip_centers_by_dataset" ON "zip_centers" USING btree ("dataset_id");

@@ -205,6 +205,104 @@ CREATE TABLE `throttles` (
 );
 --> statement-breakpoint
 CREATE INDEX `throttles_by_reset` ON `throttles` (`resets_at`);--> statement-breakpoint
+CREATE TABLE `address_terms` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`dataset_id` integer NOT NULL,
+	`term` text NOT NULL,
+	`key_prefix` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `address_terms_by_term` ON `address_terms` (`term`,`key_prefix`,`dataset_id`);--> statement-breakpoint
+CREATE INDEX `address_terms_by_dataset` ON `address_terms` (`dataset_id`);--> statement-breakpoint
+CREATE TABLE `cell_counts` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`dataset_id` integer NOT NULL,
+	`cell` integer NOT NULL,
+	`sale_count` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `cell_counts_by_dataset` ON `cell_counts` (`dataset_id`);--> statement-breakpoint
+CREATE TABLE `datasets` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`owner_id` text,
+	`status` text NOT NULL,
+	`name` text NOT NULL,
+	`fingerprint` text NOT NULL,
+	`is_sample` integer NOT NULL,
+	`homes_from_id` integer,
+	`points_from_id` integer,
+	`imported_at` text NOT NULL,
+	`touched_at` text NOT NULL,
+	`first_sale_date` text,
+	`last_sale_date` text,
+	`made_from` text,
+	`made_until` text,
+	`places` text NOT NULL,
+	`counts` text NOT NULL,
+	`unplaced_count` integer DEFAULT 0 NOT NULL,
+	FOREIGN KEY (`owner_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
+	CONSTRAINT "datasets_status" CHECK(status in ('importing', 'ready', 'removed', 'retired', 'discarded'))
+);
+--> statement-breakpoint
+CREATE INDEX `datasets_by_owner` ON `datasets` (`owner_id`,`status`);--> statement-breakpoint
+CREATE UNIQUE INDEX `datasets_once_per_owner` ON `datasets` (`owner_id`,`fingerprint`) WHERE status = 'ready';--> statement-breakpoint
+CREATE UNIQUE INDEX `datasets_shared_once` ON `datasets` (`fingerprint`) WHERE status = 'ready' and owner_id is null;--> statement-breakpoint
+CREATE TABLE `home_records` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`dataset_id` integer NOT NULL,
+	`property_id` text NOT NULL,
+	`is_linked` integer NOT NULL,
+	`parcel_key` text,
+	`address_key` text,
+	`address` text NOT NULL,
+	`city` text,
+	`state` text,
+	`zip` text,
+	`lat` real,
+	`lng` real,
+	`beds` integer,
+	`baths` real,
+	`sqft` integer,
+	`lot_sqft` integer,
+	`year_built` integer,
+	`home_type` text,
+	`source` text NOT NULL,
+	`sale_price` integer,
+	`sale_date` text,
+	`is_non_market` integer NOT NULL,
+	`cell` integer,
+	`list_price` integer,
+	`listing_status` text,
+	`listed_on` text,
+	`original_price` integer
+);
+--> statement-breakpoint
+CREATE INDEX `home_records_comps` ON `home_records` (`cell`,`home_type`,`sale_date`,`dataset_id`,`lat`,`lng`,`beds`,`baths`,`sqft`,`sale_price`,`lot_sqft`,`year_built`,`property_id`,`address`) WHERE cell is not null;--> statement-breakpoint
+CREATE INDEX `home_records_by_property` ON `home_records` (`property_id`,`sale_date`,`dataset_id`,`sale_price`);--> statement-breakpoint
+CREATE INDEX `home_records_by_dataset` ON `home_records` (`dataset_id`,`id`);--> statement-breakpoint
+CREATE INDEX `home_records_by_address` ON `home_records` (`address_key`) WHERE address_key is not null;--> statement-breakpoint
+CREATE INDEX `home_records_by_parcel` ON `home_records` (`parcel_key`) WHERE parcel_key is not null;--> statement-breakpoint
+CREATE INDEX `home_records_listings` ON `home_records` (`dataset_id`,`id`) WHERE listing_status is not null;--> statement-breakpoint
+CREATE TABLE `parcel_points` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`dataset_id` integer NOT NULL,
+	`parcel_key` text NOT NULL,
+	`lat` real NOT NULL,
+	`lng` real NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `parcel_points_by_parcel` ON `parcel_points` (`dataset_id`,`parcel_key`);--> statement-breakpoint
+CREATE TABLE `zip_centers` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`dataset_id` integer NOT NULL,
+	`zip` text NOT NULL,
+	`lat` real NOT NULL,
+	`lng` real NOT NULL,
+	`home_count` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `zip_centers_by_zip` ON `zip_centers` (`zip`);--> statement-breakpoint
+CREATE INDEX `zip_centers_by_dataset` ON `zip_centers` (`dataset_id`);--> statement-breakpoint
 CREATE TABLE `invitations` (
 	`id` text PRIMARY KEY NOT NULL,
 	`token_hash` text NOT NULL,

@@ -1,0 +1,6 @@
+export * from './full-address';
+export * from './match';
+export * from './query';
+export * from './street-address';
+export * from './terms';
+export { plainWords } from './words';

@@ -1,0 +1,106 @@
+import { distance } from 'fastest-levenshtein';
+import { STATE_NAMES, type Place, type StateCode } from '../geo';
+import type { AddressQuery } from './query';
+import { doorNumbers, startsWithDirection, type StreetAddress } from './street-address';
+import { isDirection, isStreetType, plainWords, spellingsOf, standardWord } from './words';
+
+const [SAME, BEGUN, MISSPELLED] = [6, 4, 2];
+
+export interface AddressMatch {
+  score: number;
+  /** What was typed spells out this address, and does not merely resemble or begin it. */
+  isFull: boolean;
+}
+
+function isMisspelling(typed: string, word: string): boolean {
+  if (typed.length < 4 || /\d/.test(typed + word)) return false;
+  const slips = Math.min(distance(typed, word), distance(typed, word.slice(0, typed.length)));
+  const hasSameLetters = (): boolean => [...typed].sort().join() === [...word].sort().join();
+  return slips <= (typed.length < 8 ? 1 : 2) || (slips === 2 && hasSameLetters());
+}
+
+function likeness(typed: string, word: string, isLast: boolean): number {
+  if (standardWord(typed) === standardWord(word)) return SAME;
+  // "55th" is finished, and so is "55" with more after it: neither begins 550th.
+  if (/^\d/.test(typed)) {
+    if (/^\d+[snr]$/.test(typed) && typed.slice(0, -1) === word) return BEGUN;
+    return isLast && word.startsWith(typed) ? BEGUN : 0;
+  }
+  const forms = spellingsOf(word);
+  if ((isLast || typed.length > 2) && forms.some((form) => form.startsWith(typed))) return BEGUN;
+  return forms.some((form) => isMisspelling(typed, form)) ? MISSPELLED : 0;
+}
+
+export interface StreetMatch extends AddressMatch {
+  /** The words after the street: a unit, a place, or a sign that this is the wrong street. */
+  rest: string[];
+}
+
+/** Matches the leading words to a street's, in order. Null when they say nothing of its name. */
+export function matchStreet(typed: readonly string[], street: string): StreetMatch | null {
+  const words = street.split(' ');
+  const nameAt = startsWithDirection(words) ? 1 : 0;
+  const isType = (index: number): boolean => index > nameAt && isStreetType(words[index] ?? '');
+  const isName = (index: number): boolean =>
+    index === nameAt || (index > nameAt && !isType(index) && !isDirection(words[index] ?? ''));
+  const scores = words.map(() => 0);
+  let [used, next] = [0, 0];
+  for (const word of typed) {
+    const fits = words.map((own, index) => (scores[index] ? 0 : likeness(word, own, used === typed.length - 1)));
+    const inOrder = fits.findIndex((fit, index) => fit > 0 && index >= next);
+    // A direction is often put at the other end of the name.
+    const at = inOrder < 0 && isDirection(word) ? fits.indexOf(SAME) : inOrder;
+    if (at < 0) break;
+    const isMoved = at < next || (isDirection(word) && used === 0 && at > nameAt && typed.length > 1);
+    scores[at] = isMoved ? BEGUN : (fits[at] ?? 0);
+    if (!isMoved) next = at + 1;
+    used++;
+  }
+  const rest = typed.slice(used);
+  if (rest.length > 0 && !scores.some((score, index) => score > 0 && isName(index))) return null;
+  // A file may leave out the street's type.
+  if (isStreetType(rest[0] ?? '') && !words.some((_, index) => isType(index))) rest.shift();
+  return {
+    score: scores.reduce((total, score, index) => total + (score || (isName(index) ? -1 : -0.5)), 0),
+    isFull: scores.every((score, index) => score === SAME || (score === 0 && isType(index))),
+    rest,
+  };
+}
+
+function matchPlace(typed: readonly string[], { city, state, zip }: Place): AddressMatch | null {
+  const match = { score: 0, isFull: true };
+  if (typed.length === 0) return match;
+  const words = plainWords([city, state, STATE_NAMES[state as StateCode], zip].join(' '));
+  for (const [index, word] of typed.entries()) {
+    const isLast = index === typed.length - 1;
+    const fit = Math.max(0, ...words.map((own) => likeness(word, own, isLast)));
+    const isZip = /^\d{5}$/.test(word) || (isLast && index > 0 && /^\d+$/.test(word));
+    const isUnrecorded = isZip ? zip === null : city === null && !isStreetType(word) && !/\d/.test(word);
+    // A ZIP code settles it, since one address goes by several city names.
+    const isOtherName = !isZip && !isStreetType(word) && !isDirection(word) && zip !== null && typed.includes(zip);
+    if (fit === 0 && !isUnrecorded && !isOtherName) return null;
+    match.score += fit;
+    match.isFull &&= fit === SAME || fit === 0;
+  }
+  return match;
+}
+
+/** "208" may be on its way to "208 1/2", but "208 1/2" is never 208. */
+export function matchNumber(typed: string, number: string): AddressMatch | null {
+  if (typed === number) return { score: SAME, isFull: true };
+  if (typed === '') return { score: 0, isFull: false };
+  return doorNumbers(number).includes(typed) ? { score: BEGUN, isFull: /^\d+-\d+$/.test(number) } : null;
+}
+
+/** How well a reading fits a home, given how it fits the home's street. Null when they disagree. */
+export function matchHome(query: AddressQuery, street: StreetMatch, home: StreetAddress & Place): AddressMatch | null {
+  const hasBareUnit = query.unit === '' && home.unit !== '' && street.rest[0] === home.unit;
+  const unit = hasBareUnit ? home.unit : query.unit;
+  const number = matchNumber(query.number, home.number);
+  const place = matchPlace(street.rest.slice(hasBareUnit ? 1 : 0), home);
+  if (!number || !place || !home.unit.startsWith(unit)) return null;
+  return {
+    score: street.score + number.score + place.score + (unit === home.unit ? 1 : 0),
+    isFull: street.isFull && number.isFull && place.isFull && unit === home.unit,
+  };
+}

@@ -1,0 +1,73 @@
+import { isDirection, isStreetType, plainText, standardWord } from './words';
+
+/** The parts of an address in standard spelling, so that two spellings of one address are equal. */
+export interface StreetAddress {
+  /** "208", "208 1/2" or "3136-3138"; empty when there is none. */
+  number: string;
+  street: string;
+  unit: string;
+}
+
+const HOUSE_NUMBER = /^\s*0*(\d{1,7})(?:\s*-+\s*(\d{1,7})\b(?!\/)|-*([a-z])\b)?(?:[\s-]+(\d\/\d))?(?=[\s,]|$)/;
+const UNIT = /(?:(?:#|\b(?:unit|apt|apartment|suite|ste)\b)[\s.:]*)+([a-z\d-]*(?: (?:[a-z]|\d{1,4})(?=\s*(?:,|$)))?)/;
+const NUMBERED_ROAD = /\b(?:hwy|rte|county|state|us|farm)\b/;
+
+export const wordsIn = (plain: string): string[] => plain.match(/[a-z\d]+/g) ?? [];
+const standardUnit = (text: string): string => text.replace(/[^a-z\d]/g, '').replace(/^0+(?=.)/, '');
+
+/** Takes the leading house number and the marked unit out of plain text. */
+export function takeNumberAndUnit(plain: string): { number: string; unit: string; rest: string } {
+  const marked = UNIT.exec(plain);
+  const line = marked ? plain.replace(UNIT, ' ') : plain;
+  const [taken = '', first = '', second, letter = '', fraction] = HOUSE_NUMBER.exec(line) ?? [];
+  const unit = standardUnit(marked?.[1] ?? '');
+  // Some assessors repeat the unit in the number: "2121-107 Main St, Unit 107".
+  const range = second && standardUnit(second) !== unit ? `-${second}` : '';
+  return {
+    number: first + range + (fraction ? ` ${fraction}` : ''),
+    unit: unit === letter ? unit : letter + unit,
+    rest: line.slice(taken.length),
+  };
+}
+
+/** False for "South St E", where South is the name. */
+export function startsWithDirection([first = '', ...others]: readonly string[]): boolean {
+  if (!isDirection(first) || others.length === 0) return false;
+  return !(isStreetType(others[0] ?? '') && others.slice(1).every(isDirection));
+}
+
+function standardStreet(words: readonly string[]): string[] {
+  const isNamedForDirection = isDirection(words[0] ?? '') && !startsWithDirection(words);
+  return words.map((word, index) => (index === 0 && isNamedForDirection ? word : standardWord(word)));
+}
+
+/** "Main St 4B", but not "County Rd 12". */
+function endsInBareUnit(words: readonly string[]): boolean {
+  const [type = '', last = ''] = words.slice(-2);
+  return words.length > 2 && isStreetType(type) && /\d/.test(last) && !NUMBERED_ROAD.test(words.join(' '));
+}
+
+/** Reads a street and unit with no place after them. */
+export function parseStreetAddress(address: string): StreetAddress {
+  const { number, unit, rest } = takeNumberAndUnit(plainText(address));
+  const words = standardStreet(wordsIn(rest));
+  const bareUnit = unit === '' && endsInBareUnit(words) ? words.pop() : undefined;
+  return { number, street: words.join(' '), unit: bareUnit ? standardUnit(bareUnit) : unit };
+}
+
+/** Sorts by street, then number. Null for a blank or "Undisclosed", which names no one home. */
+export function addressKey({ number, street, unit }: StreetAddress): string | null {
+  return number === '' || number === '0' || street === '' ? null : `${street}|${number}|${unit}`;
+}
+
+export function parseAddressKey(key: string): StreetAddress {
+  const [street = '', number = '', unit = ''] = key.split('|');
+  return { number, street, unit };
+}
+
+/** The numbers that a home answers to: both doors of "3136-3138". */
+export function doorNumbers(number: string): string[] {
+  const [, first = '', second = ''] = /^(\d*)(?:-(\d+))?/.exec(number) ?? [];
+  const span = Number(second) - Number(first);
+  return span > 0 && span <= 20 ? [first, second] : [first];
+}

@@ -1,0 +1,78 @@
+import { calendarDateOf } from '@flipwright/core/calendar';
+import type { Dataset, FileAge } from '@flipwright/core/properties';
+import { and, asc, eq, isNull, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import type { Reader } from '../infra/database/database';
+import { prepared } from '../infra/database/prepared';
+import type { Services } from '../infra/services';
+import { datasets } from './schema';
+
+export type DatasetRow = typeof datasets.$inferSelect;
+export type VisibleDataset = DatasetRow & { age: FileAge };
+
+/** Shared, or that member's own. */
+export const isOpenTo = (userId: string | null | Placeholder): SQL | undefined =>
+  userId === null ? isNull(datasets.ownerId) : or(isNull(datasets.ownerId), eq(datasets.ownerId, userId));
+
+export const isOwnedBy = (ownerId: string | null): SQL =>
+  ownerId === null ? isNull(datasets.ownerId) : eq(datasets.ownerId, ownerId);
+
+const isVisible = and(sql`${datasets.status} = 'ready'`, isOpenTo(sql.placeholder('userId')));
+
+/** For prepared queries that are given a `userId`. It is a subquery so that it never drives the search. */
+export function inVisibleDataset(datasetId: SQLiteColumn): SQL {
+  return sql`${datasetId} + 0 in (select ${datasets.id} from ${datasets} where ${isVisible})`;
+}
+
+const selectVisibleIds = prepared((db) =>
+  db.select({ id: datasets.id }).from(datasets).where(isVisible).orderBy(asc(datasets.id)),
+);
+const selectDataset = prepared((db) => db.select().from(datasets).where(eq(datasets.id, sql.placeholder('id'))));
+
+export async function visibleDatasetIds(db: Reader, userId: string | null): Promise<number[]> {
+  return (await selectVisibleIds(db, { userId })).map(({ id }) => id);
+}
+
+export async function membersWithDatasets(db: Reader): Promise<string[]> {
+  const owners = await db.selectDistinct({ id: datasets.ownerId }).from(datasets).where(eq(datasets.status, 'ready'));
+  return owners.flatMap(({ id }) => id ?? []);
+}
+
+/** A ready dataset never changes, so each is read once. Which ones are visible is asked every time. */
+const knownDatasets = new WeakMap<Reader, Map<number, VisibleDataset>>();
+
+function withAge(row: DatasetRow): VisibleDataset {
+  const importedOn = calendarDateOf(new Date(row.importedAt));
+  return { ...row, age: { importedOn, madeFrom: row.madeFrom, madeUntil: row.madeUntil ?? importedOn } };
+}
+
+/** In the order of their import, placements included. */
+export async function visibleDatasets({ db }: Services, userId: string | null): Promise<VisibleDataset[]> {
+  const known = knownDatasets.get(db.read) ?? new Map<number, VisibleDataset>();
+  knownDatasets.set(db.read, known);
+  const visible: VisibleDataset[] = [];
+  for (const id of await visibleDatasetIds(db.read, userId)) {
+    if (!known.has(id)) for (const row of await selectDataset(db.read, { id })) known.set(id, withAge(row));
+    const dataset = known.get(id);
+    if (dataset) visible.push(dataset);
+  }
+  return visible;
+}
+
+export function describeDataset(row: DatasetRow, visible: readonly DatasetRow[]): Dataset {
+  const { id, name, isSample, importedAt, firstSaleDate, lastSaleDate, places, counts } = row;
+  const placed = visible.filter((other) => other.homesFromId === id).map((other) => other.counts.usableSales);
+  const usableSales = Math.min(counts.sales, placed.reduce((total, count) => total + count, counts.usableSales));
+  const isPrivate = row.ownerId !== null;
+  return { id, name, isPrivate, isSample, importedAt, firstSaleDate, lastSaleDate, places, counts: { ...counts, usableSales } };
+}
+
+/** The shared datasets and the member's own, newest first. */
+export async function listDatasets(services: Services, userId: string | null): Promise<Dataset[]> {
+  const visible = await visibleDatasets(services, userId);
+  return visible.flatMap((row) => (row.homesFromId === null ? describeDataset(row, visible) : [])).reverse();
+}
+
+export async function hasRealData(services: Services, userId: string | null): Promise<boolean> {
+  return (await visibleDatasets(services, userId)).some((dataset) => !dataset.isSample);
+}

@@ -1,0 +1,74 @@
+import type { CalendarDate } from '@flipwright/core/calendar';
+import { boundsOverlap, cellBounds, type Bounds } from '@flipwright/core/geo';
+import { distinctSales, type StoredSale, type UsableSale } from '@flipwright/core/properties';
+import { and, between, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { prepared } from '../infra/database/prepared';
+import type { Services } from '../infra/services';
+import { chunksOf, preparedForKeys } from './batches';
+import { salesPerCell } from './coverage';
+import { inVisibleDataset, visibleDatasets } from './datasets';
+import { homeRecords } from './schema';
+import type { SalesScope } from './scope';
+
+const CELLS_PER_QUERY = 16;
+const { datasetId, propertyId, address, lat, lng, beds, baths, sqft, lotSqft, yearBuilt, homeType, salePrice, saleDate } = homeRecords;
+
+/** All are in the comps index. */
+// prettier-ignore
+export const saleColumns = {
+  datasetId, propertyId, address, lat, lng, beds, baths, sqft, lotSqft, yearBuilt, homeType, salePrice, saleDate,
+};
+type SaleRow = { [Key in keyof StoredSale]: StoredSale[Key] | null };
+
+/** Each sale of the scope once. The rows must have a cell, which only a usable sale has. */
+export function salesInScope(rows: readonly SaleRow[], scope: SalesScope, subjectId?: string | null): UsableSale[] {
+  const inScope = (rows as StoredSale[]).filter((row) => scope.datasetIds.includes(row.datasetId));
+  return distinctSales(inScope, subjectId).map((sale) => {
+    const { propertyId, address, lat, lng, beds, baths, sqft, lotSqft, yearBuilt, homeType, salePrice, saleDate } = sale;
+    return { propertyId, address, lat, lng, beds, baths, sqft, lotSqft, yearBuilt, homeType, salePrice, saleDate };
+  });
+}
+
+const selectInCells = preparedForKeys(CELLS_PER_QUERY, (db, cells) =>
+  db
+    .select(saleColumns)
+    .from(homeRecords)
+    .where(and(inArray(homeRecords.cell, cells), between(saleDate, sql.placeholder('from'), sql.placeholder('to')), inVisibleDataset(datasetId))),
+);
+
+/** The grid cells in which the scope has sales, and how many records of them. */
+export async function cellsOfScope(services: Services, scope: SalesScope): Promise<Map<number, number>> {
+  const cells = new Map<number, number>();
+  for (const dataset of await visibleDatasets(services, scope.ownerId)) {
+    if (!scope.datasetIds.includes(dataset.id)) continue;
+    for (const [cell, count] of await salesPerCell(services, dataset)) cells.set(cell, (cells.get(cell) ?? 0) + count);
+  }
+  return cells;
+}
+
+/** The usable sales of a scope, each once, with every sale of a home that sold several times. All bounds are inclusive. */
+export async function readSales(
+  services: Services,
+  scope: SalesScope,
+  { bounds, from = '0000', to = '9999' }: { bounds?: Bounds; from?: CalendarDate; to?: CalendarDate } = {},
+): Promise<UsableSale[]> {
+  const cells = [...(await cellsOfScope(services, scope)).keys()].filter((cell) => !bounds || boundsOverlap(bounds, cellBounds(cell)));
+  const pages: SaleRow[][] = [];
+  for (const chunk of chunksOf(cells.sort((a, b) => a - b), CELLS_PER_QUERY))
+    pages.push(await selectInCells(services.db.read, chunk, { from, to, userId: scope.ownerId }));
+  const sales = salesInScope(pages.flat(), scope);
+  if (!bounds) return sales;
+  return sales.filter((sale) => boundsOverlap(bounds, { south: sale.lat, north: sale.lat, west: sale.lng, east: sale.lng }));
+}
+
+const selectOfHome = prepared((db) =>
+  db
+    .select(saleColumns)
+    .from(homeRecords)
+    .where(and(eq(propertyId, sql.placeholder('propertyId')), isNotNull(homeRecords.cell))),
+);
+
+/** One home's usable sales, newest first. */
+export async function readSalesOf({ db }: Services, scope: SalesScope, id: string): Promise<UsableSale[]> {
+  return salesInScope(await selectOfHome(db.read, { propertyId: id }), scope);
+}

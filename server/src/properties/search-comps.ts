@@ -1,0 +1,80 @@
+import type { SearchSubject } from '@flipwright/core/api/properties';
+import type { CalendarDate } from '@flipwright/core/calendar';
+import { defaultFilters, MAX_COMPS, selectComps, type CompFilters, type CompSet, type SaleFinder } from '@flipwright/core/comps';
+import { boundsAround, cellsIn, hasPoint } from '@flipwright/core/geo';
+import { and, between, eq, inArray, isNotNull, lte, notExists, sql, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { alias } from '../infra/database/columns';
+import type { Services } from '../infra/services';
+import { preparedForKeys } from './batches';
+import { inVisibleDataset } from './datasets';
+import { saleColumns, salesInScope } from './read-sales';
+import { homeRecords as sale } from './schema';
+import { findScope, type SalesScope } from './scope';
+
+const given = sql.placeholder;
+const later = alias(sale, 'later');
+const isBetween = (column: SQLiteColumn, low: string, high: string): SQL => between(column, given(low), given(high));
+
+const selectLatestSales = preparedForKeys(16, (db, cells) =>
+  db
+    .select(saleColumns)
+    .from(sale)
+    .where(
+      and(
+        inArray(sale.cell, cells),
+        eq(sale.homeType, given('homeType')),
+        isBetween(sale.saleDate, 'from', 'to'),
+        isBetween(sale.lat, 'south', 'north'),
+        isBetween(sale.lng, 'west', 'east'),
+        isBetween(sale.beds, 'fewestBeds', 'mostBeds'),
+        isBetween(sale.baths, 'fewestBaths', 'mostBaths'),
+        inVisibleDataset(sale.datasetId),
+        // A home counts by its latest sale, even when that one has other facts and so does not match.
+        notExists(
+          db
+            .select({ id: later.id })
+            .from(later)
+            .where(
+              and(
+                eq(later.propertyId, sale.propertyId),
+                sql`(${later.saleDate}, ${later.datasetId}, ${later.salePrice}) > (${sale.saleDate}, ${sale.datasetId}, ${sale.salePrice})`,
+                lte(later.saleDate, given('to')),
+                isNotNull(later.cell),
+                inVisibleDataset(later.datasetId),
+              ),
+            ),
+        ),
+      ),
+    ),
+);
+
+/** Finds a scope's sales in the database. Given the subject, it reads only those with a like number of rooms. */
+export function saleFinder({ db }: Services, scope: SalesScope, subject?: SearchSubject): SaleFinder {
+  return async ({ center, filters, from, to }) => {
+    const bounds = boundsAround(center, filters.maxMiles);
+    const { beds = 0, baths = 0 } = subject ?? {};
+    const [bedsDelta, bathsDelta] = subject ? [filters.bedsDelta, filters.bathsDelta + 1e-6] : [1000, 1000];
+    const rooms = { fewestBeds: beds - bedsDelta, mostBeds: beds + bedsDelta, fewestBaths: baths - bathsDelta, mostBaths: baths + bathsDelta };
+    const values = { ...bounds, ...rooms, from, to, userId: scope.ownerId };
+    const ofTypes = await Promise.all(
+      [...new Set(filters.homeTypes)].map((homeType) => selectLatestSales(db.read, cellsIn(bounds), { ...values, homeType })),
+    );
+    return salesInScope(ofTypes.flat(), scope, subject?.propertyId);
+  };
+}
+
+export async function searchComps(
+  services: Services,
+  userId: string | null,
+  subject: SearchSubject,
+  filters: CompFilters = defaultFilters(subject.homeType),
+  asOfAsked?: CalendarDate,
+): Promise<CompSet> {
+  const scope = await findScope(services, userId, subject, asOfAsked);
+  const { asOf, isDated, isSample, isCovered } = scope;
+  const { appliedFilters, comps } = hasPoint(subject)
+    ? await selectComps(subject, filters, asOf, saleFinder(services, scope, subject))
+    : { appliedFilters: filters, comps: [] };
+  return { asOf, isDated, isSample, isCovered, appliedFilters, comps: comps.slice(0, MAX_COMPS) };
+}
