@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { promisify } from 'node:util';
 import { API_ROOT } from '@flipwright/core/api/endpoint';
 import { getRequestListener } from '@hono/node-server';
-import { createAuthenticator } from './accounts/sessions';
+import { createAuthenticator } from './accounts/authenticate';
 import { SECOND_MS } from './infra/clock';
 import { createApi } from './infra/http/api';
 import { createWebApp } from './infra/http/web-app';

@@ -34,10 +34,17 @@ export const phoneSchema = z
   .regex(/^\+?(?:[\s().-]*\d){10,15}$/, 'Enter a phone number with its area code.');
 
 export const profileSchema = z.object({
-  name: z.string('Enter your name.').trim().min(1, 'Enter your name.').max(100, 'Use at most 100 characters.'),
+  name: z
+    .string('Enter your name.')
+    .trim()
+    .min(1, 'Enter your name.')
+    .max(100, 'Use at most 100 characters.')
+    .regex(/^\P{Cc}*$/u, 'Enter your name on one line.'),
   state: stateSchema,
   flipsCompleted: flipsCompletedSchema,
 });
+
+export const contactDetailsSchema = profileSchema.extend({ phone: phoneSchema.nullable() });
 
 export const NOTIFICATION_TOPICS = ['leads', 'loanStatus', 'messages', 'replies'] as const;
 export type NotificationTopic = (typeof NOTIFICATION_TOPICS)[number];

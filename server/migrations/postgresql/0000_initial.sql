@@ -1,8 +1,38 @@
+CREATE TABLE "account_codes" (
+	"hash" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"user_id" text COLLATE "C" NOT NULL,
+	"purpose" text COLLATE "C" NOT NULL,
+	"sent_to" text COLLATE "C",
+	"expires_at" text COLLATE "C" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "account_policies" (
+	"name" text COLLATE "C" PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "familiar_clients" (
+	"user_id" text COLLATE "C" NOT NULL,
+	"hash" text COLLATE "C" NOT NULL,
+	"expires_at" text COLLATE "C" NOT NULL,
+	CONSTRAINT "familiar_clients_user_id_hash_pk" PRIMARY KEY("user_id","hash")
+);
+--> statement-breakpoint
+CREATE TABLE "second_factors" (
+	"user_id" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"key" text COLLATE "C" NOT NULL,
+	"is_on" boolean NOT NULL,
+	"begun_in_session" text COLLATE "C" NOT NULL,
+	"last_step" bigint NOT NULL,
+	"recovery_hashes" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
 	"user_id" text COLLATE "C" NOT NULL,
+	"device_name" text COLLATE "C" NOT NULL,
+	"passed_second_factor" boolean NOT NULL,
 	"created_at" text COLLATE "C" NOT NULL,
-	"expires_at" text COLLATE "C" NOT NULL
+	"last_seen_at" text COLLATE "C" NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -267,6 +297,9 @@ CREATE TABLE "invitations" (
 	CONSTRAINT "invitations_role" CHECK (role in ('expert', 'admin'))
 );
 --> statement-breakpoint
+ALTER TABLE "account_codes" ADD CONSTRAINT "account_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "familiar_clients" ADD CONSTRAINT "familiar_clients_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "second_factors" ADD CONSTRAINT "second_factors_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "community_blocks" ADD CONSTRAINT "community_blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "community_blocks" ADD CONSTRAINT "community_blocks_blocked_id_community_members_user_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."community_members"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -285,6 +318,7 @@ ALTER TABLE "member_assumptions" ADD CONSTRAINT "member_assumptions_user_id_user
 ALTER TABLE "rehab_templates" ADD CONSTRAINT "rehab_templates_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "datasets" ADD CONSTRAINT "datasets_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "account_codes_by_user" ON "account_codes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_by_role" ON "users" USING btree ("role");--> statement-breakpoint
 CREATE INDEX "community_blocks_by_blocked" ON "community_blocks" USING btree ("blocked_id");--> statement-breakpoint

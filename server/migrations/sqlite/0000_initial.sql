@@ -1,8 +1,42 @@
+CREATE TABLE `account_codes` (
+	`hash` text PRIMARY KEY NOT NULL,
+	`user_id` text NOT NULL,
+	`purpose` text NOT NULL,
+	`sent_to` text,
+	`expires_at` text NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `account_codes_by_user` ON `account_codes` (`user_id`);--> statement-breakpoint
+CREATE TABLE `account_policies` (
+	`name` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `familiar_clients` (
+	`user_id` text NOT NULL,
+	`hash` text NOT NULL,
+	`expires_at` text NOT NULL,
+	PRIMARY KEY(`user_id`, `hash`),
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `second_factors` (
+	`user_id` text PRIMARY KEY NOT NULL,
+	`key` text NOT NULL,
+	`is_on` integer NOT NULL,
+	`begun_in_session` text NOT NULL,
+	`last_step` integer NOT NULL,
+	`recovery_hashes` text NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `sessions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`user_id` text NOT NULL,
+	`device_name` text NOT NULL,
+	`passed_second_factor` integer NOT NULL,
 	`created_at` text NOT NULL,
-	`expires_at` text NOT NULL,
+	`last_seen_at` text NOT NULL,
 	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint

@@ -1,6 +1,6 @@
 import type { NotificationTopic, Role } from '@flipwright/core/accounts';
 import { sql } from 'drizzle-orm';
-import { boolean, check, index, integer, json, table, text } from '../infra/database/columns';
+import { boolean, check, index, integer, json, primaryKey, table, text } from '../infra/database/columns';
 
 export const users = table(
   'users',
@@ -29,8 +29,55 @@ export const sessions = table(
     userId: text()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
+    deviceName: text().notNull(),
+    passedSecondFactor: boolean().notNull(),
     createdAt: text().notNull(),
-    expiresAt: text().notNull(),
+    lastSeenAt: text().notNull(),
   },
   (row) => [index('sessions_by_user').on(row.userId)],
 );
+
+/** Devices and networks from which the user has signed in, as hashes. */
+export const familiarClients = table(
+  'familiar_clients',
+  {
+    userId: text()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    hash: text().notNull(),
+    expiresAt: text().notNull(),
+  },
+  (row) => [primaryKey({ columns: [row.userId, row.hash] })],
+);
+
+export const accountCodes = table(
+  'account_codes',
+  {
+    hash: text().primaryKey(),
+    userId: text()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    purpose: text().$type<'confirmation' | 'reset'>().notNull(),
+    /** Null for a code from the command line, which proves nothing about an inbox. */
+    sentTo: text(),
+    expiresAt: text().notNull(),
+  },
+  (row) => [index('account_codes_by_user').on(row.userId)],
+);
+
+export const secondFactors = table('second_factors', {
+  userId: text()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  key: text().notNull(),
+  /** False until the authenticator app has given one right code. */
+  isOn: boolean().notNull(),
+  /** The session that gave the password for this key, and so may turn it on. */
+  begunInSession: text().notNull(),
+  /** The 30-second step of the last code accepted, so that no code works twice. */
+  lastStep: integer().notNull(),
+  recoveryHashes: json().$type<string[]>().notNull(),
+});
+
+/** A policy is in force while its row exists. */
+export const accountPolicies = table('account_policies', { name: text().$type<'staff-second-factor'>().primaryKey() });

@@ -2,64 +2,67 @@ import { randomUUID } from 'node:crypto';
 import type { User } from '@flipwright/core/accounts';
 import type { Session } from '@flipwright/core/api/auth';
 import { DAY_MS } from '@flipwright/core/calendar';
-import { and, eq, gt, sql } from 'drizzle-orm';
-import { jwtVerify, SignJWT } from 'jose';
-import { LRUCache } from 'lru-cache';
-import { prepared } from '../infra/database/prepared';
+import { and, desc, eq, ne, notInArray } from 'drizzle-orm';
+import { SignJWT } from 'jose';
+import type { Transaction } from '../infra/database/database';
 import { AppError } from '../infra/errors';
-import type { Authenticate } from '../infra/http/api';
-import type { SignedInContext } from '../infra/http/route';
+import type { PublicContext } from '../infra/http/route';
 import { secretKey } from '../infra/secrets';
 import type { Services } from '../infra/services';
-import { sessions, users } from './schema';
-import { userColumns } from './users';
+import { deviceName } from './device-name';
+import { sessions } from './schema';
 
-const SESSION_MS = 30 * DAY_MS;
-const SIGNING_KEY = 'session-signing';
+export const SESSION_IDLE_MS = 30 * DAY_MS;
+export const SIGNING_KEY = 'session-signing';
+const MAX_SESSIONS = 250;
 
-export async function startSession({ db, clock }: Services, user: User): Promise<Session> {
+/** The services, with the request's headers where there is a request. */
+type Caller = Services & Partial<Pick<PublicContext, 'header'>>;
+
+export interface OpenedSession {
+  id: string;
+  user: User;
+}
+
+export const sessionEnded = (): AppError => new AppError('unauthenticated', 'Your session has ended. Sign in again.');
+
+export async function openSession(
+  caller: Caller,
+  tx: Transaction,
+  user: User,
+  passedSecondFactor = false,
+): Promise<OpenedSession> {
   const id = randomUUID();
-  const token = await new SignJWT({ sid: id })
-    .setProtectedHeader({ alg: 'HS256' })
-    .sign(await secretKey(db, SIGNING_KEY));
-  const row = { id, userId: user.id, createdAt: clock.now(), expiresAt: clock.after(SESSION_MS) };
-  await db.transaction(async (tx) => void (await tx.insert(sessions).values(row)));
-  return { token, user };
-}
-
-export async function signOut({ db, sessionId }: SignedInContext): Promise<void> {
-  await db.transaction(async (tx) => void (await tx.delete(sessions).where(eq(sessions.id, sessionId))));
-}
-
-const selectSessionUser = prepared((db) =>
-  db
-    .select(userColumns)
+  const now = caller.clock.now();
+  const isTheirs = eq(sessions.userId, user.id);
+  const newest = tx
+    .select({ id: sessions.id })
     .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(
-      and(
-        eq(sessions.id, sql.placeholder('sessionId')),
-        gt(sessions.expiresAt, sql.placeholder('now')),
-        eq(users.isActive, true),
-      ),
-    ),
-);
+    .where(isTheirs)
+    .orderBy(desc(sessions.lastSeenAt))
+    .limit(MAX_SESSIONS - 1);
+  await tx.delete(sessions).where(and(isTheirs, notInArray(sessions.id, newest)));
+  await tx.insert(sessions).values({
+    id,
+    userId: user.id,
+    deviceName: deviceName(caller.header?.('user-agent')),
+    passedSecondFactor,
+    createdAt: now,
+    lastSeenAt: now,
+  });
+  return { id, user };
+}
 
-export async function createAuthenticator({ db, clock }: Services): Promise<Authenticate> {
+export async function withToken({ db }: Services, { id, user }: OpenedSession): Promise<Session> {
   const key = await secretKey(db, SIGNING_KEY);
-  // Only the signature's check is remembered. The session and the role are read on every request.
-  const verifiedSessionIds = new LRUCache<string, string>({ max: 10_000 });
+  return { token: await new SignJWT({ sid: id }).setProtectedHeader({ alg: 'HS256' }).sign(key), user };
+}
 
-  async function verify(token: string): Promise<string | undefined> {
-    const verified = await jwtVerify<{ sid: string }>(token, key, { algorithms: ['HS256'] }).catch(() => undefined);
-    if (verified) verifiedSessionIds.set(token, verified.payload.sid);
-    return verified?.payload.sid;
-  }
+/** For an account that was just made. The session opens nothing for a user who has a second factor. */
+export async function startSession(caller: Caller, user: User): Promise<Session> {
+  return withToken(caller, await caller.db.transaction((tx) => openSession(caller, tx, user)));
+}
 
-  return async (token) => {
-    const sessionId = verifiedSessionIds.get(token) ?? (await verify(token));
-    const [user] = sessionId ? await selectSessionUser(db.read, { sessionId, now: clock.now() }) : [];
-    if (!sessionId || !user) throw new AppError('unauthenticated', 'Your session has ended. Sign in again.');
-    return { user, sessionId };
-  };
+export async function endSessions(tx: Transaction, userId: string, keptSessionId = ''): Promise<void> {
+  await tx.delete(sessions).where(and(eq(sessions.userId, userId), ne(sessions.id, keptSessionId)));
 }

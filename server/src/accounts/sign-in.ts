@@ -1,48 +1,54 @@
 import type * as api from '@flipwright/core/api/auth';
 import type { ParsedInputOf } from '@flipwright/core/api/endpoint';
-import { eq } from 'drizzle-orm';
-import { MINUTE_MS } from '../infra/clock';
+import type { Transaction } from '../infra/database/database';
 import { AppError } from '../infra/errors';
 import type { PublicContext } from '../infra/http/route';
-import { forgive, spend, type RateLimit } from '../infra/throttle';
-import { hashPassword, isPassword } from './passwords';
-import { users } from './schema';
-import { startSession } from './sessions';
-import { createUser, userColumns } from './users';
+import { beginAttempt, judgeGuess, keepingMisses, refuseIfSpent, rememberClient } from './guesses';
+import { isPassword } from './passwords';
+import { checkSecondFactor } from './second-factor/check';
+import { openSession, withToken, type OpenedSession } from './sessions';
+import { findAccount, type Account } from './users';
 
-const TRIES_FROM_ADDRESS: RateLimit = { name: 'auth-address', max: 300, windowMs: 15 * MINUTE_MS };
-const TRIES_AT_ACCOUNT: RateLimit = { name: 'sign-in-account', max: 10, windowMs: 15 * MINUTE_MS };
+interface Claim {
+  deviceKey?: string;
+  secondFactorCode?: string;
+}
 
-export async function signUp(
+/** The one way into an account that exists, once its password or reset code has been found right. */
+export async function admit(
   context: PublicContext,
-  { password, ...profile }: ParsedInputOf<typeof api.signUp>,
-): Promise<api.Session> {
-  await context.db.transaction((tx) => spend(context, tx, TRIES_FROM_ADDRESS, context.clientAddress));
-  const passwordHash = await hashPassword(password);
-  return startSession(
-    context,
-    await context.db.transaction((tx) => createUser(context, tx, { ...profile, passwordHash })),
-  );
+  tx: Transaction,
+  { user, isActive }: Account,
+  claim: Claim,
+): Promise<OpenedSession | AppError> {
+  if (!isActive) return new AppError('forbidden', 'This account has been deactivated. Ask an administrator.');
+  const secondFactor = await checkSecondFactor(context, tx, user.id, claim.secondFactorCode);
+  if (secondFactor instanceof AppError) return secondFactor;
+  await rememberClient(context, tx, user.id, claim.deviceKey);
+  return openSession(context, tx, user, secondFactor === 'passed');
 }
 
 export async function signIn(
   context: PublicContext,
-  { email, password }: ParsedInputOf<typeof api.signIn>,
+  { email, password, ...claim }: ParsedInputOf<typeof api.signIn>,
 ): Promise<api.Session> {
-  // Counted per address and account together, so a stranger's guesses do not lock the member out.
-  const guesser = `${context.clientAddress} ${email}`;
-  await context.db.transaction(async (tx) => {
-    await spend(context, tx, TRIES_FROM_ADDRESS, context.clientAddress);
-    await spend(context, tx, TRIES_AT_ACCOUNT, guesser);
+  const checked = await findAccount(context.db.read, 'email', email);
+  const allowances = await beginAttempt(context, checked?.user.id, claim.deviceKey);
+  if (!checked) throw new AppError('unknown_email', 'No account has that email.');
+  await refuseIfSpent(context, context.db.read, allowances);
+  const matches = await isPassword(checked.passwordHash, password);
+  const session = await keepingMisses(context, async (tx) => {
+    // The password may have been changed while it was being hashed.
+    const account = await findAccount(tx, 'email', email);
+    const isRight = await judgeGuess(
+      context,
+      tx,
+      allowances,
+      matches && account?.passwordHash === checked.passwordHash,
+    );
+    return account && isRight
+      ? admit(context, tx, account, claim)
+      : new AppError('wrong_credentials', 'That password is not right.');
   });
-  const [account] = await context.db.read
-    .select({ user: userColumns, passwordHash: users.passwordHash, isActive: users.isActive })
-    .from(users)
-    .where(eq(users.email, email));
-  if (!account) throw new AppError('unknown_email', 'No account has that email.');
-  if (!(await isPassword(account.passwordHash, password)))
-    throw new AppError('wrong_credentials', 'That password is not right.');
-  if (!account.isActive) throw new AppError('forbidden', 'This account has been deactivated. Ask an administrator.');
-  await context.db.transaction((tx) => forgive(tx, TRIES_AT_ACCOUNT, guesser));
-  return startSession(context, account.user);
+  return withToken(context, session);
 }

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { User } from '@flipwright/core/accounts';
-import type { Transaction } from '../infra/database/database';
-import { AppError } from '../infra/errors';
+import { eq } from 'drizzle-orm';
+import type { Reader, Transaction } from '../infra/database/database';
+import { AppError, found } from '../infra/errors';
 import type { Services } from '../infra/services';
 import { users } from './schema';
 
@@ -29,4 +30,27 @@ export async function createUser({ clock }: Services, tx: Transaction, account: 
     .returning(userColumns);
   if (!user) throw new AppError('conflict', 'That email already has an account. Sign in instead.');
   return user;
+}
+
+export interface Account {
+  user: User;
+  passwordHash: string;
+  isActive: boolean;
+}
+
+export async function findAccount(reader: Reader, by: 'id' | 'email', value: string): Promise<Account | undefined> {
+  const [account] = await reader
+    .select({ user: userColumns, passwordHash: users.passwordHash, isActive: users.isActive })
+    .from(users)
+    .where(eq(users[by], value));
+  return account;
+}
+
+export async function updateUser(
+  tx: Transaction,
+  id: string,
+  changes: Partial<typeof users.$inferInsert>,
+): Promise<User> {
+  const [user] = await tx.update(users).set(changes).where(eq(users.id, id)).returning(userColumns);
+  return found(user, 'account');
 }
