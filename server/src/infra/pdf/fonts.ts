@@ -12,21 +12,20 @@ const FONT_FILES = {
 };
 export type FontName = keyof typeof FONT_FILES;
 
-const loaded = new Map<FontName, { bytes: Buffer; font: Font }>();
+const loaded = new Map<FontName, Font>();
 
-export function loadFont(name: FontName): { bytes: Buffer; font: Font } {
-  let entry = loaded.get(name);
-  if (!entry) {
-    const bytes = readFileSync(createRequire(import.meta.url).resolve(FONT_FILES[name]));
-    loaded.set(name, (entry = { bytes, font: create(bytes) as Font }));
-  }
-  return entry;
+/** Shared by all documents, as reading a font's tables again would double the time that each takes. */
+export function loadFont(name: FontName): Font {
+  let font = loaded.get(name);
+  if (!font)
+    loaded.set(name, (font = create(readFileSync(createRequire(import.meta.url).resolve(FONT_FILES[name]))) as Font));
+  return font;
 }
 
 /** The first font that can draw a letter together with its accents. */
 export function fontFor(letter: string, typeface: Typeface): FontName | undefined {
   const codePoints = Array.from(letter, (character) => character.codePointAt(0) ?? 0);
   return ([typeface, 'sans', 'anyScript'] as const).find((name) =>
-    codePoints.every((codePoint) => loadFont(name).font.hasGlyphForCodePoint(codePoint)),
+    codePoints.every((codePoint) => loadFont(name).hasGlyphForCodePoint(codePoint)),
   );
 }

@@ -39,8 +39,6 @@ function runsOf(text: string, { typeface }: TextStyle): Run[] {
 
 /** pdfkit draws a string in one font, and leaves a blank for a letter that the font lacks. This picks a font for each. */
 export class Typesetter {
-  private readonly registered = new Set<FontName>();
-
   constructor(private readonly doc: PDFKit.PDFDocument) {}
 
   /** Breaks at spaces, and inside a word only when it is longer than a line. */
@@ -83,8 +81,7 @@ export class Typesetter {
   }
 
   private select({ font }: Run, { size }: TextStyle): PDFKit.PDFDocument {
-    if (!this.registered.has(font)) this.doc.registerFont(font, loadFont(font).bytes);
-    this.registered.add(font);
-    return this.doc.font(font).fontSize(size);
+    // pdfkit takes an opened font, which its published types do not say.
+    return this.doc.font(loadFont(font) as never).fontSize(size);
   }
 }
