@@ -3,6 +3,7 @@ export * from './application';
 export * from './decline';
 export * from './documents';
 export * from './eligibility';
+export * from './from-deal';
 export * from './lender';
 export * from './needs';
 export * from './product';

@@ -30,3 +30,8 @@ export type LoanRatios = z.infer<typeof loanRatiosSchema>;
 export function loanRatios(loanAmount: number, { purchasePrice, rehabTotal, arv }: ProjectFigures): LoanRatios {
   return { loanToCostPct: (loanAmount * 100) / (purchasePrice + rehabTotal), loanToArvPct: (loanAmount * 100) / arv };
 }
+
+/** Null until the answers hold every figure that eligibility needs. */
+export function scenarioOf(answers: Partial<Record<keyof Scenario, unknown>>): Scenario | null {
+  return scenarioSchema.safeParse(answers).data ?? null;
+}

@@ -3,20 +3,13 @@ import { calendarDateSchema } from '../calendar';
 import { arvFromComps, compSchema, rankComps } from '../comps';
 import { allComps, analyzeWorksheet, type Worksheet } from '../deals';
 import { subjectSchema } from '../properties';
+import { opinionSchema, type Opinion } from '../valuation';
 
 export const VALUATION_RIGHT =
   'You have the right to a copy of every valuation of the home that is used for this application, at no cost, even if the loan does not close.';
 
 /** Of each group: included and excluded. */
 export const MAX_LISTED_COMPS = 100;
-
-const rangeSchema = z.object({ value: z.number(), low: z.number(), high: z.number() });
-export const independentEstimateSchema = z.object({
-  asOf: calendarDateSchema,
-  asIs: rangeSchema,
-  renovated: rangeSchema.nullable(),
-});
-export type IndependentEstimate = z.infer<typeof independentEstimateSchema>;
 
 /** The value evidence of the deal, frozen when the application is submitted. */
 export const loanValuationSchema = z.object({
@@ -33,8 +26,8 @@ export const loanValuationSchema = z.object({
   typedCount: z.int(),
   /** Best first, up to MAX_LISTED_COMPS included and as many excluded. */
   comps: z.array(compSchema.extend({ included: z.boolean(), isBest: z.boolean() })),
-  /** The server's own, which no choice of comps affects. */
-  estimate: independentEstimateSchema.nullable(),
+  /** The independent estimate, from shared data alone: nothing that the borrower chose or imported affects it. */
+  opinion: opinionSchema.nullable(),
 });
 export type LoanValuation = z.infer<typeof loanValuationSchema>;
 
@@ -42,7 +35,7 @@ export function restsOnSample({ subject, compSet }: Worksheet): boolean {
   return subject.isSample || compSet.isSample;
 }
 
-export function summarizeValuation(worksheet: Worksheet, estimate: IndependentEstimate | null): LoanValuation {
+export function summarizeValuation(worksheet: Worksheet, opinion: Opinion | null): LoanValuation {
   const { subject, compSet, typedComps } = worksheet;
   const ranked = rankComps(allComps(worksheet), worksheet.excludedCompIds);
   const included = ranked.filter((comp) => comp.included);
@@ -58,6 +51,6 @@ export function summarizeValuation(worksheet: Worksheet, estimate: IndependentEs
     excludedCount: excluded.length,
     typedCount: typedComps.length,
     comps: [...included.slice(0, MAX_LISTED_COMPS), ...excluded.slice(0, MAX_LISTED_COMPS)],
-    estimate,
+    opinion,
   };
 }

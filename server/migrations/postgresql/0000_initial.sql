@@ -203,6 +203,149 @@ CREATE TABLE "throttles" (
 	"resets_at" text COLLATE "C" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "application_conditions" (
+	"application_id" text COLLATE "C" NOT NULL,
+	"id" text COLLATE "C" NOT NULL,
+	"text" text COLLATE "C" NOT NULL,
+	"document_kind" text COLLATE "C",
+	"state" text COLLATE "C" NOT NULL,
+	"created_at" text COLLATE "C" NOT NULL,
+	CONSTRAINT "application_conditions_application_id_id_pk" PRIMARY KEY("application_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "application_documents" (
+	"application_id" text COLLATE "C" NOT NULL,
+	"id" text COLLATE "C" NOT NULL,
+	"kind" text COLLATE "C" NOT NULL,
+	"file_key" text COLLATE "C" NOT NULL,
+	"file_name" text COLLATE "C" NOT NULL,
+	"content_type" text COLLATE "C" NOT NULL,
+	"byte_count" bigint NOT NULL,
+	"side" text COLLATE "C" NOT NULL,
+	"uploaded_at" text COLLATE "C" NOT NULL,
+	CONSTRAINT "application_documents_application_id_id_pk" PRIMARY KEY("application_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "application_events" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"application_id" text COLLATE "C" NOT NULL,
+	"kind" text COLLATE "C" NOT NULL,
+	"status" text COLLATE "C" NOT NULL,
+	"person_id" text COLLATE "C",
+	"at" text COLLATE "C" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "application_messages" (
+	"application_id" text COLLATE "C" NOT NULL,
+	"id" text COLLATE "C" NOT NULL,
+	"number" bigint NOT NULL,
+	"side" text COLLATE "C" NOT NULL,
+	"sender_id" text COLLATE "C",
+	"body" text COLLATE "C" NOT NULL,
+	"sent_at" text COLLATE "C" NOT NULL,
+	CONSTRAINT "application_messages_application_id_id_pk" PRIMARY KEY("application_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "application_notes" (
+	"application_id" text COLLATE "C" NOT NULL,
+	"id" text COLLATE "C" NOT NULL,
+	"author_id" text COLLATE "C",
+	"body" text COLLATE "C" NOT NULL,
+	"written_at" text COLLATE "C" NOT NULL,
+	CONSTRAINT "application_notes_application_id_id_pk" PRIMARY KEY("application_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "application_snapshots" (
+	"application_id" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"valuation" text NOT NULL,
+	"worksheet" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "application_terms" (
+	"application_id" text COLLATE "C" NOT NULL,
+	"id" text COLLATE "C" NOT NULL,
+	"version" bigint NOT NULL,
+	"product_id" text COLLATE "C",
+	"product_name" text COLLATE "C",
+	"loan_amount" bigint NOT NULL,
+	"rate_pct" double precision NOT NULL,
+	"points" double precision NOT NULL,
+	"fees" bigint NOT NULL,
+	"term_months" bigint NOT NULL,
+	"note" text COLLATE "C" NOT NULL,
+	"is_sample" boolean NOT NULL,
+	"issued_at" text COLLATE "C" NOT NULL,
+	"valid_through" text COLLATE "C" NOT NULL,
+	CONSTRAINT "application_terms_application_id_id_pk" PRIMARY KEY("application_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "application_words" (
+	"application_id" text COLLATE "C" NOT NULL,
+	"word" text COLLATE "C" NOT NULL,
+	CONSTRAINT "application_words_application_id_word_pk" PRIMARY KEY("application_id","word")
+);
+--> statement-breakpoint
+CREATE TABLE "applications" (
+	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"reference" text COLLATE "C" NOT NULL,
+	"user_id" text COLLATE "C",
+	"deal_id" text COLLATE "C",
+	"expert_id" text COLLATE "C",
+	"kind" text COLLATE "C" NOT NULL,
+	"status" text COLLATE "C" NOT NULL,
+	"borrower_name" text COLLATE "C" NOT NULL,
+	"address" text COLLATE "C" NOT NULL,
+	"loan_amount" bigint,
+	"closing_date" text COLLATE "C" NOT NULL,
+	"is_sample_home" boolean NOT NULL,
+	"is_sample_product" boolean DEFAULT false NOT NULL,
+	"borrower_unread" bigint DEFAULT 0 NOT NULL,
+	"staff_unread" bigint DEFAULT 0 NOT NULL,
+	"created_at" text COLLATE "C" NOT NULL,
+	"submitted_at" text COLLATE "C",
+	"updated_at" text COLLATE "C" NOT NULL,
+	"closed_at" text COLLATE "C",
+	"answers" text NOT NULL,
+	"consent" text,
+	"pricing" text,
+	"decline" text,
+	CONSTRAINT "applications_status" CHECK (status in ('draft', 'submitted', 'in_review', 'pre_approved', 'conditionally_approved', 'funded', 'declined', 'withdrawn')),
+	CONSTRAINT "applications_submitted" CHECK ((status = 'draft') = (submitted_at is null)),
+	CONSTRAINT "applications_not_own_file" CHECK (expert_id <> user_id),
+	CONSTRAINT "applications_decline_on_record" CHECK (status <> 'declined' or decline is not null),
+	CONSTRAINT "applications_kept_only_when_closed" CHECK (user_id is not null or closed_at is not null)
+);
+--> statement-breakpoint
+CREATE TABLE "expert_turns" (
+	"expert_id" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"turn" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "lender_details" (
+	"id" bigint PRIMARY KEY NOT NULL,
+	"details" text NOT NULL,
+	CONSTRAINT "lender_details_single" CHECK (id = 1)
+);
+--> statement-breakpoint
+CREATE TABLE "loan_products" (
+	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"version" bigint NOT NULL,
+	"name" text COLLATE "C" NOT NULL,
+	"max_ltc_pct" double precision NOT NULL,
+	"max_arv_pct" double precision NOT NULL,
+	"rate_pct" double precision NOT NULL,
+	"points" double precision NOT NULL,
+	"fixed_fees" bigint NOT NULL,
+	"min_flips" bigint NOT NULL,
+	"min_credit_band" text COLLATE "C" NOT NULL,
+	"term_months" bigint NOT NULL,
+	"min_loan" bigint NOT NULL,
+	"max_loan" bigint,
+	"states" text NOT NULL,
+	"active" boolean NOT NULL,
+	"is_sample" boolean NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "address_terms" (
 	"id" bigserial PRIMARY KEY NOT NULL,
 	"dataset_id" bigint NOT NULL,
@@ -316,6 +459,21 @@ ALTER TABLE "deal_worksheets" ADD CONSTRAINT "deal_worksheets_deal_id_deals_id_f
 ALTER TABLE "deals" ADD CONSTRAINT "deals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "member_assumptions" ADD CONSTRAINT "member_assumptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rehab_templates" ADD CONSTRAINT "rehab_templates_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "application_conditions" ADD CONSTRAINT "application_conditions_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "application_documents" ADD CONSTRAINT "application_documents_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "application_events" ADD CONSTRAINT "application_events_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "application_events" ADD CONSTRAINT "application_events_person_id_users_id_fk" FOREIGN KEY ("person_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "application_messages" ADD CONSTRAINT "application_messages_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "application_messages" ADD CONSTRAINT "application_messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "application_notes" ADD CONSTRAINT "application_notes_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "application_notes" ADD CONSTRAINT "application_notes_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "application_snapshots" ADD CONSTRAINT "application_snapshots_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "application_terms" ADD CONSTRAINT "application_terms_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "application_words" ADD CONSTRAINT "application_words_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_deal_id_deals_id_fk" FOREIGN KEY ("deal_id") REFERENCES "public"."deals"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_expert_id_users_id_fk" FOREIGN KEY ("expert_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expert_turns" ADD CONSTRAINT "expert_turns_expert_id_users_id_fk" FOREIGN KEY ("expert_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "datasets" ADD CONSTRAINT "datasets_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "account_codes_by_user" ON "account_codes" USING btree ("user_id");--> statement-breakpoint
@@ -335,6 +493,22 @@ CREATE INDEX "audit_log_by_action" ON "audit_log" USING btree ("action","id");--
 CREATE INDEX "jobs_by_due" ON "jobs" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "outbox_by_user" ON "outbox" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "throttles_by_reset" ON "throttles" USING btree ("resets_at");--> statement-breakpoint
+CREATE INDEX "events_by_application" ON "application_events" USING btree ("application_id");--> statement-breakpoint
+CREATE INDEX "events_by_person" ON "application_events" USING btree ("person_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_by_number" ON "application_messages" USING btree ("application_id","number");--> statement-breakpoint
+CREATE INDEX "messages_by_sender" ON "application_messages" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "notes_by_author" ON "application_notes" USING btree ("author_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "terms_by_version" ON "application_terms" USING btree ("application_id","version");--> statement-breakpoint
+CREATE INDEX "application_words_by_word" ON "application_words" USING btree ("word","application_id");--> statement-breakpoint
+CREATE INDEX "applications_by_user" ON "applications" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "applications_by_deal" ON "applications" USING btree ("deal_id");--> statement-breakpoint
+CREATE INDEX "applications_by_closed" ON "applications" USING btree ("closed_at");--> statement-breakpoint
+CREATE INDEX "queue_by_age" ON "applications" USING btree ("status","submitted_at","id");--> statement-breakpoint
+CREATE INDEX "queue_by_closing" ON "applications" USING btree ("status","closing_date","id");--> statement-breakpoint
+CREATE INDEX "expert_queue_by_age" ON "applications" USING btree ("expert_id","status","submitted_at","id");--> statement-breakpoint
+CREATE INDEX "expert_queue_by_closing" ON "applications" USING btree ("expert_id","status","closing_date","id");--> statement-breakpoint
+CREATE INDEX "queue_unread" ON "applications" USING btree ("status","submitted_at","id") WHERE staff_unread > 0;--> statement-breakpoint
+CREATE INDEX "expert_queue_unread" ON "applications" USING btree ("expert_id","status","submitted_at","id") WHERE staff_unread > 0;--> statement-breakpoint
 CREATE INDEX "address_terms_by_term" ON "address_terms" USING btree ("term","key_prefix","dataset_id");--> statement-breakpoint
 CREATE INDEX "address_terms_by_dataset" ON "address_terms" USING btree ("dataset_id");--> statement-breakpoint
 CREATE INDEX "cell_counts_by_dataset" ON "cell_counts" USING btree ("dataset_id");--> statement-breakpoint

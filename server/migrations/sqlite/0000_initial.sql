@@ -239,6 +239,180 @@ CREATE TABLE `throttles` (
 );
 --> statement-breakpoint
 CREATE INDEX `throttles_by_reset` ON `throttles` (`resets_at`);--> statement-breakpoint
+CREATE TABLE `application_conditions` (
+	`application_id` text NOT NULL,
+	`id` text NOT NULL,
+	`text` text NOT NULL,
+	`document_kind` text,
+	`state` text NOT NULL,
+	`created_at` text NOT NULL,
+	PRIMARY KEY(`application_id`, `id`),
+	FOREIGN KEY (`application_id`) REFERENCES `applications`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `application_documents` (
+	`application_id` text NOT NULL,
+	`id` text NOT NULL,
+	`kind` text NOT NULL,
+	`file_key` text NOT NULL,
+	`file_name` text NOT NULL,
+	`content_type` text NOT NULL,
+	`byte_count` integer NOT NULL,
+	`side` text NOT NULL,
+	`uploaded_at` text NOT NULL,
+	PRIMARY KEY(`application_id`, `id`),
+	FOREIGN KEY (`application_id`) REFERENCES `applications`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `application_events` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`application_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`status` text NOT NULL,
+	`person_id` text,
+	`at` text NOT NULL,
+	FOREIGN KEY (`application_id`) REFERENCES `applications`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`person_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `events_by_application` ON `application_events` (`application_id`);--> statement-breakpoint
+CREATE INDEX `events_by_person` ON `application_events` (`person_id`);--> statement-breakpoint
+CREATE TABLE `application_messages` (
+	`application_id` text NOT NULL,
+	`id` text NOT NULL,
+	`number` integer NOT NULL,
+	`side` text NOT NULL,
+	`sender_id` text,
+	`body` text NOT NULL,
+	`sent_at` text NOT NULL,
+	PRIMARY KEY(`application_id`, `id`),
+	FOREIGN KEY (`application_id`) REFERENCES `applications`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`sender_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `messages_by_number` ON `application_messages` (`application_id`,`number`);--> statement-breakpoint
+CREATE INDEX `messages_by_sender` ON `application_messages` (`sender_id`);--> statement-breakpoint
+CREATE TABLE `application_notes` (
+	`application_id` text NOT NULL,
+	`id` text NOT NULL,
+	`author_id` text,
+	`body` text NOT NULL,
+	`written_at` text NOT NULL,
+	PRIMARY KEY(`application_id`, `id`),
+	FOREIGN KEY (`application_id`) REFERENCES `applications`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`author_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `notes_by_author` ON `application_notes` (`author_id`);--> statement-breakpoint
+CREATE TABLE `application_snapshots` (
+	`application_id` text PRIMARY KEY NOT NULL,
+	`valuation` text NOT NULL,
+	`worksheet` text NOT NULL,
+	FOREIGN KEY (`application_id`) REFERENCES `applications`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `application_terms` (
+	`application_id` text NOT NULL,
+	`id` text NOT NULL,
+	`version` integer NOT NULL,
+	`product_id` text,
+	`product_name` text,
+	`loan_amount` integer NOT NULL,
+	`rate_pct` real NOT NULL,
+	`points` real NOT NULL,
+	`fees` integer NOT NULL,
+	`term_months` integer NOT NULL,
+	`note` text NOT NULL,
+	`is_sample` integer NOT NULL,
+	`issued_at` text NOT NULL,
+	`valid_through` text NOT NULL,
+	PRIMARY KEY(`application_id`, `id`),
+	FOREIGN KEY (`application_id`) REFERENCES `applications`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `terms_by_version` ON `application_terms` (`application_id`,`version`);--> statement-breakpoint
+CREATE TABLE `application_words` (
+	`application_id` text NOT NULL,
+	`word` text NOT NULL,
+	PRIMARY KEY(`application_id`, `word`),
+	FOREIGN KEY (`application_id`) REFERENCES `applications`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `application_words_by_word` ON `application_words` (`word`,`application_id`);--> statement-breakpoint
+CREATE TABLE `applications` (
+	`id` text PRIMARY KEY NOT NULL,
+	`reference` text NOT NULL,
+	`user_id` text,
+	`deal_id` text,
+	`expert_id` text,
+	`kind` text NOT NULL,
+	`status` text NOT NULL,
+	`borrower_name` text NOT NULL,
+	`address` text NOT NULL,
+	`loan_amount` integer,
+	`closing_date` text NOT NULL,
+	`is_sample_home` integer NOT NULL,
+	`is_sample_product` integer DEFAULT false NOT NULL,
+	`borrower_unread` integer DEFAULT 0 NOT NULL,
+	`staff_unread` integer DEFAULT 0 NOT NULL,
+	`created_at` text NOT NULL,
+	`submitted_at` text,
+	`updated_at` text NOT NULL,
+	`closed_at` text,
+	`answers` text NOT NULL,
+	`consent` text,
+	`pricing` text,
+	`decline` text,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`deal_id`) REFERENCES `deals`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`expert_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE set null,
+	CONSTRAINT "applications_status" CHECK(status in ('draft', 'submitted', 'in_review', 'pre_approved', 'conditionally_approved', 'funded', 'declined', 'withdrawn')),
+	CONSTRAINT "applications_submitted" CHECK((status = 'draft') = (submitted_at is null)),
+	CONSTRAINT "applications_not_own_file" CHECK(expert_id <> user_id),
+	CONSTRAINT "applications_decline_on_record" CHECK(status <> 'declined' or decline is not null),
+	CONSTRAINT "applications_kept_only_when_closed" CHECK(user_id is not null or closed_at is not null)
+);
+--> statement-breakpoint
+CREATE INDEX `applications_by_user` ON `applications` (`user_id`);--> statement-breakpoint
+CREATE INDEX `applications_by_deal` ON `applications` (`deal_id`);--> statement-breakpoint
+CREATE INDEX `applications_by_closed` ON `applications` (`closed_at`);--> statement-breakpoint
+CREATE INDEX `queue_by_age` ON `applications` (`status`,`submitted_at`,`id`);--> statement-breakpoint
+CREATE INDEX `queue_by_closing` ON `applications` (`status`,`closing_date`,`id`);--> statement-breakpoint
+CREATE INDEX `expert_queue_by_age` ON `applications` (`expert_id`,`status`,`submitted_at`,`id`);--> statement-breakpoint
+CREATE INDEX `expert_queue_by_closing` ON `applications` (`expert_id`,`status`,`closing_date`,`id`);--> statement-breakpoint
+CREATE INDEX `queue_unread` ON `applications` (`status`,`submitted_at`,`id`) WHERE staff_unread > 0;--> statement-breakpoint
+CREATE INDEX `expert_queue_unread` ON `applications` (`expert_id`,`status`,`submitted_at`,`id`) WHERE staff_unread > 0;--> statement-breakpoint
+CREATE TABLE `expert_turns` (
+	`expert_id` text PRIMARY KEY NOT NULL,
+	`turn` integer NOT NULL,
+	FOREIGN KEY (`expert_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `lender_details` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`details` text NOT NULL,
+	CONSTRAINT "lender_details_single" CHECK(id = 1)
+);
+--> statement-breakpoint
+CREATE TABLE `loan_products` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` integer NOT NULL,
+	`name` text NOT NULL,
+	`max_ltc_pct` real NOT NULL,
+	`max_arv_pct` real NOT NULL,
+	`rate_pct` real NOT NULL,
+	`points` real NOT NULL,
+	`fixed_fees` integer NOT NULL,
+	`min_flips` integer NOT NULL,
+	`min_credit_band` text NOT NULL,
+	`term_months` integer NOT NULL,
+	`min_loan` integer NOT NULL,
+	`max_loan` integer,
+	`states` text NOT NULL,
+	`active` integer NOT NULL,
+	`is_sample` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `address_terms` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`dataset_id` integer NOT NULL,

@@ -1,0 +1,133 @@
+import { isStaff } from '@flipwright/core/accounts';
+import type { ParsedInputOf } from '@flipwright/core/api/endpoint';
+import type * as api from '@flipwright/core/api/loan-staff';
+import { isOpen, OPEN_STATUSES } from '@flipwright/core/loans';
+import { and, eq, inArray, isNull, max } from 'drizzle-orm';
+import { users } from '../accounts/schema';
+import { audit } from '../infra/audit';
+import type { Reader, Transaction } from '../infra/database/database';
+import { AppError, invalidField } from '../infra/errors';
+import type { UserContext } from '../infra/http/route';
+import type { Services } from '../infra/services';
+import { asStaff } from './access';
+import { NOTICES, statusNotice, tell } from './mail';
+import { readLoanFile } from './read';
+import { addEvent, recordMove, updateApplication } from './record';
+import { applications, expertTurns, type ApplicationRow } from './schema';
+
+export const hasOpenStatus = inArray(applications.status, OPEN_STATUSES);
+
+export interface Workload {
+  id: string;
+  name: string;
+  role: typeof users.$inferSelect.role;
+  openCount: number;
+  turn: number | null;
+}
+
+/** Every active expert and admin. */
+export function readWorkloads(db: Reader): Promise<Workload[]> {
+  const openCount = db.$count(applications, and(eq(applications.expertId, users.id), hasOpenStatus));
+  return db
+    .select({ id: users.id, name: users.name, role: users.role, openCount, turn: expertTurns.turn })
+    .from(users)
+    .leftJoin(expertTurns, eq(expertTurns.expertId, users.id))
+    .where(and(inArray(users.role, ['expert', 'admin']), eq(users.isActive, true)))
+    .orderBy(users.name, users.id);
+}
+
+async function takeTurn(tx: Transaction, expertId: string): Promise<number> {
+  const [last] = await tx.select({ turn: max(expertTurns.turn) }).from(expertTurns);
+  const turn = Number(last?.turn ?? 0) + 1;
+  await tx
+    .insert(expertTurns)
+    .values({ expertId, turn })
+    .onConflictDoUpdate({ target: expertTurns.expertId, set: { turn } });
+  return turn;
+}
+
+async function handOver(
+  services: Services,
+  tx: Transaction,
+  row: ApplicationRow,
+  expert: Workload | undefined,
+  actorId: string | null,
+): Promise<ApplicationRow> {
+  const expertId = expert?.id ?? null;
+  let assigned = await updateApplication(services, tx, row, { expertId });
+  if (expertId !== row.expertId) {
+    const details = { from: row.expertId, to: expertId };
+    await audit(services, tx, { actorId, action: 'application.assigned', subjectId: row.id, details });
+  }
+  if (!expert) {
+    await tell(services, tx, assigned, 'staff', NOTICES.unassigned);
+    return assigned;
+  }
+  expert.openCount++;
+  expert.turn = await takeTurn(tx, expert.id);
+  if (row.status === 'submitted')
+    assigned = await recordMove(services, tx, assigned, { status: 'in_review', actorId, personId: expert.id });
+  else await addEvent(services, tx, assigned, 'assigned', expert.id);
+  if (actorId !== expert.id) await tell(services, tx, assigned, 'staff', NOTICES.assigned);
+  return assigned;
+}
+
+/** The expert with the fewest open applications, and of those the one assigned least recently. */
+function nextExpert(workloads: Workload[], { userId }: ApplicationRow): Workload | undefined {
+  return workloads
+    .filter(({ id, role }) => role === 'expert' && id !== userId)
+    .sort((a, b) => a.openCount - b.openCount || (a.turn ?? 0) - (b.turn ?? 0))[0];
+}
+
+export async function assignNew(services: Services, tx: Transaction, row: ApplicationRow): Promise<ApplicationRow> {
+  return handOver(services, tx, row, nextExpert(await readWorkloads(tx), row), null);
+}
+
+async function reassign(...[services, tx, row, expert, actorId]: Parameters<typeof handOver>): Promise<ApplicationRow> {
+  const assigned = await handOver(services, tx, row, expert, actorId);
+  const notice = assigned.status === row.status ? NOTICES.newExpert : statusNotice(assigned);
+  if (expert) await tell(services, tx, assigned, 'borrower', notice);
+  return assigned;
+}
+
+function openApplicationsOf(tx: Transaction, expertId: string | null): Promise<ApplicationRow[]> {
+  const isTheirs = expertId === null ? isNull(applications.expertId) : eq(applications.expertId, expertId);
+  return tx.select().from(applications).where(and(isTheirs, hasOpenStatus)).orderBy(applications.submittedAt);
+}
+
+/** Shares out the open applications of someone who is leaving. Those that nobody can take wait. */
+export async function releaseApplications(services: Services, tx: Transaction, leaverId: string): Promise<void> {
+  const rows = await openApplicationsOf(tx, leaverId);
+  if (rows.length === 0) return;
+  const others = (await readWorkloads(tx)).filter(({ id }) => id !== leaverId);
+  for (const row of rows) await reassign(services, tx, row, nextExpert(others, row), null);
+}
+
+export async function followStaffChange(
+  services: Services,
+  tx: Transaction,
+  { userId }: { userId: string },
+): Promise<void> {
+  const [person] = await tx.select().from(users).where(eq(users.id, userId));
+  if (!person?.isActive || !isStaff(person.role)) return releaseApplications(services, tx, userId);
+  const workloads = await readWorkloads(tx);
+  for (const row of await openApplicationsOf(tx, null)) {
+    const expert = nextExpert(workloads, row);
+    if (expert) await reassign(services, tx, row, expert, null);
+  }
+}
+
+export function assignApplication(
+  context: UserContext,
+  { id, expertId }: ParsedInputOf<typeof api.assignApplication>,
+): Promise<api.LoanFile> {
+  return context.db.transaction(async (tx) => {
+    const row = await asStaff(tx, context.user, id);
+    if (row.expertId === expertId) return readLoanFile(context, tx, row);
+    if (!isOpen(row.status)) throw new AppError('conflict', 'Only an open application can be assigned.');
+    if (expertId === row.userId) throw invalidField('expertId', 'Nobody can handle their own application.');
+    const expert = (await readWorkloads(tx)).find((person) => person.id === expertId);
+    if (!expert) throw invalidField('expertId', 'Choose an active expert or admin.');
+    return readLoanFile(context, tx, await reassign(context, tx, row, expert, context.user.id));
+  });
+}

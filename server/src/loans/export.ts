@@ -1,0 +1,24 @@
+import { eq } from 'drizzle-orm';
+import type { Services } from '../infra/services';
+import { readMessages } from './messages';
+import { readApplication } from './read';
+import { applications, applicationSnapshots } from './schema';
+
+/** All that the borrower can see in the app, which leaves out the staff's private notes. */
+export async function exportApplications(services: Services, userId: string): Promise<Record<string, unknown>> {
+  const db = services.db.read;
+  const exported = [];
+  for (const row of await db.select().from(applications).where(eq(applications.userId, userId))) {
+    const [snapshot] = await db
+      .select()
+      .from(applicationSnapshots)
+      .where(eq(applicationSnapshots.applicationId, row.id));
+    exported.push({
+      ...(await readApplication(services, db, row, 'borrower')),
+      messages: await readMessages(db, row),
+      submittedDeal: snapshot?.worksheet ?? null,
+      valuation: snapshot?.valuation ?? null,
+    });
+  }
+  return { applications: exported };
+}

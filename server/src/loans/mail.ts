@@ -1,0 +1,76 @@
+import type { NotificationTopic } from '@flipwright/core/accounts';
+import { STATUS_LABELS, VALUATION_RIGHT, type Side } from '@flipwright/core/loans';
+import { and, eq } from 'drizzle-orm';
+import { notify } from '../accounts/notify';
+import { users } from '../accounts/schema';
+import type { Transaction } from '../infra/database/database';
+import type { Services } from '../infra/services';
+import { publicLink } from '../infra/settings';
+import type { ApplicationRow } from './schema';
+
+/** It names an application by its reference alone: never a message's text, an amount or a home. */
+export interface Notice {
+  subject: string;
+  paragraphs: string[];
+  /** Null for a notice that the law requires, which cannot be muted. */
+  topic: NotificationTopic | null;
+}
+
+async function recipients(tx: Transaction, { userId, expertId }: ApplicationRow, side: Side): Promise<string[]> {
+  if (side === 'borrower') return userId ? [userId] : [];
+  if (expertId) return [expertId];
+  const admins = await tx
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.role, 'admin'), eq(users.isActive, true)));
+  return admins.map(({ id }) => id).filter((id) => id !== userId);
+}
+
+/** The staff's side is the assigned expert, or the admins while there is none. */
+export async function tell(
+  services: Services,
+  tx: Transaction,
+  row: ApplicationRow,
+  side: Side,
+  { subject, paragraphs, topic }: Notice,
+): Promise<void> {
+  const path = side === 'borrower' ? `/application/${row.id}` : `/staff/queue?id=${row.id}`;
+  const action = { label: 'Open the application', url: publicLink(services.settings, path) };
+  const letter = { subject: `${subject} (${row.reference})`, paragraphs, action };
+  for (const userId of await recipients(tx, row, side)) await notify(services, tx, userId, topic, letter);
+}
+
+const update = (subject: string, ...paragraphs: string[]): Notice => ({ subject, paragraphs, topic: 'loanStatus' });
+
+export function receiptNotice({ status }: ApplicationRow): Notice {
+  const next = status === 'submitted' ? 'A lending expert will be assigned to it.' : 'It is now in review.';
+  const paragraphs = [`We have your application. ${next}`, `${VALUATION_RIGHT} You can download it in the app.`];
+  return { subject: 'We have your application', paragraphs, topic: null };
+}
+
+export function statusNotice({ status }: ApplicationRow): Notice {
+  if (status === 'declined') {
+    const paragraphs = [
+      'A decision has been made. Sign in to read the notice, and to get the valuation that was used.',
+    ];
+    return { subject: 'A decision on your application', paragraphs, topic: null };
+  }
+  const label = STATUS_LABELS[status].toLowerCase();
+  return update(`Your application is ${label}`, `Your application is now ${label}. Sign in to see the details.`);
+}
+
+export const NOTICES = {
+  newExpert: update('You have a new lending expert', 'Someone new is looking after your application.'),
+  newTerms: update('You have new terms', 'Your lending expert has issued new terms. Sign in to read them.'),
+  newCondition: update('Your application needs something', 'Sign in to see what your lending expert has asked for.'),
+  assigned: update('An application was assigned to you', 'It is waiting in your queue.'),
+  withdrawn: update('An application was withdrawn', 'The borrower has withdrawn it.'),
+  unassigned: {
+    ...update(
+      'An application is waiting for an expert',
+      'No active expert can take it. Invite one, or take it yourself.',
+    ),
+    topic: null,
+  },
+  newMessage: { ...update('You have a new message', 'Sign in to read it and to reply.'), topic: 'messages' },
+} satisfies Record<string, Notice>;

@@ -1,0 +1,107 @@
+import type { User } from '@flipwright/core/accounts';
+import type { OutputOf, ParsedInputOf } from '@flipwright/core/api/endpoint';
+import { QUEUE_COUNT_LIMIT, QUEUE_PAGE_SIZE, type getQueue, type QueueFilter } from '@flipwright/core/api/loan-staff';
+import { OPEN_STATUSES, SUBMITTED_STATUSES, type SubmittedStatus } from '@flipwright/core/loans';
+import { and, asc, desc, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { users } from '../accounts/schema';
+import type { Reader } from '../infra/database/database';
+import { prepared } from '../infra/database/prepared';
+import { invalidField } from '../infra/errors';
+import type { UserContext } from '../infra/http/route';
+import { applications } from './schema';
+import { planSearch } from './search';
+import { summaryColumns, summaryOf } from './summary';
+
+type Queue = OutputOf<typeof getQueue>;
+
+// Written out, not bound, so that the database can tell that its partial index applies.
+const isUnread = sql`${applications.staffUnread} > 0`;
+const [VIEWER, EXPERT] = [sql.placeholder('viewerId'), sql.placeholder('expertId')];
+const isNotViewersOwn = sql`${applications.userId} is distinct from ${VIEWER}`;
+
+const SCOPES = {
+  everyone: isNotViewersOwn,
+  nobody: and(isNull(applications.expertId), isNotViewersOwn),
+  expert: and(eq(applications.expertId, EXPERT), isNotViewersOwn),
+};
+
+function scopeOf(user: User, expertId: string | undefined): keyof typeof SCOPES {
+  if (user.role !== 'admin') return 'expert';
+  return expertId === undefined ? 'everyone' : expertId === 'none' ? 'nobody' : 'expert';
+}
+
+function countsIn(scope: SQL | undefined): (db: Reader, values: Record<string, unknown>) => Promise<Queue['counts'][]> {
+  const count = (condition: SQL): SQL<number> =>
+    sql`(select count(*) from (select 1 from ${applications} where ${and(scope, condition)} limit ${QUEUE_COUNT_LIMIT}) as capped)`.mapWith(
+      Number,
+    );
+  const byStatus = SUBMITTED_STATUSES.map((status) => [status, count(eq(applications.status, status))]);
+  const columns = {
+    ...(Object.fromEntries(byStatus) as Record<SubmittedStatus, SQL<number>>),
+    unread: count(isUnread),
+  };
+  return prepared((db: Reader) => db.select(columns).from(sql`(select 1) as once`));
+}
+
+const COUNTS = {
+  everyone: countsIn(SCOPES.everyone),
+  nobody: countsIn(SCOPES.nobody),
+  expert: countsIn(SCOPES.expert),
+};
+
+function statusesOf(status: QueueFilter['status']): readonly SubmittedStatus[] {
+  return status === 'all' ? SUBMITTED_STATUSES : status === 'open' ? OPEN_STATUSES : [status];
+}
+
+/** A place in the queue's order is the sort key and the id, which together compare as text. */
+const SEPARATOR = ' ';
+
+function afterCursor(key: SQL, cursor: string, isDescending: boolean): SQL {
+  const [lastKey, lastId] = cursor.split(SEPARATOR);
+  if (!lastKey || !lastId) throw invalidField('cursor', 'That is not a place in the queue.');
+  return sql`(${key}, ${applications.id}) ${sql.raw(isDescending ? '<' : '>')} (${lastKey}, ${lastId})`;
+}
+
+export async function readQueue({ db, user }: UserContext, filter: ParsedInputOf<typeof getQueue>): Promise<Queue> {
+  const scope = scopeOf(user, filter.expertId);
+  const values = { viewerId: user.id, expertId: user.role === 'admin' ? filter.expertId : user.id };
+  const key = sql<string>`${filter.sort === 'closing' ? applications.closingDate : applications.submittedAt}`;
+  const isDescending = filter.sort === 'newest';
+  const order = [key, applications.id].map((column) => (isDescending ? desc(column) : asc(column)));
+  const search = await planSearch(db.read, filter.q);
+  const statuses = statusesOf(filter.status);
+  const where = and(
+    SCOPES[scope],
+    search.condition,
+    filter.show === 'unread' ? isUnread : undefined,
+    filter.cursor === undefined ? undefined : afterCursor(key, filter.cursor, isDescending),
+  );
+
+  // An index is in order only within one status, so each status gives its own first page and those are merged.
+  const firstPages = statuses.map(
+    (status) =>
+      sql`select id from (select id from ${applications} where ${and(eq(applications.status, status), where)}
+        order by ${sql.join(order, sql`, `)} limit ${QUEUE_PAGE_SIZE + 1}) as page`,
+  );
+  // The `||` hides the status indexes, which SQLite would otherwise prefer to a short list of ids.
+  const candidates = search.isNarrow
+    ? and(inArray(sql`${applications.status} || ''`, statuses), where)
+    : sql`${applications.id} in (${sql.join(firstPages, sql` union all `)})`;
+  const rows = await db.read
+    .select({ ...summaryColumns, key })
+    .from(applications)
+    .leftJoin(users, eq(users.id, applications.expertId))
+    .where(candidates)
+    .orderBy(...order)
+    .limit(QUEUE_PAGE_SIZE + 1)
+    .prepare()
+    .execute(values);
+
+  const last = rows.length > QUEUE_PAGE_SIZE ? rows[QUEUE_PAGE_SIZE - 1] : undefined;
+  const [counts] = await COUNTS[scope](db.read, values);
+  return {
+    applications: rows.slice(0, QUEUE_PAGE_SIZE).map((row) => summaryOf(row, 'staff')),
+    nextCursor: last ? last.key + SEPARATOR + last.id : null,
+    counts: counts as Queue['counts'],
+  };
+}

@@ -1,0 +1,93 @@
+import type { ParsedInputOf } from '@flipwright/core/api/endpoint';
+import type * as api from '@flipwright/core/api/loans';
+import { DAY_MS } from '@flipwright/core/calendar';
+import type { Worksheet } from '@flipwright/core/deals';
+import {
+  answerErrors,
+  borrowsAsEntity,
+  checkProduct,
+  CONSENT_TEXT,
+  homeOfDeal,
+  restsOnSample,
+  scenarioSchema,
+  summarizeValuation,
+  type Answers,
+  type Application,
+} from '@flipwright/core/loans';
+import { findDeal } from '../deals/read';
+import type { Transaction } from '../infra/database/database';
+import { AppError, invalidField } from '../infra/errors';
+import type { UserContext } from '../infra/http/route';
+import { spend, type RateLimit } from '../infra/throttle';
+import { asOwner } from './access';
+import { assignNew } from './assign';
+import { answerColumns } from './drafts';
+import { receiptNotice, tell } from './mail';
+import { findProduct } from './products';
+import { readApplication } from './read';
+import { recordMove } from './record';
+import { applicationSnapshots, type ApplicationRow } from './schema';
+import { indexWords } from './search';
+
+export const SUBMIT_LIMIT: RateLimit = { name: 'submit-application', max: 50, windowMs: DAY_MS };
+
+function finalAnswers({ clock }: UserContext, { kind }: ApplicationRow, answers: Answers): Answers {
+  const errors = Object.entries(answerErrors(kind, answers, clock.today()));
+  if (errors.length > 0) {
+    const fields = Object.fromEntries(errors.map(([name, message]) => [`answers.${name}`, message]));
+    throw new AppError('invalid_input', 'Some answers are missing or need a change.', { fields });
+  }
+  return borrowsAsEntity(answers) ? answers : { ...answers, entityName: '', entityState: null };
+}
+
+/** A product that the answers do not qualify for may still be chosen: finding a fit is the expert's work. */
+async function priceChoice(tx: Transaction, answers: Answers, deal?: Worksheet): Promise<Application['pricing']> {
+  if (answers.productId === null) return null;
+  const product = await findProduct(tx, answers.productId);
+  if (!product?.active) throw invalidField('answers.productId', 'That loan is no longer offered. Choose another.');
+  const scenario = scenarioSchema.parse({ ...answers, buyClosingPct: deal?.assumptions.buyClosingPct });
+  return { product, eligibility: checkProduct(product, scenario) };
+}
+
+async function submitDraft(
+  context: UserContext,
+  tx: Transaction,
+  draft: ApplicationRow,
+  given: Partial<Answers>,
+): Promise<ApplicationRow> {
+  const { user, clock } = context;
+  const deal = draft.dealId === null ? undefined : (await findDeal(tx, user.id, draft.dealId))?.worksheet;
+  const answers = finalAnswers(context, draft, { ...draft.answers, ...given, ...(deal && homeOfDeal(deal)) });
+  const pricing = await priceChoice(tx, answers, deal);
+  await spend(context, tx, SUBMIT_LIMIT, user.id);
+  const submitted = await recordMove(context, tx, draft, {
+    ...answerColumns(answers),
+    status: 'submitted',
+    actorId: user.id,
+    loanAmount: answers.loanAmount ?? pricing?.eligibility.maxLoan ?? null,
+    isSampleHome: deal ? restsOnSample(deal) : draft.isSampleHome,
+    isSampleProduct: pricing?.product.isSample ?? false,
+    pricing,
+    consent: { text: CONSENT_TEXT, at: clock.now() },
+    submittedAt: clock.now(),
+  });
+  if (deal) {
+    const valuation = summarizeValuation(deal, null);
+    await tx.insert(applicationSnapshots).values({ applicationId: draft.id, worksheet: deal, valuation });
+  }
+  await indexWords(tx, submitted);
+  const assigned = await assignNew(context, tx, submitted);
+  await tell(context, tx, assigned, 'borrower', receiptNotice(assigned));
+  return assigned;
+}
+
+export function submitApplication(
+  context: UserContext,
+  { id, answers }: ParsedInputOf<typeof api.submitApplication>,
+): Promise<Application> {
+  return context.db.transaction(async (tx) => {
+    const row = await asOwner(tx, context.user, id);
+    const submitted = row.status === 'draft' ? await submitDraft(context, tx, row, answers) : row;
+    return readApplication(context, tx, submitted, 'borrower');
+  });
+}
