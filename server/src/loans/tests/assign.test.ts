@@ -1,0 +1,79 @@
+import { assignApplication, changeStatus, getLoanFile, getQueue, listAssignees } from '@flipwright/core/api/loan-staff';
+import { getApplication, submitApplication, withdrawApplication } from '@flipwright/core/api/loans';
+import { setStaffActive, setStaffRole } from '@flipwright/core/api/staff';
+import { expect, test } from 'vitest';
+import { preApprove, startDraft, submitInvented } from '../../testing/loans';
+import { startLender, startReview } from './lending';
+
+test('50 simultaneous submits spread evenly over the experts', async () => {
+  const { server, admin } = await startLender();
+  for (let count = 0; count < 4; count++) await server.addUser({ role: 'expert' });
+  const drafts = [];
+  for (let count = 0; count < 50; count++) {
+    const member = await server.addUser();
+    drafts.push({ member, id: (await startDraft(member)).id });
+  }
+  await Promise.all(drafts.map(({ member, id }) => member.call(submitApplication, { id })));
+  const { assignees } = await admin.call(listAssignees, {});
+  expect(assignees.map(({ role, openCount }) => `${role} ${openCount}`).sort()).toEqual([
+    'admin 0',
+    ...Array(5).fill('expert 10'),
+  ]);
+});
+
+test('a tie goes to the expert assigned least recently, and ended applications do not count', async () => {
+  const { server, owner } = await startLender();
+  await server.addUser({ role: 'expert' });
+  const experts = [];
+  for (let count = 0; count < 4; count++) {
+    const { id, expertId } = await submitInvented(owner);
+    await owner.call(withdrawApplication, { id });
+    experts.push(expertId);
+  }
+  expect(experts[0]).not.toBe(experts[1]);
+  expect(experts.slice(2)).toEqual(experts.slice(0, 2));
+});
+
+test('with no active expert it waits, admins are told, and it is assigned when one returns', async () => {
+  const { server, owner, expert, admin } = await startLender();
+  await admin.call(setStaffActive, { id: expert.user.id, isActive: false });
+  const { id, status } = await submitInvented(owner);
+  expect(status).toBe('submitted');
+  await server.runJobs();
+  expect(server.sentMail.find(({ to }) => to === admin.user.email)?.subject).toContain('waiting for an expert');
+  expect((await admin.call(getQueue, { expertId: 'none' })).applications).toMatchObject([{ id }]);
+
+  await admin.call(setStaffActive, { id: expert.user.id, isActive: true });
+  expect(await owner.call(getApplication, { id })).toMatchObject({ status: 'in_review', expertId: expert.user.id });
+});
+
+test("a departing expert's open applications move on with their status", async () => {
+  const { server, owner, expert, admin, id } = await startReview();
+  await preApprove(expert, id);
+  const successor = await server.addUser({ role: 'expert' });
+  await admin.call(setStaffRole, { id: expert.user.id, role: 'member' });
+  const application = await owner.call(getApplication, { id });
+  expect(application).toMatchObject({ status: 'pre_approved', expertId: successor.user.id });
+  expect(application.timeline.at(-1)).toMatchObject({ kind: 'assigned', personName: successor.user.name });
+  expect((await expert.attempt(getApplication, { id })).status).toBe(404);
+});
+
+test('an admin can take an application, and the earlier expert loses it', async () => {
+  const { expert, otherMember, admin, id } = await startReview();
+  expect((await admin.attempt(assignApplication, { id, expertId: otherMember.user.id })).status).toBe(400);
+  await admin.call(assignApplication, { id, expertId: admin.user.id });
+  expect((await expert.attempt(getLoanFile, { id })).status).toBe(404);
+});
+
+test('nobody handles their own file', async () => {
+  const { expert, admin } = await startLender();
+  const experts = await submitInvented(expert);
+  expect(experts).toMatchObject({ status: 'submitted', expertId: null });
+  expect((await admin.attempt(assignApplication, { id: experts.id, expertId: expert.user.id })).status).toBe(400);
+
+  const { id } = await submitInvented(admin);
+  expect((await admin.attempt(getLoanFile, { id })).status).toBe(403);
+  expect((await admin.attempt(changeStatus, { id, status: 'funded' })).status).toBe(403);
+  expect((await admin.attempt(assignApplication, { id, expertId: admin.user.id })).status).toBe(403);
+  expect((await admin.call(getQueue, {})).applications).toMatchObject([{ id: experts.id }]);
+});
