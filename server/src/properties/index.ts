@@ -4,7 +4,7 @@ import type { Feature } from '../infra/feature';
 import { route } from '../infra/http/route';
 import { readProperty } from './read-property';
 import { discardDatasetsOf, sweepDatasetsJob } from './remove-dataset';
-import { ensureSampleMarket } from './sample/ensure';
+import { buildSampleTask, ensureSampleMarket, refreshSampleJob } from './sample/ensure';
 import { suggestAddresses } from './search-addresses';
 import { searchComps } from './search-comps';
 import { findZipCenter } from './zip-center';
@@ -12,11 +12,16 @@ import { findZipCenter } from './zip-center';
 export const propertiesFeature: Feature = {
   routes: [
     route(api.geocode, async (context, { q }) => ({ results: await suggestAddresses(context, context.user.id, q) })),
-    route(api.getZipCenter, async (context, { zip }) => ({ center: await findZipCenter(context, context.user.id, zip) })),
-    route(api.getProperty, async (context, wanted) => found(await readProperty(context, context.user.id, wanted), 'property')),
+    route(api.getZipCenter, async (context, { zip }) => ({
+      center: await findZipCenter(context, context.user.id, zip),
+    })),
+    route(api.getProperty, async (context, wanted) =>
+      found(await readProperty(context, context.user.id, wanted), 'property'),
+    ),
     route(api.findComps, (context, { subject, filters }) => searchComps(context, context.user.id, subject, filters)),
   ],
-  jobs: [sweepDatasetsJob],
+  jobs: [sweepDatasetsJob, refreshSampleJob],
+  tasks: [buildSampleTask],
   on: { accountDeleting: (services, tx, { userId }) => discardDatasetsOf(services, tx, userId) },
   prepare: ensureSampleMarket,
 };
