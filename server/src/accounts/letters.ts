@@ -27,8 +27,13 @@ export function resetLetter(code: string): Letter {
 }
 
 /** Tells the user of a change to how they sign in. It cannot be muted. */
-export function alertToChange(services: Services, tx: Transaction, userId: string, subject: string): Promise<void> {
-  return notify(services, tx, userId, null, {
+export async function alertToChange(
+  services: Services,
+  tx: Transaction,
+  userId: string,
+  subject: string,
+): Promise<void> {
+  await notify(services, tx, userId, null, {
     subject,
     paragraphs: [
       `${subject}. If that was you, there is nothing more to do.`,

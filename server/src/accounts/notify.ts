@@ -6,15 +6,19 @@ import { queueMail } from '../infra/mail/outbox';
 import type { Services } from '../infra/services';
 import { users } from './schema';
 
-/** Emails a user whose address is confirmed and who has not muted the topic. A null topic cannot be muted. */
+/**
+ * Emails a user whose address is confirmed and who has not muted the topic, and says whether it did.
+ * A null topic cannot be muted.
+ */
 export async function notify(
   services: Services,
   tx: Transaction,
   userId: string,
   topic: NotificationTopic | null,
   letter: Letter,
-): Promise<void> {
+): Promise<boolean> {
   const [user] = await tx.select().from(users).where(eq(users.id, userId));
-  if (!user?.emailConfirmed || !user.isActive || (topic && user.mutedTopics.includes(topic))) return;
+  if (!user?.emailConfirmed || !user.isActive || (topic && user.mutedTopics.includes(topic))) return false;
   await queueMail(services, tx, { userId, email: user.email }, letter);
+  return Boolean(services.settings.SMTP_URL);
 }
