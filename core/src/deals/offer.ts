@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { costSchema, floorDollars, MAX_PRICE, numberBetween } from '../money';
+import { costSchema, floorDollars, formatMoney, MAX_PRICE, numberBetween } from '../money';
 import { calculateFlip, type Flip } from './profit';
 import { highestPassing } from './search';
 
@@ -9,6 +9,12 @@ export const targetSchema = z.object({ profit: costSchema, roiPct: numberBetween
 export interface Target {
   profit?: number | null;
   roiPct?: number | null;
+}
+
+/** "15% ROI and $30,000 profit" */
+export function targetLabel({ roiPct = null, profit = null }: Target): string {
+  const parts = [roiPct !== null && `${roiPct}% ROI`, profit !== null && `${formatMoney(profit)} profit`];
+  return parts.filter(Boolean).join(' and ') || 'breaking even';
 }
 
 export type UnpricedFlip = Omit<Flip, 'purchasePrice'>;

@@ -1,13 +1,20 @@
+import { ExportedFile } from '../accounts/exported-file';
 import type { Services } from '../infra/services';
 import { readAssumptions } from './assumptions';
+import { photosOf } from './photos';
 import { listDeals, readDeal } from './read';
 import { readRecord } from './record';
 import { listTemplates } from './templates';
 
 export async function exportData({ db }: Services, userId: string): Promise<Record<string, unknown>> {
   const deals = [];
-  for (const { id } of await listDeals(db.read, userId))
-    deals.push({ ...(await readDeal(db.read, userId, id)), record: await readRecord(db.read, userId, id) });
+  for (const { id } of await listDeals(db.read, userId)) {
+    const { notes, actuals } = await readRecord(db.read, userId, id);
+    const photos = (await photosOf(db.read, id)).map(
+      (photo) => new ExportedFile(photo.fileKey, `${id}-${photo.id}.jpg`),
+    );
+    deals.push({ ...(await readDeal(db.read, userId, id)), record: { notes, actuals, photos } });
+  }
   return {
     deals,
     assumptions: await readAssumptions(db.read, userId),

@@ -5,9 +5,11 @@ import * as api from '@flipwright/core/api/deals';
 import { eq } from 'drizzle-orm';
 import type { Feature } from '../infra/feature';
 import { route } from '../infra/http/route';
+import { addAnalyzeCommand } from './analyze/command';
 import { readAssumptions, saveAssumptions } from './assumptions';
 import { exportComps, exportDeals } from './csv';
 import { deleteDeal } from './delete';
+import { fillDemo } from './demo';
 import { exportData } from './export-data';
 import { addPhoto, deletePhoto, discardPhotos, downloadPhoto } from './photos';
 import { listDeals, readDeal } from './read';
@@ -43,5 +45,7 @@ export const dealsFeature: Feature = {
     route(exportsApi.exportDeals, exportDeals),
   ],
   on: { accountDeleting: (services, tx, { userId }) => discardPhotos(services, tx, eq(deals.userId, userId)) },
+  addCommands: addAnalyzeCommand,
   exportData,
+  fillDemo,
 };

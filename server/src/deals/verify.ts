@@ -1,24 +1,26 @@
 import type { DealSummary } from '@flipwright/core/api/deals';
 import { scoreComp, type Comp } from '@flipwright/core/comps';
 import { analyzeWorksheet, dealLabel, usesSampleData, type Worksheet } from '@flipwright/core/deals';
-import { milesBetween } from '@flipwright/core/geo';
+import { hasPoint, milesBetween } from '@flipwright/core/geo';
+import { isSampleId } from '@flipwright/core/properties';
 
 /** Works out again all that follows from a comp's facts, whatever the caller said of it. */
 function verifiedComp({ subject, compSet }: Worksheet, comp: Comp, isTyped: boolean): Comp {
-  const { lat, lng } = subject;
-  const distanceMi =
-    isTyped || lat === null || lng === null || comp.lat === null || comp.lng === null
-      ? comp.distanceMi
-      : milesBetween({ lat, lng }, { lat: comp.lat, lng: comp.lng });
+  const distanceMi = !isTyped && hasPoint(subject) && hasPoint(comp) ? milesBetween(subject, comp) : comp.distanceMi;
   const score = scoreComp(subject, { ...comp, distanceMi }, compSet.asOf);
   return { ...comp, distanceMi, pricePerSqft: comp.salePrice / comp.sqft, score, isTyped };
 }
 
 export function verifiedWorksheet(worksheet: Worksheet): Worksheet {
-  const { compSet, typedComps } = worksheet;
+  const { subject, compSet, typedComps } = worksheet;
+  const comps = compSet.comps.map((comp) => verifiedComp(worksheet, comp, false));
+  // A caller cannot take the mark off invented records.
+  const isSampleHome = subject.isSample || isSampleId(subject.propertyId ?? '');
+  const isSample = compSet.isSample || comps.some((comp) => isSampleId(comp.propertyId));
   return {
     ...worksheet,
-    compSet: { ...compSet, comps: compSet.comps.map((comp) => verifiedComp(worksheet, comp, false)) },
+    subject: { ...subject, isSample: isSampleHome },
+    compSet: { ...compSet, isSample, comps },
     typedComps: typedComps.map((comp) => verifiedComp(worksheet, comp, true)),
   };
 }

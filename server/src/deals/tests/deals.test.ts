@@ -1,6 +1,7 @@
 import { deleteRehabTemplate, listRehabTemplates, saveRehabTemplate } from '@flipwright/core/api/deal-templates';
 import * as api from '@flipwright/core/api/deals';
 import { DEFAULT_ASSUMPTIONS } from '@flipwright/core/deals';
+import { SAMPLE_ID_PREFIX } from '@flipwright/core/properties';
 import { expect, test } from 'vitest';
 import { startTestServer } from '../../testing/vitest';
 import { INVENTED_LOAN, inventedWorksheet, saveInventedDeal } from '../../testing/worksheets';
@@ -17,6 +18,19 @@ test("a deal's totals, and what follows from each comp, are the server's own", a
   expect(deal).toMatchObject({ label: '48 Larkspur Way, Mesa AZ', arv: 320_000, profit: 28_660, version: 1 });
   expect(deal.worksheet.compSet).toEqual(compSet);
   expect(await member.call(api.getDeal, { id: deal.id })).toEqual(deal);
+});
+
+test('a deal on a sample home or sample comps is marked so, whatever the caller says', async () => {
+  const member = await aMember();
+  const { subject, compSet } = inventedWorksheet();
+  const comps = compSet.comps.map((comp) => ({ ...comp, propertyId: SAMPLE_ID_PREFIX + comp.propertyId }));
+  const changes = [
+    {},
+    { subject: { ...subject, propertyId: `${SAMPLE_ID_PREFIX}1` } },
+    { compSet: { ...compSet, comps } },
+  ];
+  const saved = await Promise.all(changes.map((change) => saveInventedDeal(member, change)));
+  expect(saved.map((deal) => deal.isSample)).toEqual([false, true, true]);
 });
 
 test('a deal with no comps has no ARV, and one from old data says as of when', async () => {
