@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { STATE_CODES, STATE_NAMES, type StateCode } from '../geo';
 
-export interface Place {
+export interface NamedPlace {
   city: string;
   state: StateCode;
 }
@@ -16,7 +16,7 @@ export function parseState(text: string): StateCode | null {
 }
 
 /** "Milwaukee, WI", "Fulton County GA" or "Charleston, West Virginia" */
-export function parsePlace(text: string): Place | null {
+export function parsePlace(text: string): NamedPlace | null {
   const parts = text.split(',').map((part) => part.trim());
   const words = parts.length === 2 ? parts : parts.length === 1 ? text.trim().split(/\s+/) : [];
   for (let cityWords = Math.max(1, words.length - 3); cityWords < words.length; cityWords++) {

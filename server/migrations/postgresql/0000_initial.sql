@@ -157,6 +157,31 @@ CREATE TABLE "rehab_templates" (
 	"sized_for" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "remembered_mappings" (
+	"key" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"owner_id" text COLLATE "C",
+	"mapping" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "uploads" (
+	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"user_id" text COLLATE "C" NOT NULL,
+	"is_shared" boolean NOT NULL,
+	"file_name" text COLLATE "C" NOT NULL,
+	"size" bigint NOT NULL,
+	"part_keys" text NOT NULL,
+	"choices" text NOT NULL,
+	"status" text COLLATE "C" NOT NULL,
+	"run" bigint DEFAULT 0 NOT NULL,
+	"starts" bigint DEFAULT 0 NOT NULL,
+	"progress" double precision DEFAULT 0 NOT NULL,
+	"preview" text,
+	"error" text COLLATE "C",
+	"was_already_imported" boolean DEFAULT false NOT NULL,
+	"created_at" text COLLATE "C" NOT NULL,
+	CONSTRAINT "uploads_status" CHECK ("uploads"."status" in ('reading', 'previewed', 'importing', 'imported', 'failed'))
+);
+--> statement-breakpoint
 CREATE TABLE "audit_log" (
 	"id" bigserial PRIMARY KEY NOT NULL,
 	"actor_id" text COLLATE "C",
@@ -459,6 +484,8 @@ ALTER TABLE "deal_worksheets" ADD CONSTRAINT "deal_worksheets_deal_id_deals_id_f
 ALTER TABLE "deals" ADD CONSTRAINT "deals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "member_assumptions" ADD CONSTRAINT "member_assumptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rehab_templates" ADD CONSTRAINT "rehab_templates_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "remembered_mappings" ADD CONSTRAINT "remembered_mappings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "uploads" ADD CONSTRAINT "uploads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "application_conditions" ADD CONSTRAINT "application_conditions_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "application_documents" ADD CONSTRAINT "application_documents_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "application_events" ADD CONSTRAINT "application_events_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -488,6 +515,8 @@ CREATE INDEX "community_reports_by_user" ON "community_reports" USING btree ("us
 CREATE INDEX "community_reports_open" ON "community_reports" USING btree ("is_open","created_at");--> statement-breakpoint
 CREATE INDEX "deals_by_user" ON "deals" USING btree ("user_id","updated_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "rehab_templates_by_name" ON "rehab_templates" USING btree ("user_id","name");--> statement-breakpoint
+CREATE INDEX "remembered_mappings_by_owner" ON "remembered_mappings" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "uploads_by_user" ON "uploads" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "audit_log_by_subject" ON "audit_log" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "audit_log_by_action" ON "audit_log" USING btree ("action","id");--> statement-breakpoint
 CREATE INDEX "jobs_by_due" ON "jobs" USING btree ("due_at");--> statement-breakpoint

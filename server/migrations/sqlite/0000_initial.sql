@@ -188,6 +188,35 @@ CREATE TABLE `rehab_templates` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `rehab_templates_by_name` ON `rehab_templates` (`user_id`,`name`);--> statement-breakpoint
+CREATE TABLE `remembered_mappings` (
+	`key` text PRIMARY KEY NOT NULL,
+	`owner_id` text,
+	`mapping` text NOT NULL,
+	FOREIGN KEY (`owner_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `remembered_mappings_by_owner` ON `remembered_mappings` (`owner_id`);--> statement-breakpoint
+CREATE TABLE `uploads` (
+	`id` text PRIMARY KEY NOT NULL,
+	`user_id` text NOT NULL,
+	`is_shared` integer NOT NULL,
+	`file_name` text NOT NULL,
+	`size` integer NOT NULL,
+	`part_keys` text NOT NULL,
+	`choices` text NOT NULL,
+	`status` text NOT NULL,
+	`run` integer DEFAULT 0 NOT NULL,
+	`starts` integer DEFAULT 0 NOT NULL,
+	`progress` real DEFAULT 0 NOT NULL,
+	`preview` text,
+	`error` text,
+	`was_already_imported` integer DEFAULT false NOT NULL,
+	`created_at` text NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT "uploads_status" CHECK("uploads"."status" in ('reading', 'previewed', 'importing', 'imported', 'failed'))
+);
+--> statement-breakpoint
+CREATE INDEX `uploads_by_user` ON `uploads` (`user_id`);--> statement-breakpoint
 CREATE TABLE `audit_log` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`actor_id` text,

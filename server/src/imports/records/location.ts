@@ -1,5 +1,6 @@
+import { splitFullAddress } from '@flipwright/core/addresses';
 import { parseZip } from '@flipwright/core/geo';
-import { parsePlace, parseState } from '@flipwright/core/imports';
+import { parseState } from '@flipwright/core/imports';
 import type { HomeRecord } from '@flipwright/core/properties';
 import { memoized } from './cells';
 import type { Row } from './row';
@@ -10,24 +11,17 @@ type Address = Pick<HomeRecord, 'address' | 'city' | 'state' | 'zip'>;
 const STREET_PARTS = ['streetNumber', 'streetPrefix', 'streetName', 'streetSuffix', 'streetDirection'] as const;
 export const UNIT_MARK = /#|\b(unit|apt|apartment|ste|suite)\b/i;
 const WITHHELD = /^\(?(undisclosed|address (not|withheld)|not (available|disclosed)|no (address|situs)|confidential)/i;
-const COUNTRY = /,? (usa?|united states)$/i;
-const ENDING_ZIP = /,? (\d{5})(-\d{4})?$/;
+const MAX_CITY_LENGTH = 100;
 const stateOf = memoized(parseState);
 const zipOf = memoized(parseZip);
 
-/** Takes the place off the end of "12 Elm Ct, Mesa AZ 85201". */
+/** Beside a city column, what follows a comma is the place only if it looks like one: it may be "Rear". */
 function splitAddress(text: string, knownCity: string): Address {
   const whole = { address: text, city: null, state: null, zip: null };
   if (!text.includes(',')) return whole;
-  const withZip = text.replace(COUNTRY, '');
-  const zip = ENDING_ZIP.exec(withZip)?.[1] ?? null;
-  const parts = withZip.replace(ENDING_ZIP, '').split(/ ?, ?/);
-  for (const count of [2, 1]) {
-    const place = parts.length > count ? parsePlace(parts.slice(-count).join(',')) : null;
-    if (place && !UNIT_MARK.test(place.city)) return { address: parts.slice(0, -count).join(', '), ...place, zip };
-  }
-  const endsWithCity = parts.length > 1 && parts.at(-1)?.toLowerCase() === knownCity.toLowerCase();
-  return endsWithCity ? { ...whole, address: parts.slice(0, -1).join(', '), zip } : whole;
+  const split = splitFullAddress(text);
+  const isPlace = !knownCity || split.state || split.zip || split.city?.toLowerCase() === knownCity.toLowerCase();
+  return isPlace && (split.city ?? '').length <= MAX_CITY_LENGTH ? split : whole;
 }
 
 function withUnit(street: string, unit: string): string {
@@ -45,7 +39,7 @@ function readAddress(row: Row): Address {
   const written = row.text('address') || (row.text('streetName') && fromParts());
   const [city, state, zip] = [row.text('city'), row.text('state'), row.text('zip')];
   if (written.length > 250) row.reject('address', 'is too long');
-  if (city.length > 100) row.reject('city', 'is too long');
+  if (city.length > MAX_CITY_LENGTH) row.reject('city', 'is too long');
   const split = splitAddress(row.skipReason || WITHHELD.test(written) ? '' : written, city);
   return {
     address: withUnit(split.address, row.text('unit').slice(0, 40)),

@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@flipwright/core/calendar';
-import { IMPORT_FIELD_LABELS, type ImportField, type Place } from '@flipwright/core/imports';
+import { IMPORT_FIELD_LABELS, type ImportField, type NamedPlace } from '@flipwright/core/imports';
 import type { HomeType, Source } from '@flipwright/core/properties';
 import type { TableRow } from '../tables/table';
 import { cleanCell, quoted } from './cells';
@@ -16,7 +16,7 @@ export interface FileTraits {
   source: Source;
   /** A sale dated after this has not happened. */
   lastPossibleDate: CalendarDate;
-  place: Place | null;
+  place: NamedPlace | null;
   homeType: HomeType | null;
 }
 

@@ -1,39 +1,11 @@
 import { buffer } from 'node:stream/consumers';
-import { MEGABYTE } from '@flipwright/core/api/endpoint';
-import { IMPORT_LIMITS } from '@flipwright/core/imports';
-import { Unzip, UnzipInflate } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
 import { AppError } from '../../infra/errors';
 import { columnNames, findHeader, isDataRow } from './header';
 import { unreadable, type ImportFile, type Table, type TableRow } from './table';
+import { checkPackedSize, checkUnpackedSize } from './workbook-size';
 
 const BATCH_ROWS = 1000;
-/** Deflate packs a thousand to one at best, so a slice this long unpacks to 16 MB at most. */
-const SLICE_BYTES = 16 * 1024;
-
-function tooLarge(what: string, limit: number): AppError {
-  return new AppError(
-    'too_large',
-    `This workbook ${what} over ${limit / MEGABYTE} MB. Save it as CSV and import that.`,
-  );
-}
-
-/** Counts the bytes as they unpack, since the sizes that an archive declares can be false. */
-function checkUnpackedSize(bytes: Uint8Array): void {
-  let size = 0;
-  const archive = new Unzip((entry) => {
-    entry.ondata = (error, chunk) => {
-      if (error) throw error;
-      size += chunk.length;
-    };
-    entry.start();
-  });
-  archive.register(UnzipInflate);
-  for (let start = 0; start < bytes.length; start += SLICE_BYTES) {
-    archive.push(bytes.subarray(start, start + SLICE_BYTES), start + SLICE_BYTES >= bytes.length);
-    if (size > IMPORT_LIMITS.unpackedWorkbookBytes) throw tooLarge('unpacks to', IMPORT_LIMITS.unpackedWorkbookBytes);
-  }
-}
 
 function cellText(cell: unknown): string {
   if (cell instanceof Date) return Number.isNaN(cell.getTime()) ? 'not a date' : cell.toISOString().slice(0, 10);
@@ -41,7 +13,7 @@ function cellText(cell: unknown): string {
 }
 
 async function readSheets(file: ImportFile): Promise<{ name: string; rows: string[][] }[]> {
-  if (file.size > IMPORT_LIMITS.workbookBytes) throw tooLarge('is', IMPORT_LIMITS.workbookBytes);
+  checkPackedSize(file.size);
   const bytes = await buffer(file.bytes());
   try {
     checkUnpackedSize(bytes);
