@@ -64,6 +64,7 @@ export function issueTerms(
     const product = productId === null ? row.pricing?.product : await findProduct(tx, productId);
     if (productId !== null && !product) throw invalidField('productId', 'Choose one of the loan products.');
     const [version, isSampleProduct] = [earlier.length + 1, product?.isSample ?? false];
+    const priced = await updateApplication(context, tx, row, { loanAmount: figures.loanAmount, isSampleProduct });
     await tx.insert(applicationTerms).values({
       ...figures,
       applicationId: id,
@@ -76,7 +77,6 @@ export function issueTerms(
       issuedAt: clock.now(),
       validThrough: termsValidThrough(clock.today()),
     });
-    const priced = await updateApplication(context, tx, row, { loanAmount: figures.loanAmount, isSampleProduct });
     await addEvent(context, tx, priced, 'terms', user.id);
     const details = { version, ...figures };
     await audit(context, tx, { actorId: user.id, action: 'application.terms', subjectId: id, details });

@@ -71,8 +71,8 @@ export async function addDocument(
       side,
       uploadedAt: clock.now(),
     };
-    await tx.insert(documents).values({ ...document, applicationId: row.id, fileKey });
     await updateApplication(context, tx, row, {});
+    await tx.insert(documents).values({ ...document, applicationId: row.id, fileKey });
     return document;
   });
 }

@@ -68,10 +68,10 @@ export function sendMessage(
       throw new AppError('too_large', `An application can have ${formatNumber(MAX_MESSAGES)} messages.`);
     await spend(context, tx, MESSAGE_LIMIT, user.id);
     const message = { id: messageId, number, side, body, sentAt: clock.now() };
-    await tx.insert(messages).values({ ...message, applicationId: id, senderId: user.id });
     const otherSide = side === 'borrower' ? 'staff' : 'borrower';
     const unread = UNREAD_COLUMNS[otherSide];
     await updateApplication(context, tx, row, { [unread]: row[unread] + 1 });
+    await tx.insert(messages).values({ ...message, applicationId: id, senderId: user.id });
     await tell(context, tx, row, otherSide, NOTICES.newMessage);
     return { ...message, senderName };
   });

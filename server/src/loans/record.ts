@@ -5,6 +5,7 @@ import type { Transaction } from '../infra/database/database';
 import type { Services } from '../infra/services';
 import { applicationEvents, applications, type ApplicationRow } from './schema';
 
+/** Comes before adding a row beneath the application: on PostgreSQL a racing twin then retries, and meets no duplicate key. */
 export async function updateApplication(
   { clock }: Services,
   tx: Transaction,
