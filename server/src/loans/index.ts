@@ -8,6 +8,7 @@ import { asParticipant, asStaff } from './access';
 import { assignApplication, followStaffChange, readWorkloads } from './assign';
 import { addNote, deleteCondition, saveCondition } from './checklist';
 import { changeStatus, issueTerms } from './decide';
+import { fillLoanDemo } from './demo';
 import { deleteDocument, getDocument, uploadDocument } from './documents';
 import { deleteDraft, saveDraft, startApplication } from './drafts';
 import { exportApplications } from './export';
@@ -82,4 +83,5 @@ export const loansFeature: Feature = {
   on: { staffChanged: followStaffChange, accountDeleting: closeApplications },
   prepare: addSampleProducts,
   exportData: exportApplications,
+  fillDemo: fillLoanDemo,
 };
