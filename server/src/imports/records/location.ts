@@ -11,6 +11,8 @@ type Address = Pick<HomeRecord, 'address' | 'city' | 'state' | 'zip'>;
 const STREET_PARTS = ['streetNumber', 'streetPrefix', 'streetName', 'streetSuffix', 'streetDirection'] as const;
 export const UNIT_MARK = /#|\b(unit|apt|apartment|ste|suite)\b/i;
 const WITHHELD = /^\(?(undisclosed|address (not|withheld)|not (available|disclosed)|no (address|situs)|confidential)/i;
+/** As a spreadsheet shows an id that it took for an amount. */
+const IN_THOUSANDS = /^[1-9]\d{0,2}([,. ])\d{3}(\1\d{3})+$/;
 const MAX_CITY_LENGTH = 100;
 const stateOf = memoized(parseState);
 const zipOf = memoized(parseZip);
@@ -53,6 +55,7 @@ function readParcelId(row: Row): string | null {
   const id = row.text('parcelId');
   if (id.length > 100) return row.reject('parcelId', 'is too long');
   if (/^\d([.,]\d+)?e\+\d+$/i.test(id)) return row.reject('parcelId', 'lost its digits in a spreadsheet');
+  if (IN_THOUSANDS.test(id)) return id.replace(/\D/g, '');
   return /[^-0. ]/.test(id) ? id.replace(/^(\d{5,})\.0$/, '$1') : null;
 }
 

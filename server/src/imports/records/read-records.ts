@@ -13,7 +13,7 @@ import type { FileTraits } from './row';
 import { headerKey } from './synonyms';
 
 const SAMPLE_ROWS = 500;
-const NUMBER_FIELDS: ImportField[] = ['lat', 'lng', 'baths', 'lotAcres', 'salePrice', 'listPrice', 'price'];
+const NUMBER_FIELDS: ImportField[] = ['baths', 'lotAcres', 'salePrice', 'listPrice', 'price'];
 
 export interface RecordReader {
   columns: SampledColumn[];
@@ -35,6 +35,13 @@ async function sampleColumns(table: Table): Promise<SampledColumn[]> {
   }));
 }
 
+/** It takes two cells, so that a slip of the keyboard does not decide for the file. */
+function hasDecimalCommas(columns: SampledColumn[], indexes: ColumnIndexes): boolean {
+  const cellsOf = (field: ImportField): string[] => columns[indexes[field] ?? -1]?.values ?? [];
+  const degrees = [...cellsOf('lat'), ...cellsOf('lng')].filter((cell) => /^\S?\d+,\d+$/.test(cell));
+  return degrees.length + NUMBER_FIELDS.flatMap(cellsOf).filter(showsDecimalComma).length > 1;
+}
+
 /** A sorted file may show its order only far down, so this reads on for as long as that takes. */
 async function learnDateOrder(table: Table, columns: SampledColumn[], { dates, indexes }: FileTraits): Promise<void> {
   const dateIndexes = [indexes.saleDate, indexes.listDate].filter((index) => index !== undefined);
@@ -50,14 +57,12 @@ async function learnDateOrder(table: Table, columns: SampledColumn[], { dates, i
 export async function openRecords(table: Table, choices: ImportChoices, today: CalendarDate): Promise<RecordReader> {
   const columns = await sampleColumns(table);
   const indexes = mapColumns(columns, choices.mapping);
-  const numbers = NUMBER_FIELDS.flatMap((field) => columns[indexes[field] ?? -1]?.values ?? []);
   const keys = table.columns.map(headerKey);
   const isFromListings = (indexes.listPrice ?? indexes.status) !== undefined || keys.some((key) => /^mls/.test(key));
   const file: FileTraits = {
     indexes,
     dates: new FileDates(today, choices.dateOrder),
-    // More than one such cell, so that a slip of the keyboard does not decide for the file.
-    hasDecimalCommas: numbers.filter(showsDecimalComma).length > 1,
+    hasDecimalCommas: hasDecimalCommas(columns, indexes),
     source: isFromListings ? 'mls' : 'public_record',
     lastPossibleDate: addDays(today, 1),
     place: choices.place ? parsePlace(choices.place) : null,

@@ -13,12 +13,12 @@ export interface Header {
   score: number;
 }
 
-const filled = (cells: string[]): string[] => cells.filter((cell) => cell.trim() !== '');
+const isFilled = (cell: string): boolean => cell.trim() !== '';
 
 /** The row with the most known names or, when no row has two, the first that is about as wide as the table. */
 export function findHeader(rows: string[][]): Header | null {
   const candidates = rows.slice(0, HEADER_SEARCH_ROWS).map((cells, index) => {
-    return { index, cells, known: new Set(cells.filter(isKnownHeader)).size, width: filled(cells).length };
+    return { index, cells, known: new Set(cells.filter(isKnownHeader)).size, width: cells.filter(isFilled).length };
   });
   const mostKnown = Math.max(...candidates.map(({ known }) => known));
   const widest = Math.max(...candidates.map(({ width }) => width));
@@ -42,9 +42,12 @@ export function columnNames(header: string[]): string[] {
   });
 }
 
-/** False for blank rows, repeats of the header, and the one-cell notice that Redfin puts under it. */
+const isSentence = (text: string): boolean => !/\d/.test(text) && text.trim().split(' ').length > 6;
+
+/** False for blank rows, repeats of the header, and one-cell notices such as Redfin's. */
 export function isDataRow({ line, cells }: TableRow, header: string[], headerLine: number): boolean {
-  if (line <= headerLine || cells.every((cell) => cell.trim() === '')) return false;
-  if (line <= headerLine + 2 && filled(cells).length === 1 && /(\S+ ){6}/.test(cells[0] ?? '')) return false;
+  const first = cells.find(isFilled);
+  if (line <= headerLine || first === undefined) return false;
+  if (cells.findLast(isFilled) === first && isSentence(first)) return false;
   return !header.every((name, index) => name === cells[index]);
 }

@@ -114,6 +114,7 @@ test.for([
   ],
   [{ X: '2543210.5', Y: '387654.1' }, { lat: null }],
   [{ APN: '3.06157E+09' }, { parcelId: null }],
+  [{ APN: '40,012,000' }, { parcelId: '40012000' }],
   [{ state: 'new mexico' }, { state: 'NM' }],
   [{ address: '9 Pine St, Unit NE' }, { address: '9 Pine St, Unit NE', state: null }],
   [
