@@ -1,0 +1,54 @@
+import type { User } from '@flipwright/core/accounts';
+import { getMe, type Session } from '@flipwright/core/api/auth';
+import { createContext, use } from 'react';
+import { cacheStore } from '@/platform/cache-store';
+import { tokenStore } from '@/platform/token-store';
+import { call } from './client';
+import { queryClient } from './queries';
+import { session } from './session-state';
+
+const USER_KEY = 'user';
+
+export const SignedInUser = createContext<User | null>(null);
+
+export function useUser(): User {
+  const user = use(SignedInUser);
+  if (!user) throw new Error('useUser is for screens behind sign-in');
+  return user;
+}
+
+export async function rememberUser(user: User): Promise<void> {
+  session.user = user;
+  await cacheStore.setItem(USER_KEY, JSON.stringify(user));
+}
+
+/** Picks up a change of role or profile. With no answer, what is known stays. */
+export async function reloadUser(): Promise<void> {
+  const { token } = session;
+  const user = token && (await call(getMe, {}).catch(() => null));
+  if (user && session.token === token) await rememberUser(user);
+}
+
+/** Forgets the account and all that was cached for it. */
+export async function endSession(): Promise<void> {
+  Object.assign(session, { status: 'signedOut', token: null, user: null });
+  queryClient.clear();
+  await Promise.all([tokenStore.remove(), cacheStore.clear()]);
+}
+
+export async function beginSession({ token, user }: Session): Promise<void> {
+  if (session.user?.id !== user.id) await endSession();
+  await tokenStore.write(token);
+  await rememberUser(user);
+  Object.assign(session, { status: 'signedIn', token });
+  void queryClient.invalidateQueries();
+}
+
+export async function restoreSession(): Promise<void> {
+  const [token, cachedUser] = await Promise.all([tokenStore.read(), cacheStore.getItem(USER_KEY)]).catch(() => []);
+  session.token = token ?? null;
+  session.user = token && cachedUser ? (JSON.parse(cachedUser) as User) : null;
+  const reloading = reloadUser();
+  if (!session.user) await reloading;
+  session.status = session.user ? 'signedIn' : 'signedOut';
+}

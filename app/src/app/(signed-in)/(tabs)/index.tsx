@@ -1,0 +1,1 @@
+export { AnalyzeScreen as default } from '@/features/deals/AnalyzeScreen';

@@ -1,0 +1,2 @@
+export { SignedInLayout as default } from '@/shell/SignedInLayout';
+export const unstable_settings = { anchor: '(tabs)' };

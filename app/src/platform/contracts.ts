@@ -1,0 +1,64 @@
+import type { FileDownload } from '@flipwright/core/api/endpoint';
+import type { Point } from '@flipwright/core/geo';
+
+// Each module in this folder has a phone and a web twin, and both are checked against its type here.
+
+export interface TokenStore {
+  read(): Promise<string | null>;
+  write(token: string): Promise<void>;
+  remove(): Promise<void>;
+}
+
+export interface CacheStore {
+  getItem(key: string): Promise<string | null | undefined>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export interface PickedFile {
+  name: string;
+  size: number;
+  /** What the platform's XMLHttpRequest sends as the file's bytes. */
+  body: Blob | { uri: string };
+}
+
+export interface Files {
+  /** Null when the user cancels. */
+  pickFile(mimeTypes: string[]): Promise<PickedFile | null>;
+  /** A download on the web, and the share sheet on a phone. */
+  saveFile(file: FileDownload): Promise<void>;
+  fileAt(uri: string, name: string): Promise<PickedFile>;
+}
+
+export interface MapPin extends Point {
+  id: string;
+  /** Short text on the pin, such as a price. */
+  text: string;
+  /** Read out by a screen reader. */
+  label: string;
+  /** `dot` is a small pin that shows its text only when selected. */
+  kind: 'subject' | 'strong' | 'plain' | 'muted' | 'dot';
+}
+
+export interface PinMapProps {
+  label: string;
+  height: number;
+  /** Where the map looks, and how far around. It moves only when this changes. */
+  focus: Point & { miles: number };
+  pins: readonly MapPin[];
+  circle?: (Point & { miles: number }) | null;
+  selectedId?: string | null;
+  onSelect?(id: string): void;
+  onPressMap?(point: Point): void;
+}
+
+export interface Startup {
+  /** False until the heading font can be drawn. */
+  useStartup(): boolean;
+  headingFont: { fontFamily: string; fontWeight?: '600' };
+  /** Names the browser's tab. */
+  showTitle(title: string): void;
+  /** Asks before the page is closed. Gives the function that stops asking. */
+  warnBeforeClosing(): () => void;
+}

@@ -1,0 +1,49 @@
+import { focusManager, QueryClientProvider } from '@tanstack/react-query';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+import { subscribeKey } from 'valtio/utils';
+import { connection, watchConnection } from '@/api/connection';
+import { queryClient } from '@/api/queries';
+import { reloadUser, restoreSession } from '@/api/session';
+import { useStartup } from '@/platform/startup';
+import { ConfirmHost, ToastHost, useTheme } from '@/ui';
+
+function keepDataFresh(): () => void {
+  const stopWatching = watchConnection();
+  const stopReloading = subscribeKey(
+    connection,
+    'isOnline',
+    (isOnline) => isOnline && void queryClient.invalidateQueries(),
+  );
+  const appState = AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+    if (state === 'active') void reloadUser();
+  });
+  return () => {
+    stopWatching();
+    stopReloading();
+    appState.remove();
+  };
+}
+
+export function RootLayout(): ReactNode {
+  const isReady = useStartup();
+  const { colors, isDark } = useTheme();
+  useEffect(() => void restoreSession(), []);
+  useEffect(() => keepDataFresh(), []);
+  const base = isDark ? DarkTheme : DefaultTheme;
+  if (!isReady) return null;
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colors.paper } }}>
+        <StatusBar style="auto" />
+        <Stack screenOptions={{ headerShown: false }} />
+        <ConfirmHost />
+        <ToastHost />
+      </ThemeProvider>
+    </QueryClientProvider>
+  );
+}

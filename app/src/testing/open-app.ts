@@ -1,0 +1,46 @@
+import { join } from 'node:path';
+import type { Session } from '@flipwright/core/api/auth';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { connection } from '@/api/connection';
+import { queryClient } from '@/api/queries';
+import { session } from '@/api/session-state';
+import { tokenStore } from '@/platform/token-store';
+
+/** Starts the app with only what is stored on the device. */
+export function startApp(initialUrl = '/') {
+  queryClient.clear();
+  Object.assign(session, { status: 'loading', token: null, user: null });
+  connection.isOnline = true;
+  renderRouter(join(__dirname, '../app'), { initialUrl });
+  jest.useRealTimers();
+}
+
+export async function openAs({ token }: Session, path = '/') {
+  await tokenStore.write(token);
+  startApp(path);
+}
+
+export function restartApp(path = '/') {
+  screen.unmount();
+  startApp(path);
+}
+
+export async function tap(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export async function type(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** A list draws no rows until it has been laid out, which only a phone does by itself. */
+export async function layOutLists() {
+  const lists = await waitFor(() => {
+    const found = screen.UNSAFE_root.findAll((node) => String(node.type) === 'RCTScrollView' && node.props.onLayout);
+    expect(found).not.toHaveLength(0);
+    return found;
+  });
+  for (const list of lists)
+    fireEvent(list, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 4000 } } });
+}

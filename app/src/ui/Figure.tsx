@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { Column } from './layout';
+import { Text } from './Text';
+import type { Tone } from './theme';
+
+interface FigureProps {
+  label: string;
+  value: string;
+  note?: string;
+  tone?: Tone;
+  isSmall?: boolean;
+  align?: 'left' | 'right';
+  /** Names the value for tests. */
+  testID?: string;
+}
+
+/** A headline number under its label. */
+export function Figure({ label, value, note, tone, isSmall, align, testID }: FigureProps): ReactNode {
+  return (
+    <Column gap="none">
+      <Text variant="note" align={align}>
+        {label}
+      </Text>
+      <Text variant={isSmall ? 'strong' : 'figure'} tone={tone} align={align} testID={testID}>
+        {value}
+      </Text>
+      {note ? (
+        <Text variant="note" align={align}>
+          {note}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}

@@ -1,0 +1,22 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTheme, type Tone } from './theme';
+
+export type IconShape = LucideIcon;
+
+export function Icon({
+  shape: Shape,
+  tone = 'ink',
+  size = 20,
+}: {
+  shape: IconShape;
+  tone?: Tone;
+  size?: number;
+}): ReactNode {
+  return (
+    <View aria-hidden>
+      <Shape color={useTheme().colors[tone]} size={size} strokeWidth={1.75} />
+    </View>
+  );
+}

@@ -1,0 +1,94 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { Field, useControlStyles, type FieldProps } from './Field';
+import { Icon, type IconShape } from './Icon';
+import { Text } from './Text';
+import { makeStyles, space, TOUCH_SIZE, useTheme } from './theme';
+
+export interface TextFieldProps
+  extends FieldProps, Omit<TextInputProps, 'onChange' | 'onChangeText' | 'onBlur' | 'style'> {
+  value: string;
+  onChange(text: string): void;
+  onBlur?(): void;
+  icon?: IconShape;
+  prefix?: string;
+  /** A unit, or a small button. */
+  suffix?: ReactNode;
+  disabled?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hidesLabel,
+  hint,
+  error,
+  onChange,
+  onBlur,
+  onFocus,
+  icon,
+  prefix,
+  suffix,
+  disabled,
+  ...input
+}: TextFieldProps): ReactNode {
+  const control = useControlStyles();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Field {...{ label, hidesLabel, hint, error }}>
+      <View
+        style={[control.box, isFocused && control.focused, !!error && control.invalid, disabled && control.disabled]}
+      >
+        {icon && <Icon shape={icon} tone="inkMuted" />}
+        {prefix ? (
+          <Text aria-hidden tone="inkMuted" style={styles.affix}>
+            {prefix}
+          </Text>
+        ) : null}
+        <TextInput
+          aria-label={label}
+          aria-invalid={!!error}
+          aria-disabled={disabled}
+          editable={!disabled}
+          placeholderTextColor={colors.inkMuted}
+          onChangeText={onChange}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={() => {
+            setIsFocused(false);
+            onBlur?.();
+          }}
+          style={[styles.input, input.multiline && styles.multiline]}
+          {...input}
+        />
+        {typeof suffix === 'string' ? (
+          <Text tone="inkMuted" style={styles.affix}>
+            {suffix}
+          </Text>
+        ) : (
+          suffix
+        )}
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_SIZE,
+    padding: 0,
+    fontSize: 16,
+    fontVariant: ['tabular-nums'],
+    color: colors.ink,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 96, paddingVertical: space.md, textAlignVertical: 'top' },
+  affix: { flexShrink: 0 },
+}));

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { Button } from './Button';
+import { Row } from './layout';
+import { Text } from './Text';
+import { radius, space, useTheme } from './theme';
+
+interface ToastChoices {
+  tone?: 'ink' | 'loss';
+  action?: { label: string; onPress(): void };
+}
+
+export function showToast(message: string, choices: ToastChoices = {}): void {
+  AccessibilityInfo.announceForAccessibility(message);
+  Toast.show({
+    type: 'ledger',
+    text1: message,
+    props: choices,
+    visibilityTime: choices.action || choices.tone === 'loss' ? 8000 : 3000,
+  });
+}
+
+function ToastBody({ message, tone = 'ink', action }: ToastChoices & { message?: string }): ReactNode {
+  const { colors } = useTheme();
+  const act = (): void => {
+    Toast.hide();
+    action?.onPress();
+  };
+  return (
+    <Row
+      role="alert"
+      style={{
+        maxWidth: 480,
+        minHeight: 48,
+        marginHorizontal: space.lg,
+        paddingLeft: space.lg,
+        paddingRight: action ? space.sm : space.lg,
+        borderRadius: radius.control,
+        borderWidth: 1.5,
+        borderColor: colors[tone],
+        backgroundColor: colors.surface,
+      }}
+    >
+      <Text variant="label" tone={tone} style={{ paddingVertical: space.sm }}>
+        {message}
+      </Text>
+      {action && <Button kind="quiet" label={action.label} onPress={act} />}
+    </Row>
+  );
+}
+
+const CONFIG: ToastConfig = {
+  ledger: ({ text1, props, isVisible }) => isVisible && <ToastBody message={text1} {...(props as ToastChoices)} />,
+};
+const ABOVE_BARS = 76;
+
+/** One at the root, and one in each sheet, which would cover the root's. */
+export function ToastHost(): ReactNode {
+  return (
+    <Toast config={CONFIG} type="ledger" position="bottom" bottomOffset={ABOVE_BARS + useSafeAreaInsets().bottom} />
+  );
+}
