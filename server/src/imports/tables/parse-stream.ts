@@ -15,6 +15,10 @@ export async function* parsedBatches<Item>(texts: AsyncIterable<string>, parser:
     parser.end();
     await done;
     yield items;
+  } catch (error) {
+    // So that the caller can tell where the damage begins.
+    yield items;
+    throw error;
   } finally {
     parser.destroy();
   }
