@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { milesBetween, pointSchema, zipSchema, type Point } from '../geo';
+import { hasPoint, milesBetween, pointSchema, zipSchema, type MaybePoint, type Point } from '../geo';
 import { costSchema, floorDollars, formatCount, numberBetween, priceSchema, wholeNumberBetween } from '../money';
 import { HOME_TYPES, homeTypeSchema } from '../properties';
 
@@ -68,21 +68,11 @@ export function circleOf({ centerLat: lat, centerLng: lng, radiusMi: miles }: Ar
   return lat === null || lng === null || miles === null ? null : { center: { lat, lng }, miles };
 }
 
-export interface Place {
-  zip: string | null;
-  lat: number | null;
-  lng: number | null;
-}
-
-export function isPlaced<T extends Place>(place: T): place is T & Point {
-  return place.lat !== null && place.lng !== null;
-}
-
 /** In any of the ZIP codes, or within the radius. */
-export function isInArea(area: Area, place: Place): boolean {
+export function isInArea(area: Area, place: MaybePoint & { zip: string | null }): boolean {
   if (place.zip !== null && area.zips.includes(place.zip)) return true;
   const circle = circleOf(area);
-  return circle !== null && isPlaced(place) && milesBetween(circle.center, place) <= circle.miles;
+  return circle !== null && hasPoint(place) && milesBetween(circle.center, place) <= circle.miles;
 }
 
 /** "85201, 85203 and 3-mile radius" */

@@ -1,6 +1,7 @@
 import { daysBetween, type CalendarDate } from '../calendar';
 import { DEFAULT_HOLD_MONTHS } from '../deals';
 import { formatCount, formatMoney } from '../money';
+import { addressLabel } from '../properties';
 import type { BuyBox } from './buy-box';
 import type { Lead, LeadKind } from './lead';
 
@@ -30,4 +31,8 @@ export function describeSecondOpinion({ secondOpinion: opinion }: Lead): string 
 /** Where the analyzer opens on a lead's own numbers. */
 export function analyzerPath({ propertyId, purchasePrice, estRehab }: Lead): `/analyzer?${string}` {
   return `/analyzer?propertyId=${encodeURIComponent(propertyId)}&purchase=${purchasePrice}&rehab=${estRehab}`;
+}
+
+export function leadLabel({ home }: Lead): string {
+  return addressLabel({ ...home, address: home.address || 'Address not given' });
 }

@@ -228,6 +228,57 @@ CREATE TABLE "throttles" (
 	"resets_at" text COLLATE "C" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "buy_boxes" (
+	"user_id" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"criteria" text NOT NULL,
+	"alerts_on" boolean NOT NULL,
+	"unsubscribe_token" text COLLATE "C" NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"scanned_stamp" text COLLATE "C",
+	"updated_at" text COLLATE "C" NOT NULL,
+	CONSTRAINT "buy_boxes_unsubscribeToken_unique" UNIQUE("unsubscribe_token")
+);
+--> statement-breakpoint
+CREATE TABLE "lead_runs" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"trigger" text COLLATE "C" NOT NULL,
+	"status" text COLLATE "C" NOT NULL,
+	"listings_valued" bigint DEFAULT 0 NOT NULL,
+	"boxes_scanned" bigint DEFAULT 0 NOT NULL,
+	"leads_found" bigint DEFAULT 0 NOT NULL,
+	"digests_queued" bigint DEFAULT 0 NOT NULL,
+	"started_at" text COLLATE "C" NOT NULL,
+	"ended_at" text COLLATE "C"
+);
+--> statement-breakpoint
+CREATE TABLE "lead_scopes" (
+	"key" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"owner_id" text COLLATE "C",
+	"stamp" text COLLATE "C",
+	"zips" text NOT NULL,
+	CONSTRAINT "lead_scopes_ownerId_unique" UNIQUE("owner_id")
+);
+--> statement-breakpoint
+CREATE TABLE "leads" (
+	"user_id" text COLLATE "C" NOT NULL,
+	"property_id" text COLLATE "C" NOT NULL,
+	"found_at" text COLLATE "C",
+	"dismissed_at" text COLLATE "C",
+	"deal_id" text COLLATE "C",
+	CONSTRAINT "leads_user_id_property_id_pk" PRIMARY KEY("user_id","property_id")
+);
+--> statement-breakpoint
+CREATE TABLE "listing_values" (
+	"scope_key" text COLLATE "C" NOT NULL,
+	"property_id" text COLLATE "C" NOT NULL,
+	"zip" text COLLATE "C",
+	"cell" bigint,
+	"home" text,
+	"renovated" bigint,
+	"checked_stamp" text COLLATE "C",
+	CONSTRAINT "listing_values_scope_key_property_id_pk" PRIMARY KEY("scope_key","property_id")
+);
+--> statement-breakpoint
 CREATE TABLE "application_conditions" (
 	"application_id" text COLLATE "C" NOT NULL,
 	"id" text COLLATE "C" NOT NULL,
@@ -486,6 +537,11 @@ ALTER TABLE "member_assumptions" ADD CONSTRAINT "member_assumptions_user_id_user
 ALTER TABLE "rehab_templates" ADD CONSTRAINT "rehab_templates_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "remembered_mappings" ADD CONSTRAINT "remembered_mappings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "buy_boxes" ADD CONSTRAINT "buy_boxes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lead_scopes" ADD CONSTRAINT "lead_scopes_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leads" ADD CONSTRAINT "leads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leads" ADD CONSTRAINT "leads_deal_id_deals_id_fk" FOREIGN KEY ("deal_id") REFERENCES "public"."deals"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listing_values" ADD CONSTRAINT "listing_values_scope_key_lead_scopes_key_fk" FOREIGN KEY ("scope_key") REFERENCES "public"."lead_scopes"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "application_conditions" ADD CONSTRAINT "application_conditions_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "application_documents" ADD CONSTRAINT "application_documents_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "application_events" ADD CONSTRAINT "application_events_application_id_applications_id_fk" FOREIGN KEY ("application_id") REFERENCES "public"."applications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -522,6 +578,9 @@ CREATE INDEX "audit_log_by_action" ON "audit_log" USING btree ("action","id");--
 CREATE INDEX "jobs_by_due" ON "jobs" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "outbox_by_user" ON "outbox" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "throttles_by_reset" ON "throttles" USING btree ("resets_at");--> statement-breakpoint
+CREATE INDEX "leads_by_deal" ON "leads" USING btree ("deal_id") WHERE deal_id is not null;--> statement-breakpoint
+CREATE INDEX "listing_values_by_zip" ON "listing_values" USING btree ("scope_key","zip");--> statement-breakpoint
+CREATE INDEX "listing_values_by_cell" ON "listing_values" USING btree ("scope_key","cell");--> statement-breakpoint
 CREATE INDEX "events_by_application" ON "application_events" USING btree ("application_id");--> statement-breakpoint
 CREATE INDEX "events_by_person" ON "application_events" USING btree ("person_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_by_number" ON "application_messages" USING btree ("application_id","number");--> statement-breakpoint

@@ -268,6 +268,65 @@ CREATE TABLE `throttles` (
 );
 --> statement-breakpoint
 CREATE INDEX `throttles_by_reset` ON `throttles` (`resets_at`);--> statement-breakpoint
+CREATE TABLE `buy_boxes` (
+	`user_id` text PRIMARY KEY NOT NULL,
+	`criteria` text NOT NULL,
+	`alerts_on` integer NOT NULL,
+	`unsubscribe_token` text NOT NULL,
+	`revision` integer DEFAULT 0 NOT NULL,
+	`scanned_stamp` text,
+	`updated_at` text NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `buy_boxes_unsubscribeToken_unique` ON `buy_boxes` (`unsubscribe_token`);--> statement-breakpoint
+CREATE TABLE `lead_runs` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`trigger` text NOT NULL,
+	`status` text NOT NULL,
+	`listings_valued` integer DEFAULT 0 NOT NULL,
+	`boxes_scanned` integer DEFAULT 0 NOT NULL,
+	`leads_found` integer DEFAULT 0 NOT NULL,
+	`digests_queued` integer DEFAULT 0 NOT NULL,
+	`started_at` text NOT NULL,
+	`ended_at` text
+);
+--> statement-breakpoint
+CREATE TABLE `lead_scopes` (
+	`key` text PRIMARY KEY NOT NULL,
+	`owner_id` text,
+	`stamp` text,
+	`zips` text NOT NULL,
+	FOREIGN KEY (`owner_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `lead_scopes_ownerId_unique` ON `lead_scopes` (`owner_id`);--> statement-breakpoint
+CREATE TABLE `leads` (
+	`user_id` text NOT NULL,
+	`property_id` text NOT NULL,
+	`found_at` text,
+	`dismissed_at` text,
+	`deal_id` text,
+	PRIMARY KEY(`user_id`, `property_id`),
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`deal_id`) REFERENCES `deals`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `leads_by_deal` ON `leads` (`deal_id`) WHERE deal_id is not null;--> statement-breakpoint
+CREATE TABLE `listing_values` (
+	`scope_key` text NOT NULL,
+	`property_id` text NOT NULL,
+	`zip` text,
+	`cell` integer,
+	`home` text,
+	`renovated` integer,
+	`checked_stamp` text,
+	PRIMARY KEY(`scope_key`, `property_id`),
+	FOREIGN KEY (`scope_key`) REFERENCES `lead_scopes`(`key`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `listing_values_by_zip` ON `listing_values` (`scope_key`,`zip`);--> statement-breakpoint
+CREATE INDEX `listing_values_by_cell` ON `listing_values` (`scope_key`,`cell`);--> statement-breakpoint
 CREATE TABLE `application_conditions` (
 	`application_id` text NOT NULL,
 	`id` text NOT NULL,

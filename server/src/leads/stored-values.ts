@@ -1,0 +1,80 @@
+import { boundsAround, cellsIn } from '@flipwright/core/geo';
+import { circleOf, isInArea, type Area, type Renovated, type ValuedListing } from '@flipwright/core/leads';
+import { groupBy } from '@flipwright/core/properties';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import type { Reader } from '../infra/database/database';
+import { prepared } from '../infra/database/prepared';
+import { preparedForKeys } from '../properties/batches';
+import { listingValues } from './schema';
+import { SHARED_KEY, type LeadScope, type MemberScopes } from './scopes';
+
+export type StoredValue = typeof listingValues.$inferSelect;
+export type OpenValue = StoredValue & { home: ValuedListing };
+
+export function scopeOfValue({ scopeKey }: StoredValue, { shared, own }: MemberScopes): LeadScope {
+  return own && scopeKey === own.key ? own : shared;
+}
+
+export function renovatedOf(value: StoredValue, scopes: MemberScopes): Renovated {
+  return value.checkedStamp === scopeOfValue(value, scopes).stamp ? (value.renovated ?? 'unavailable') : 'pending';
+}
+
+const selectScope = prepared((db: Reader) =>
+  db
+    .select()
+    .from(listingValues)
+    .where(eq(listingValues.scopeKey, sql.placeholder('key'))),
+);
+
+export async function readScopeValues(db: Reader, scope: LeadScope | null): Promise<StoredValue[]> {
+  return scope ? selectScope(db, { key: scope.key }) : [];
+}
+
+type Lookup = (keys: readonly (string | number)[]) => Promise<StoredValue[]>;
+
+function sharedValuesBy(column: 'zip' | 'cell', slotCount: number): (db: Reader) => Lookup {
+  const select = preparedForKeys(slotCount, (db, keys) =>
+    db
+      .select()
+      .from(listingValues)
+      .where(and(eq(listingValues.scopeKey, SHARED_KEY), inArray(listingValues[column], keys))),
+  );
+  return (db) => {
+    const known = new Map<string | number | null, StoredValue[]>();
+    return async (keys) => {
+      const missing = keys.filter((key) => !known.has(key));
+      const read = groupBy<StoredValue, string | number | null>(await select(db, missing), (value) => value[column]);
+      for (const key of missing) known.set(key, read.get(key) ?? []);
+      const values: StoredValue[] = [];
+      for (const key of keys) for (const value of known.get(key) ?? []) values.push(value);
+      return values;
+    };
+  };
+}
+
+const [byZip, byCell] = [sharedValuesBy('zip', 8), sharedValuesBy('cell', 64)];
+
+/** Reads the shared valuations by neighborhood, and each neighborhood only once. */
+export class SharedValues {
+  readonly inCells: Lookup;
+  private readonly inZips: Lookup;
+
+  constructor(db: Reader) {
+    this.inCells = byCell(db);
+    this.inZips = byZip(db);
+  }
+
+  /** The open listings in an area as one member sees them: their own valuation of a home replaces the shared one. */
+  async listingsIn(area: Area, own: readonly StoredValue[]): Promise<OpenValue[]> {
+    const circle = circleOf(area);
+    const around = circle ? await this.inCells(cellsIn(boundsAround(circle.center, circle.miles))) : [];
+    const shared = (await this.inZips(area.zips)).concat(
+      around.filter(({ zip }) => zip === null || !area.zips.includes(zip)),
+    );
+    const replaced = new Set(own.map(({ propertyId }) => propertyId));
+    const seen = own.length > 0 ? shared.filter(({ propertyId }) => !replaced.has(propertyId)).concat(own) : shared;
+    const inArea = seen.filter((value): value is OpenValue => value.home !== null && isInArea(area, value.home));
+    const real = inArea.filter(({ home }) => !home.isSample);
+    return real.length > 0 ? real : inArea;
+  }
+}
