@@ -1,1 +1,2 @@
 export * from './fundable-offer';
+export * from './cautions';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { fundOffer } from '..';
+import { fundOffer, productCautions } from '..';
 import { anyFlip, CASH_FLIP } from '../../deals/tests/flips';
 import { checkProduct, loanProductSchema, scenarioSchema } from '../../loans';
 
@@ -56,4 +56,11 @@ test('an offer fits the cash, the target and the lender, and leaves no slack in 
     { numRuns: 300 },
   );
   expect(offers).toBeGreaterThan(30);
+});
+
+test('what would stop the loan at any price is named', () => {
+  const borrower = { flipsCompleted: 0, state: 'AZ', holdMonths: 13 };
+  expect(productCautions(product, { ...borrower, holdMonths: 12 })).toEqual([]);
+  const cautions = productCautions({ ...product, minFlips: 2, minCreditBand: 'b', states: ['TX'] }, borrower);
+  expect(cautions.join(' ')).toMatch(/2 completed flips.*680.*Arizona.*due after 12 months/);
 });

@@ -1,0 +1,1 @@
+export { AssumptionsScreen as default } from '@/features/deals/assumptions/AssumptionsScreen';

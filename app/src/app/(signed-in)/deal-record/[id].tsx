@@ -1,0 +1,1 @@
+export { DealRecordScreen as default } from '@/features/deals/record/DealRecordScreen';

@@ -1,0 +1,62 @@
+import type { DealSummary } from '@flipwright/core/api/deals';
+import { formatMoney, formatSignedMoney } from '@flipwright/core/money';
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactNode } from 'react';
+import { Button, Checkbox, Column, Sheet, Text, TextField } from '@/ui';
+
+const MAX_COMPARED = 4;
+const MAX_SHOWN = 40;
+const SEARCHABLE_FROM = 8;
+
+function detailOf({ purchasePrice, profit, status }: DealSummary): string {
+  const parts = [
+    purchasePrice === null ? 'No price yet' : `Buy at ${formatMoney(purchasePrice)}`,
+    profit !== null && `${formatSignedMoney(profit)} profit`,
+    status === 'archived' && 'Archived',
+  ];
+  return parts.filter(Boolean).join(' · ');
+}
+
+interface DealPickerProps {
+  deals: DealSummary[];
+  chosenIds: string[];
+  onChange(ids: string[]): void;
+  onClose(): void;
+}
+
+export function DealPicker({ deals, chosenIds, onChange, onClose }: DealPickerProps): ReactNode {
+  const [search, setSearch] = useState('');
+  const matches = deals.filter(({ label }) => label.toLowerCase().includes(search.trim().toLowerCase()));
+  const shown = matches.filter(({ id }, index) => index < MAX_SHOWN || chosenIds.includes(id));
+  const searchField = deals.length >= SEARCHABLE_FROM && (
+    <TextField label="Search deals" hidesLabel placeholder="Search" icon={Search} value={search} onChange={setSearch} />
+  );
+  return (
+    <Sheet
+      title={`Choose up to ${MAX_COMPARED} deals`}
+      onClose={onClose}
+      pinned={searchField}
+      footer={<Button grow kind="primary" label="Done" onPress={onClose} />}
+    >
+      <Column gap="xs">
+        {shown.map((deal) => {
+          const isChosen = chosenIds.includes(deal.id);
+          const toggle = (): void =>
+            onChange(isChosen ? chosenIds.filter((id) => id !== deal.id) : [...chosenIds, deal.id]);
+          return (
+            <Checkbox
+              key={deal.id}
+              label={deal.label}
+              hint={detailOf(deal)}
+              value={isChosen}
+              disabled={!isChosen && chosenIds.length >= MAX_COMPARED}
+              onChange={toggle}
+            />
+          );
+        })}
+      </Column>
+      {matches.length === 0 && <Text tone="inkMuted">Nothing matches.</Text>}
+      {matches.length > shown.length && <Text variant="note">Search to find older deals.</Text>}
+    </Sheet>
+  );
+}

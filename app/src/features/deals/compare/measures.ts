@@ -1,0 +1,96 @@
+import { analyzeWorksheet, breakEvenMonthLabel, cashNeeded, stressTest, type Worksheet } from '@flipwright/core/deals';
+import { formatCount, formatMoney, formatNumber, formatPercent, formatSignedMoney } from '@flipwright/core/money';
+
+interface Measure {
+  label: string;
+
+  cells: { text: string; value: number | null; isBest: boolean }[];
+  isProfit?: boolean;
+}
+
+export interface MeasureGroup {
+  title: string;
+  measures: Measure[];
+}
+
+/** The rows of the comparison, with one cell for each worksheet. */
+export function compareWorksheets(worksheets: Worksheet[]): MeasureGroup[] {
+  const deals = worksheets.map((worksheet) => {
+    const analysis = analyzeWorksheet(worksheet);
+    const { flip, result } = analysis;
+    return {
+      ...worksheet,
+      ...analysis,
+      cash: flip && result && cashNeeded(flip, result),
+      stress: flip && stressTest(flip),
+    };
+  });
+
+  function row(
+    label: string,
+    read: (deal: (typeof deals)[number]) => number | null | undefined,
+    format: (value: number) => string,
+    better?: typeof Math.max,
+  ): Measure {
+    const values = deals.map(read);
+    const known = values.filter((value) => typeof value === 'number');
+    const best = better && new Set(known).size > 1 ? better(...known) : NaN;
+    const cells = values.map((value) => ({
+      value: value ?? null,
+      text: typeof value === 'number' ? format(value) : value === null && format === formatPercent ? 'n/a' : '—',
+      isBest: value === best,
+    }));
+    return { label, cells, isProfit: format === formatSignedMoney };
+  }
+
+  const { max, min } = Math;
+  return [
+    {
+      title: 'Return',
+      measures: [
+        row('Profit', (deal) => deal.result?.profit, formatSignedMoney, max),
+        row('ROI', (deal) => deal.result?.roiPct, formatPercent, max),
+        row('All cash needed', (deal) => deal.cash?.total, formatMoney, min),
+        row('Return on all cash', (deal) => deal.cash?.returnPct, formatPercent, max),
+      ],
+    },
+    {
+      title: 'Risk',
+      measures: [
+        row('Profit in a bad case', (deal) => deal.stress?.badCaseProfit, formatSignedMoney, max),
+        row('Break-even sale price', (deal) => deal.stress?.breakEvenArv, formatMoney),
+        row('The price can fall by', (deal) => deal.stress?.cushionPct, formatPercent, max),
+        row(
+          'Longest hold without a loss',
+          (deal) => deal.stress && (deal.stress.breakEvenMonth ?? 0),
+          (month) => breakEvenMonthLabel(month || null),
+          max,
+        ),
+      ],
+    },
+    {
+      title: 'Plan',
+      measures: [
+        row('ARV', (deal) => deal.arv, formatMoney),
+        row('Purchase', (deal) => deal.purchasePrice, formatMoney),
+        row('Rehab', (deal) => deal.rehabTotal, formatMoney),
+        row('Total costs', (deal) => deal.result?.totalCosts, formatMoney),
+        row('Loan', (deal) => deal.financing.loanAmount, formatMoney),
+        row(
+          'Hold',
+          (deal) => deal.holdMonths,
+          (months) => formatCount(months, 'month'),
+        ),
+      ],
+    },
+    {
+      title: 'Home',
+      measures: [
+        row('Square feet', (deal) => deal.subject.sqft, formatNumber),
+        row('Beds', (deal) => deal.subject.beds, String),
+        row('Baths', (deal) => deal.subject.baths, String),
+        row('Year built', (deal) => deal.subject.yearBuilt, String),
+      ],
+    },
+  ];
+}

@@ -1,0 +1,26 @@
+import { calculateFlip, cashNeeded, type Flip } from '@flipwright/core/deals';
+import { formatMoney, formatPercent, formatSignedMoney } from '@flipwright/core/money';
+import type { ReactNode } from 'react';
+import { LedgerRow, Section, toneOfAmount } from '@/ui';
+
+export function OfferOutcome({ offer, listPrice }: { offer: Flip; listPrice?: number }): ReactNode {
+  const result = calculateFlip(offer);
+  const cash = cashNeeded(offer, result);
+  const { loanAmount } = offer.financing;
+  return (
+    <Section title="At that price" gap="none">
+      {listPrice !== undefined && (
+        <LedgerRow
+          label={offer.purchasePrice > listPrice ? 'Above the list price by' : 'Below the list price by'}
+          note={`Listed at ${formatMoney(listPrice)}`}
+          value={formatMoney(Math.abs(offer.purchasePrice - listPrice))}
+        />
+      )}
+      <LedgerRow label="Profit" value={formatSignedMoney(result.profit)} tone={toneOfAmount(result.profit)} />
+      <LedgerRow label="ROI" value={formatPercent(result.roiPct)} />
+      {loanAmount > 0 && <LedgerRow label="Loan" value={formatMoney(loanAmount)} />}
+      <LedgerRow label="All cash needed" value={formatMoney(cash.total)} />
+      {loanAmount > 0 && <LedgerRow label="Return on all cash" value={formatPercent(cash.returnPct)} />}
+    </Section>
+  );
+}

@@ -1,0 +1,2 @@
+export { DealTools } from './DealTools';
+export { RehabEditor } from './rehab/RehabEditor';

@@ -1,0 +1,68 @@
+import { itemizedRehab, type Rehab } from '@flipwright/core/deals';
+import { costSchema, formatCount, formatMoney, MAX_PRICE } from '@flipwright/core/money';
+import Hammer from 'lucide-react-native/icons/hammer';
+import { useState, type ReactNode } from 'react';
+import { Button, Column, Field, Row, Tappable, Text, useControlStyles } from '@/ui';
+import { LiveNumberField } from '@/ui/LiveNumberField';
+import type { WorksheetProps } from '../worksheet-props';
+import { RehabBuilder } from './RehabBuilder';
+
+export function RehabEditor({ worksheet, onChange }: WorksheetProps): ReactNode {
+  const control = useControlStyles();
+  const [isBuilding, setIsBuilding] = useState(false);
+  const { rehab, subject } = worksheet;
+  const change = (patch: Partial<Rehab>): void => onChange({ rehab: { ...rehab, ...patch } });
+  const itemized = itemizedRehab(rehab).total;
+  const total = rehab.mode === 'total' ? rehab.total : itemized;
+  const itemCount = formatCount(rehab.items.length, 'line item');
+  const openBuilder = (): void => {
+    if (rehab.mode === 'total' && rehab.items.length > 0) change({ mode: 'items' });
+    setIsBuilding(true);
+  };
+
+  return (
+    <Column gap="none">
+      {rehab.mode === 'total' ? (
+        <LiveNumberField
+          label="Rehab"
+          kind="money"
+          blankMeans={0}
+          schema={costSchema}
+          value={rehab.total}
+          onChange={(value) => change({ total: value })}
+        />
+      ) : (
+        <Field label="Rehab">
+          <Tappable
+            aria-label={`Rehab: ${formatMoney(itemized)}. Edit ${itemCount}`}
+            onPress={openBuilder}
+            style={[control.box, { justifyContent: 'space-between' }]}
+          >
+            <Text>{formatMoney(itemized)}</Text>
+            <Text variant="label" tone="accent">
+              Edit {itemCount}
+            </Text>
+          </Tappable>
+        </Field>
+      )}
+      <Row justify="space-between" gap="none" wrap>
+        <Text variant="note">{formatMoney(total / subject.sqft)} per sqft</Text>
+        {rehab.mode === 'total' ? (
+          <Button
+            kind="quiet"
+            icon={Hammer}
+            label={rehab.items.length > 0 ? `Use my ${itemCount}` : 'Estimate by line items'}
+            onPress={openBuilder}
+          />
+        ) : (
+          <Button
+            kind="quiet"
+            label="Use one total"
+            onPress={() => change({ mode: 'total', total: Math.min(itemized, MAX_PRICE) })}
+          />
+        )}
+      </Row>
+      {isBuilding && <RehabBuilder worksheet={worksheet} onChange={onChange} onClose={() => setIsBuilding(false)} />}
+    </Column>
+  );
+}
