@@ -1,7 +1,15 @@
 import { z } from 'zod';
 import { calendarDateSchema, timestampSchema } from '../calendar';
 import { pointSchema } from '../geo';
-import { buyBoxFieldsSchema, buyBoxSchema, cursorSchema, leadSchema, leadViewSchema, previewSchema } from '../leads';
+import {
+  buyBoxFieldsSchema,
+  buyBoxSchema,
+  cursorSchema,
+  leadRunSchema,
+  leadSchema,
+  leadViewSchema,
+  previewSchema,
+} from '../leads';
 import { propertyIdSchema } from '../properties';
 import { defineEndpoint, fileOutput, idSchema, noInput, noOutput } from './endpoint';
 
@@ -126,34 +134,6 @@ export const unsubscribe = defineEndpoint({
   input: z.object({ token: z.string().min(1).max(100) }),
   output: noOutput,
 });
-
-export const RUN_TRIGGER_LABELS = {
-  schedule: 'On schedule',
-  command: 'From the command line',
-  admin: 'By an admin',
-  data: 'After a change of data',
-  day: 'On a new day',
-  buyBox: 'For a changed buy box',
-} as const;
-export type RunTrigger = keyof typeof RUN_TRIGGER_LABELS;
-
-export const runCountsSchema = z.object({
-  listingsValued: z.int(),
-  boxesScanned: z.int(),
-  leadsFound: z.int(),
-  digestsQueued: z.int(),
-});
-export type RunCounts = z.infer<typeof runCountsSchema>;
-
-export const leadRunSchema = runCountsSchema.extend({
-  id: z.int(),
-  trigger: z.enum(Object.keys(RUN_TRIGGER_LABELS) as RunTrigger[]),
-  /** `interrupted` never finished, and a later run did its work. */
-  status: z.enum(['running', 'finished', 'failed', 'interrupted']),
-  startedAt: timestampSchema,
-  endedAt: timestampSchema.nullable(),
-});
-export type LeadRun = z.infer<typeof leadRunSchema>;
 
 export const listLeadRuns = defineEndpoint({
   method: 'get',

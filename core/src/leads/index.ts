@@ -5,4 +5,5 @@ export * from './limits';
 export * from './listing';
 export * from './match';
 export * from './preview';
+export * from './run';
 export * from './wording';

@@ -1,4 +1,4 @@
-import { formatCount } from '@flipwright/core/money';
+import { describeRunCounts } from '@flipwright/core/leads';
 import type { Command } from 'commander';
 import { found } from '../infra/errors';
 import type { WithServices } from '../infra/feature';
@@ -11,12 +11,6 @@ export function addLeadsCommand(program: Command, withServices: WithServices): v
     .option('--json', 'print the result as JSON')
     .action(async ({ json }: { json?: boolean }) => {
       const run = found(await withServices((services) => runLeadJob(services, 'command')), 'run');
-      const summary = [
-        `Valued ${formatCount(run.listingsValued, 'listing')}`,
-        `scanned ${formatCount(run.boxesScanned, 'buy box', 'buy boxes')}`,
-        `found ${formatCount(run.leadsFound, 'new lead')}`,
-        `queued ${formatCount(run.digestsQueued, 'digest')}.`,
-      ];
-      console.log(json ? JSON.stringify(run) : summary.join(', '));
+      console.log(json ? JSON.stringify(run) : describeRunCounts(run));
     });
 }

@@ -1,5 +1,5 @@
-import type { LeadRun, ListedZip, RunTrigger } from '@flipwright/core/api/leads';
-import type { BuyBox, ValuedListing } from '@flipwright/core/leads';
+import type { ListedZip } from '@flipwright/core/api/leads';
+import type { BuyBox, LeadRun, RunTrigger, ValuedListing } from '@flipwright/core/leads';
 import { sql } from 'drizzle-orm';
 import { users } from '../accounts/schema';
 import { deals } from '../deals/schema';

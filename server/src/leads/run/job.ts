@@ -1,4 +1,4 @@
-import type { LeadRun, RunTrigger } from '@flipwright/core/api/leads';
+import type { LeadRun, RunTrigger } from '@flipwright/core/leads';
 import { endOfDay } from 'date-fns/endOfDay';
 import { and, eq } from 'drizzle-orm';
 import { importInbox } from '../../imports/inbox';

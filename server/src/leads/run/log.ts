@@ -1,4 +1,4 @@
-import type { LeadRun, RunCounts, RunTrigger } from '@flipwright/core/api/leads';
+import type { LeadRun, RunCounts, RunTrigger } from '@flipwright/core/leads';
 import { and, desc, eq, lt, lte, sql } from 'drizzle-orm';
 import type { Reader, Transaction } from '../../infra/database/database';
 import { found } from '../../infra/errors';

@@ -1,4 +1,4 @@
-import type { LeadRun, RunTrigger } from '@flipwright/core/api/leads';
+import type { LeadRun, RunTrigger } from '@flipwright/core/leads';
 import type { Services } from '../../infra/services';
 import { membersWithDatasets } from '../../properties/datasets';
 import { currentScope } from '../scopes';

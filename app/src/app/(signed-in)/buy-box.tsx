@@ -1,0 +1,1 @@
+export { BuyBoxScreen as default } from '@/features/leads/buy-box/BuyBoxScreen';

@@ -1,0 +1,1 @@
+export { LeadRunsScreen as default } from '@/features/leads/LeadRunsScreen';

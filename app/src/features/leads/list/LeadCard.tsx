@@ -1,0 +1,135 @@
+import { calendarDateOf, formatDate, type CalendarDate } from '@flipwright/core/calendar';
+import {
+  analyzerPath,
+  describeBasis,
+  describeDaysOnMarket,
+  describeSecondOpinion,
+  discountPct,
+  leadLabel,
+  MATCH_LABELS,
+  type BuyBox,
+  type Lead,
+} from '@flipwright/core/leads';
+import { formatCount, formatMoney, formatNumber, formatPercent, formatSignedMoney } from '@flipwright/core/money';
+import { HOME_TYPE_LABELS } from '@flipwright/core/properties';
+import { router } from 'expo-router';
+import { memo, useState, type ReactNode } from 'react';
+import { useIsOnline } from '@/api/connection';
+import { Badge, Button, Column, Figure, makeStyles, Row, SampleBadge, space, Text, toneOfAmount } from '@/ui';
+import { dismiss, openDeal, save } from './lead-actions';
+
+interface LeadCardProps {
+  lead: Lead;
+  box: BuyBox;
+  today: CalendarDate;
+}
+
+const MATCH_MOODS = { strong: 'accent', good: 'accent', narrow: 'neutral', few_comps: 'caution' } as const;
+const joined = (...parts: (string | null | false)[]): string => parts.filter(Boolean).join(' · ');
+
+function Badges({ lead, today }: Omit<LeadCardProps, 'box'>): ReactNode {
+  const { earlierPrice } = lead.home.listing;
+  const isNew = lead.foundAt !== null && calendarDateOf(new Date(lead.foundAt)) >= today;
+  return (
+    <Row gap="xs" wrap>
+      {lead.secondOpinion.verdict === 'confirmed' && <Badge label="Confirmed" mood="gain" />}
+      {/* An offer's price leaves no margin, so of the grades only the warning applies. */}
+      {(lead.kind === 'lead' || lead.match === 'few_comps') && (
+        <Badge label={MATCH_LABELS[lead.match]} mood={MATCH_MOODS[lead.match]} />
+      )}
+      {lead.kind === 'offer' && <Badge label={`${formatPercent(discountPct(lead))} below list`} mood="accent" />}
+      {earlierPrice !== null && <Badge label={`Price cut ${formatMoney(earlierPrice - lead.listPrice)}`} />}
+      {lead.state === 'saved' ? <Badge label="Saved" /> : isNew && <Badge label="New" />}
+      {lead.home.isSample && <SampleBadge />}
+    </Row>
+  );
+}
+
+function Actions({ lead }: { lead: Lead }): ReactNode {
+  const isOnline = useIsOnline();
+  const [isSaving, setIsSaving] = useState(false);
+  const { dealId } = lead;
+  const named = (label: string): { label: string; spokenLabel: string } => ({
+    label,
+    spokenLabel: `${label}, ${leadLabel(lead)}`,
+  });
+  const onSave = (): void => {
+    setIsSaving(true);
+    void save(lead).finally(() => setIsSaving(false));
+  };
+  return (
+    <Row gap="xs" justify="space-between" wrap>
+      <Row gap="xs" style={{ marginLeft: -space.sm }}>
+        <Button kind="quiet" {...named('Dismiss')} disabled={!isOnline} onPress={() => void dismiss(lead)} />
+        {dealId ? (
+          <Button kind="quiet" {...named('Open deal')} onPress={() => openDeal(dealId)} />
+        ) : (
+          <Button kind="quiet" {...named('Save')} disabled={!isOnline} busy={isSaving} onPress={onSave} />
+        )}
+      </Row>
+      <Button {...named('Open Analyzer')} disabled={!isOnline} onPress={() => router.push(analyzerPath(lead))} />
+    </Row>
+  );
+}
+
+export const LeadCard = memo(function LeadCard({ lead, box, today }: LeadCardProps): ReactNode {
+  const { home, secondOpinion } = lead;
+  const isOffer = lead.kind === 'offer';
+  const place = [home.city, home.state, home.zip].filter(Boolean).join(' ');
+  return (
+    <Column role="article" aria-label={leadLabel(lead)} gap="sm" style={useStyles().card}>
+      <Row gap="md" align="flex-start">
+        <Column gap="none" grow>
+          <Text variant="heading">{home.address || 'Address not given'}</Text>
+          <Text variant="note">{joined(place, describeDaysOnMarket(lead, today))}</Text>
+        </Column>
+        <Column gap="none" align="flex-end">
+          <Text variant="strong" style={{ lineHeight: 25 }}>
+            {formatMoney(lead.purchasePrice)}
+          </Text>
+          <Text variant="note">{isOffer ? 'Offer up to' : 'List price'}</Text>
+        </Column>
+      </Row>
+      <Text variant="label" style={{ fontWeight: '400' }}>
+        {joined(
+          isOffer && `Listed at ${formatMoney(lead.listPrice)}`,
+          HOME_TYPE_LABELS[home.homeType],
+          `${home.beds} bd`,
+          `${home.baths} ba`,
+          `${formatNumber(home.sqft)} sqft`,
+        )}
+      </Text>
+      <Badges lead={lead} today={today} />
+      <Row gap="md" align="flex-start" justify="space-between" wrap>
+        <Figure
+          isSmall
+          label="Est. ARV"
+          value={formatMoney(lead.estArv)}
+          note={home.datedAsOf ? `as of ${formatDate(home.datedAsOf)}` : undefined}
+        />
+        <Figure isSmall label="Rehab" value={formatMoney(lead.estRehab)} />
+        <Figure
+          isSmall
+          label="Est. profit"
+          value={formatSignedMoney(lead.estProfit)}
+          tone={toneOfAmount(lead.estProfit)}
+        />
+        <Figure isSmall align="right" label="ROI" value={formatPercent(lead.estRoiPct)} />
+      </Row>
+      <Column gap="xs">
+        <Text variant="note" tone={secondOpinion.verdict === 'disagrees' ? 'caution' : 'ink'}>
+          {describeSecondOpinion(lead)}
+        </Text>
+        <Text variant="note">
+          {describeBasis(lead.kind, box)}. {formatCount(home.compCount, 'comp')}. Last seen{' '}
+          {formatDate(home.listing.lastSeenOn)}.
+        </Text>
+      </Column>
+      <Actions lead={lead} />
+    </Column>
+  );
+});
+
+const useStyles = makeStyles((colors) => ({
+  card: { paddingVertical: space.lg, borderBottomWidth: 1, borderBottomColor: colors.rule },
+}));
