@@ -48,3 +48,15 @@ export const IMPORT_FIELDS = Object.keys(IMPORT_FIELD_LABELS) as ImportField[];
 /** The column that holds each field. Null says that none does, whatever the headers suggest. */
 export const columnMappingSchema = z.partialRecord(z.enum(IMPORT_FIELDS), z.string().max(300).nullable());
 export type ColumnMapping = z.infer<typeof columnMappingSchema>;
+
+/** What a file must say to give comps. Any one field of a group will do. */
+export const NEEDED_FOR_COMPS: [string, ImportField[]][] = [
+  ['sale price', ['salePrice', 'price']],
+  ['sale date', ['saleDate']],
+  ['square feet', ['sqft']],
+  ['beds', ['beds']],
+  ['baths', ['baths', 'fullBaths', 'bathRooms']],
+  ['home type', ['homeType', 'style']],
+  ['latitude', ['lat']],
+  ['longitude', ['lng']],
+];

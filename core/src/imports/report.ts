@@ -86,7 +86,11 @@ export function describeContents({
 export function importObstacle(report: ImportReport): { choice: 'place' | 'mapping' | null; message: string } | null {
   const { rows, skippedRows, rowsWithoutPlace } = report;
   if (rows === 0) return { choice: null, message: 'This file has no rows under its column names.' };
-  if (skippedRows === rows) return { choice: 'mapping', message: 'No row of this file can be imported.' };
+  if (skippedRows === rows)
+    return {
+      choice: 'mapping',
+      message: `No row can be imported as it is read now: ${report.skipReasons[0]?.reason}.`,
+    };
   if (rowsWithoutPlace <= (rows - skippedRows) / 2) return null;
   return { choice: 'place', message: 'This file names no city or ZIP code. Say where its homes are.' };
 }

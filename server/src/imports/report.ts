@@ -1,21 +1,9 @@
 import { daysBetween, formatDate, type CalendarDate } from '@flipwright/core/calendar';
-import type { ImportChoices, ImportField, ImportReport, RowCounts } from '@flipwright/core/imports';
+import { NEEDED_FOR_COMPS, type ImportChoices, type ImportReport, type RowCounts } from '@flipwright/core/imports';
 import type { RecordReader } from './records/read-records';
 import type { Tally } from './tally';
 
 const OLD_LISTINGS_DAYS = 30;
-
-/** Any one field of a group will do. */
-const NEEDED_FOR_COMPS: [string, ImportField[]][] = [
-  ['sale price', ['salePrice', 'price']],
-  ['sale date', ['saleDate']],
-  ['square feet', ['sqft']],
-  ['beds', ['beds']],
-  ['baths', ['baths', 'fullBaths', 'bathRooms']],
-  ['home type', ['homeType', 'style']],
-  ['latitude', ['lat']],
-  ['longitude', ['lng']],
-];
 
 function missingColumns({ indexes }: RecordReader, counts: RowCounts, choices: ImportChoices): string[] {
   const kept = counts.rows - counts.skippedRows;

@@ -1,0 +1,34 @@
+import { calendarDateOf, daysBetween, formatDate, type CalendarDate } from '@flipwright/core/calendar';
+import { formatCount } from '@flipwright/core/money';
+import type { Dataset } from '@flipwright/core/properties';
+
+export function daysSince(date: CalendarDate): number {
+  return Math.max(0, daysBetween(date, calendarDateOf(new Date())));
+}
+
+/** "3 months ago" */
+export function ageText(date: CalendarDate): string {
+  const days = daysSince(date);
+  if (days === 0) return 'today';
+  if (days < 61) return `${formatCount(days, 'day')} ago`;
+  return days < 730 ? `${Math.floor(days / 30.4)} months ago` : `${Math.floor(days / 365)} years ago`;
+}
+
+export function dateRange(first: CalendarDate, last: CalendarDate): string {
+  return first === last ? formatDate(first) : `${formatDate(first)} – ${formatDate(last)}`;
+}
+
+export const importedOn = ({ importedAt }: Dataset): CalendarDate => calendarDateOf(new Date(importedAt));
+
+/** Its sales are then mostly earlier ones of the listed homes, which say nothing of its age. */
+export const isMostlyListings = ({ counts }: Dataset): boolean => counts.listings > counts.rows / 2;
+
+export function contentsOf(dataset: Dataset): string {
+  const { rows, sales, listings, points } = dataset.counts;
+  const parts = [
+    sales > 0 && !isMostlyListings(dataset) && formatCount(sales, 'sale'),
+    listings > 0 && formatCount(listings, 'listing'),
+    points > 0 && formatCount(points, 'parcel point'),
+  ];
+  return parts.filter(Boolean).join(', ') || formatCount(rows, 'home');
+}
