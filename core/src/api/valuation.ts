@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { opinionSchema, planSchema, valuedHomeSchema } from '../valuation';
+import { propertyIdSchema } from '../properties';
+import { opinionSchema, planSchema, quickResaleSchema, valuedHomeSchema } from '../valuation';
 import { defineEndpoint } from './endpoint';
 
 export const getEstimate = defineEndpoint({
@@ -9,4 +10,18 @@ export const getEstimate = defineEndpoint({
   access: 'signedIn',
   input: z.object({ subject: valuedHomeSchema, plan: planSchema.optional() }),
   output: opinionSchema,
+});
+
+export const MAX_RESALE_LOOKUPS = 1000;
+
+export const findResales = defineEndpoint({
+  method: 'post',
+  path: '/resales',
+  summary: "The quick resales of a subject's comps, with both prices",
+  access: 'signedIn',
+  input: z.object({
+    subject: valuedHomeSchema.pick({ propertyId: true, lat: true, lng: true }),
+    propertyIds: z.array(propertyIdSchema).max(MAX_RESALE_LOOKUPS),
+  }),
+  output: z.object({ resales: z.array(quickResaleSchema) }),
 });

@@ -62,6 +62,8 @@ export const estimateSchema = z.object({
   evidence: z.array(evidenceSchema),
   /** Null when the market has too few sales to test on. */
   accuracy: accuracySchema.nullable(),
+  /** The backtest has not finished, so `accuracy` is still to come. */
+  isBeingTested: z.boolean().optional(),
 });
 export type Estimate = z.infer<typeof estimateSchema>;
 

@@ -1,2 +1,3 @@
 export * from './accuracy';
 export * from './estimate';
+export * from './resales';

@@ -516,6 +516,16 @@ CREATE TABLE "invitations" (
 	CONSTRAINT "invitations_role" CHECK (role in ('expert', 'admin'))
 );
 --> statement-breakpoint
+CREATE TABLE "valuation_models" (
+	"key" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"owner_id" text COLLATE "C",
+	"version" bigint NOT NULL,
+	"model" text,
+	"is_tested" boolean NOT NULL,
+	"accuracy" text,
+	"fitted_at" text COLLATE "C" NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "account_codes" ADD CONSTRAINT "account_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "familiar_clients" ADD CONSTRAINT "familiar_clients_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "second_factors" ADD CONSTRAINT "second_factors_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -559,6 +569,7 @@ ALTER TABLE "applications" ADD CONSTRAINT "applications_expert_id_users_id_fk" F
 ALTER TABLE "expert_turns" ADD CONSTRAINT "expert_turns_expert_id_users_id_fk" FOREIGN KEY ("expert_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "datasets" ADD CONSTRAINT "datasets_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "valuation_models" ADD CONSTRAINT "valuation_models_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "account_codes_by_user" ON "account_codes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_by_role" ON "users" USING btree ("role");--> statement-breakpoint
@@ -611,4 +622,5 @@ CREATE INDEX "home_records_by_parcel" ON "home_records" USING btree ("parcel_key
 CREATE INDEX "home_records_listings" ON "home_records" USING btree ("dataset_id","id") WHERE listing_status is not null;--> statement-breakpoint
 CREATE INDEX "parcel_points_by_parcel" ON "parcel_points" USING btree ("dataset_id","parcel_key");--> statement-breakpoint
 CREATE INDEX "zip_centers_by_zip" ON "zip_centers" USING btree ("zip");--> statement-breakpoint
-CREATE INDEX "zip_centers_by_dataset" ON "zip_centers" USING btree ("dataset_id");
+CREATE INDEX "zip_centers_by_dataset" ON "zip_centers" USING btree ("dataset_id");--> statement-breakpoint
+CREATE INDEX "valuation_models_by_owner" ON "valuation_models" USING btree ("owner_id");

@@ -611,4 +611,16 @@ CREATE TABLE `invitations` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `invitations_tokenHash_unique` ON `invitations` (`token_hash`);--> statement-breakpoint
-CREATE UNIQUE INDEX `invitations_email_unique` ON `invitations` (`email`);
+CREATE UNIQUE INDEX `invitations_email_unique` ON `invitations` (`email`);--> statement-breakpoint
+CREATE TABLE `valuation_models` (
+	`key` text PRIMARY KEY NOT NULL,
+	`owner_id` text,
+	`version` integer NOT NULL,
+	`model` text,
+	`is_tested` integer NOT NULL,
+	`accuracy` text,
+	`fitted_at` text NOT NULL,
+	FOREIGN KEY (`owner_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `valuation_models_by_owner` ON `valuation_models` (`owner_id`);

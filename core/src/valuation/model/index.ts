@@ -1,0 +1,11 @@
+export { Appraiser } from './appraiser';
+export { backtest, type Trial } from './backtest';
+export { explainHome } from './explain';
+export { fitMarket, MODEL_VERSION, type MarketModel } from './fit';
+export { marketsOf, valuerOver } from './in-memory';
+export { findMarkets, marketAt, widen, type Market } from './markets';
+export { FARTHEST_MILES } from './nearby';
+export { FEWEST_MARKET_SALES } from './periods';
+export { accuracyOf, studyRatios, type RatioStudy } from './score';
+export type { PlacedHome } from './traits';
+export { valueHome } from './values';

@@ -1,0 +1,33 @@
+import type { HomeValues, Plan, ValueRange } from '../estimate';
+import type { Appraiser, Guess } from './appraiser';
+import type { MarketModel } from './fit';
+import type { PlacedHome } from './traits';
+
+/** How far the true uplift may be from the default, in log price. Each quick resale lessens it. */
+const UPLIFT_DOUBT = 0.07;
+const RESALES_THAT_HALVE_DOUBT = 20;
+
+/** To the nearest $100, since more digits would claim more than is known. */
+export const roundValue = (dollars: number): number => Math.round(dollars / 100) * 100;
+
+function rangeOf({ range }: MarketModel, logPrice: number, spread: number): ValueRange {
+  return {
+    value: roundValue(Math.exp(logPrice)),
+    low: roundValue(Math.exp(logPrice - range.below * spread)),
+    high: roundValue(Math.exp(logPrice + range.above * spread)),
+  };
+}
+
+export function valuesOf(model: MarketModel, asIs: Guess, renovated: Guess): HomeValues {
+  const doubt = UPLIFT_DOUBT / (1 + model.resaleCount / RESALES_THAT_HALVE_DOUBT);
+  return {
+    asIs: rangeOf(model, asIs.logPrice, asIs.spread),
+    renovated: rangeOf(model, Math.max(asIs.logPrice, renovated.logPrice), Math.hypot(renovated.spread, doubt)),
+  };
+}
+
+/** Null with too few similar sales around the home. */
+export function valueHome(appraiser: Appraiser<MarketModel>, home: PlacedHome, plan?: Plan): HomeValues | null {
+  const appraisal = appraiser.appraise(home);
+  return appraisal && valuesOf(appraiser.model, appraisal.asIs, appraisal.renovated(plan));
+}
