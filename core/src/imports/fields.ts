@@ -28,6 +28,7 @@ export const IMPORT_FIELD_LABELS = {
   yearBuilt: 'Year built',
   style: 'Subtype or style',
   units: 'Number of units',
+  point: 'Latitude and longitude in one',
   originalPrice: 'Original list price',
   saleType: 'Sale type',
   qualified: 'Qualified sale',
@@ -57,6 +58,6 @@ export const NEEDED_FOR_COMPS: [string, ImportField[]][] = [
   ['beds', ['beds']],
   ['baths', ['baths', 'fullBaths', 'bathRooms']],
   ['home type', ['homeType', 'style']],
-  ['latitude', ['lat']],
-  ['longitude', ['lng']],
+  ['latitude', ['lat', 'point']],
+  ['longitude', ['lng', 'point']],
 ];

@@ -40,6 +40,7 @@ export function Questions(props: QuestionProps): ReactNode {
   const lacksHomeType = preview.obstacle?.choice !== 'mapping' && preview.report?.missingColumns.includes('home type');
   return (
     <>
+      {isAsked('place') && <PlaceQuestion {...props} />}
       {isAsked('dateOrder') && (
         <Choice
           label="Order of the dates"
@@ -49,7 +50,6 @@ export function Questions(props: QuestionProps): ReactNode {
           disabled={isLocked}
         />
       )}
-      {isAsked('place') && <PlaceQuestion {...props} />}
       {(lacksHomeType || isAsked('homeType')) && (
         <Choice
           label="Home type, if all are the same"

@@ -1,7 +1,7 @@
 import { ROW_COUNT_LABELS, type ImportReport, type ReasonGroup, type RowCounts } from '@flipwright/core/imports';
 import { formatNumber } from '@flipwright/core/money';
 import type { ReactNode } from 'react';
-import { Column, Disclosure, LedgerRow, Section } from '@/ui';
+import { Column, Disclosure, LedgerRow, Row, Section, Text } from '@/ui';
 import { dateRange } from './dataset-text';
 
 /** Each row of a file is in one of these, so they add up. */
@@ -21,16 +21,17 @@ function Reasons({ title, groups }: { title: string; groups: ReasonGroup[] }): R
   if (groups.length === 0) return null;
   return (
     <Disclosure title={title} trailing={formatNumber(groups.reduce((total, { count }) => total + count, 0))}>
-      <Column gap="none">
-        {groups.map(({ reason, count, first }) => (
-          <LedgerRow
-            key={reason}
-            label={capitalized(reason)}
-            note={`${count > 1 ? 'First on line' : 'Line'} ${first.line}${first.reason === reason ? '' : `: ${first.reason}`}`}
-            value={formatNumber(count)}
-          />
-        ))}
-      </Column>
+      {groups.map(({ reason, count, first }) => (
+        <Row key={reason} align="flex-start" gap="md">
+          <Column gap="none" grow>
+            <Text variant="label">{capitalized(reason)}</Text>
+            <Text variant="note">
+              {`${count > 1 ? 'First on line' : 'Line'} ${first.line}${first.reason === reason ? '' : `: ${first.reason}`}`}
+            </Text>
+          </Column>
+          <Text variant="label">{formatNumber(count)}</Text>
+        </Row>
+      ))}
     </Disclosure>
   );
 }

@@ -28,13 +28,13 @@ function Imported({ upload: { preview, wasAlreadyImported, isShared } }: { uploa
       />
     );
   const report = preview?.report;
-  const whom = isShared ? 'Everyone' : 'Only you';
+  const whom = isShared ? 'Everyone can now find these homes.' : 'You can now find these homes. Nobody else sees them.';
   const gaps = report?.missingColumns.length ? ` ${report.warnings[0]}` : '';
   return (
     <EmptyState
       icon={CircleCheck}
       title={report ? `Imported ${describeContents(report)}` : 'Imported'}
-      message={`${whom} can now find these homes.${gaps}`}
+      message={`${whom}${gaps}`}
     />
   );
 }

@@ -15,7 +15,8 @@ export function ageText(date: CalendarDate): string {
 }
 
 export function dateRange(first: CalendarDate, last: CalendarDate): string {
-  return first === last ? formatDate(first) : `${formatDate(first)} – ${formatDate(last)}`;
+  // A narrow screen then breaks the line between the dates, not inside one.
+  return [...new Set([first, last])].map((date) => formatDate(date).replaceAll(' ', '\u00a0')).join(' – ');
 }
 
 export const importedOn = ({ importedAt }: Dataset): CalendarDate => calendarDateOf(new Date(importedAt));

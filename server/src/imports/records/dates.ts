@@ -4,7 +4,7 @@ import { isExists } from 'date-fns/isExists';
 
 // prettier-ignore
 const MONTHS = ['january', 'february', 'march', 'april', 'may', 'june', 'july', 'august', 'september', 'october', 'november', 'december'];
-const TIME_OF_DAY = /(?:t|,? (?:at )?)\d{1,2}:\d{2}.*$/;
+const TIME_OF_DAY = /(?:t|,? (?:at )?)\d{1,2}:\d{2}.*$|t\d{6}z?$/;
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /;
 const THREE_PARTS = /^([a-z]+|\d+)[-/., ]+([a-z]+|\d+)[-/., ]+(\d+)\.?$/;
 const SPREADSHEET_DAYS_BEFORE_1970 = 25_569;

@@ -13,6 +13,7 @@ export const UNIT_MARK = /#|\b(unit|apt|apartment|ste|suite)\b/i;
 const WITHHELD = /^\(?(undisclosed|address (not|withheld)|not (available|disclosed)|no (address|situs)|confidential)/i;
 /** As a spreadsheet shows an id that it took for an amount. */
 const IN_THOUSANDS = /^[1-9]\d{0,2}([,. ])\d{3}(\1\d{3})+$/;
+const PAIR = /(?:^|\()(-?\d{1,3}\.\d+)(?:, ?| )(-?\d{1,3}\.\d+)\)?$/;
 const MAX_CITY_LENGTH = 100;
 const stateOf = memoized(parseState);
 const zipOf = memoized(parseZip);
@@ -59,8 +60,16 @@ function readParcelId(row: Row): string | null {
   return /[^-0. ]/.test(id) ? id.replace(/^(\d{5,})\.0$/, '$1') : null;
 }
 
+/** From "POINT (-87.9 43.1)" or "(43.1, -87.9)". In either order, the longitude is the one far to the west. */
+export function pointIn(text: string): [lat: number, lng: number] | null {
+  const [, first, second] = PAIR.exec(text) ?? [];
+  const [lng, lat] = [Number(first), Number(second)].sort((a, b) => a - b) as [number, number];
+  return lng >= -180 && lng < -60 && Math.abs(lat) <= 90 ? [lat, lng] : null;
+}
+
 function readPoint(row: Row): Pick<Location, 'lat' | 'lng'> {
-  const [lat, lng] = [row.number('lat', -90, 90), row.number('lng', -180, 180)];
+  const together = row.text('point');
+  const [lat, lng] = (together && pointIn(together)) || [row.number('lat', -90, 90), row.number('lng', -180, 180)];
   if (!lat || !lng) return { lat: null, lng: null };
   if (lat < -60) row.reject('lat', 'looks like a longitude: the two columns may be swapped');
   else if (lat > 17 && lng > 64 && lng < 125) row.reject('lng', 'is in Asia: it may have lost its minus sign');

@@ -2,6 +2,7 @@ import { IMPORT_FIELDS, type ColumnMapping, type ImportField } from '@flipwright
 import { invalidField } from '../../infra/errors';
 import { quoted } from './cells';
 import { kindOfHome } from './home-types';
+import { pointIn } from './location';
 import { readNumber } from './numbers';
 import { isQualified, standingOf } from './statuses';
 import { headerKey, SYNONYM_KEYS } from './synonyms';
@@ -20,16 +21,30 @@ function isDegrees(text: string): boolean {
   return typeof value === 'number' && value !== 0 && Math.abs(value) <= 180;
 }
 
+const OWNERS_ADDRESS = /^(owners?|mail(ing)?|taxpayer|grantee|buyer).*(addr|street)|^address(line)?1?$/;
 const VAGUE_HEADERS = /^(x|y|pointx|pointy|st|stat)$/;
 
 /** Some headers mean other things in other files, so their cells must bear them out. */
 function cellsAgree(field: ImportField, { name, values }: SampledColumn): boolean {
+  if (field === 'point') return values.some(pointIn);
   if (values.length === 0) return true;
   const key = headerKey(name);
   if (field === 'homeType') return key === 'hometype' || values.some((value) => kindOfHome(value) !== null);
   if (field === 'qualified') return values.some((value) => isQualified(value) !== null);
   if (!VAGUE_HEADERS.test(key)) return true;
   return values.some(field === 'status' ? (value) => standingOf(value) !== null : isDegrees);
+}
+
+/** A county may give the home's address, then the owner's with a plain "City", "State" and "Zip" after it. */
+function dropOwnersPlace(keys: string[], found: ColumnIndexes): void {
+  const home = found.address ?? found.streetName;
+  const isOwners = (key: string, index: number): boolean => index !== home && OWNERS_ADDRESS.test(key);
+  if (home === undefined || !keys.some(isOwners)) return;
+  for (const field of ['unit', 'city', 'state', 'zip'] as const) {
+    const index = found[field] ?? -1;
+    const followsOwners = keys.slice(0, index).findLastIndex(isOwners) > (home < index ? home : -1);
+    if (followsOwners && /^(address(line)?2|city|state|zip(code)?)$/.test(keys[index] ?? '')) delete found[field];
+  }
 }
 
 function recognize(columns: SampledColumn[]): ColumnIndexes {
@@ -42,6 +57,8 @@ function recognize(columns: SampledColumn[]): ColumnIndexes {
     const index = candidates.find((candidate) => columns[candidate]?.values.length) ?? candidates[0];
     if (index !== undefined) found[field] = index;
   }
+  dropOwnersPlace(keys, found);
+  if (found.lat !== undefined && found.lng !== undefined) delete found.point;
   const keyOf = (field: ImportField): string => keys[found[field] ?? -1] ?? '';
   const rename = (from: ImportField, to: ImportField): void => {
     found[to] ??= found[from];

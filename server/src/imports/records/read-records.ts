@@ -1,9 +1,7 @@
 import { addDays, calendarDateOf, type CalendarDate } from '@flipwright/core/calendar';
-import { IMPORT_LIMITS, parsePlace, type ImportChoices, type ImportField } from '@flipwright/core/imports';
-import { formatNumber } from '@flipwright/core/money';
-import { AppError } from '../../infra/errors';
+import { parsePlace, type ImportChoices, type ImportField } from '@flipwright/core/imports';
 import { openTable } from '../tables/open-table';
-import { localFile, type Table, type TableRow } from '../tables/table';
+import { checkRowCount, localFile, type Table, type TableRow } from '../tables/table';
 import { cleanCell } from './cells';
 import { FileDates } from './date-column';
 import { mapColumns, mappingWarnings, type ColumnIndexes, type SampledColumn } from './mapping';
@@ -74,11 +72,7 @@ export async function openRecords(table: Table, choices: ImportChoices, today: C
   async function* batches(onProgress?: (share: number) => void): AsyncGenerator<ReadRow[]> {
     let count = 0;
     for await (const batch of table.batches(onProgress)) {
-      if ((count += batch.length) > IMPORT_LIMITS.rows)
-        throw new AppError(
-          'too_large',
-          `This file has over ${formatNumber(IMPORT_LIMITS.rows)} rows. Split it in parts.`,
-        );
+      checkRowCount((count += batch.length));
       yield batch.map((row) => readRow(file, row, idIndex));
     }
   }

@@ -7,10 +7,11 @@ import { IMPORT_FIELDS, type ImportField } from '@flipwright/core/imports';
 const SYNONYMS: Record<ImportField, string> = {
   parcelId: `parcel id, parcel number, parcel no, parcel num, parcel nbr, parcel, parid, apn, tax key, tax parcel id,
     tax parcel number, tax parcel, assessor parcel number, assessors parcel number, parcel identification number, pin,
-    parcel pin, pin number, pid, folio, folio number, tax id, tax id number, ain, tmk, tms, strap, ssl, gpin, pams pin,
+    parcel pin, parcel apn, apn number, parcel key, tax map number, map parcel, pin number, pid, folio, folio number, tax id, tax id number, ain, tmk, tms, strap, ssl, gpin, pams pin,
     print key, schedule number, opa account num, account number, account no`,
   address: `situs address, property address, site address, prop address, prop addr, situs addr, site addr, situs,
-    physical address, phy addr1, location address, parcel address, property location, full street line, street address,
+    physical address, phy addr1, location address, property street address, situs street address, property full address,
+    parcel address, property location, full street line, street address,
     address, unparsed address, full address, address line 1, address 1, addr, formatted address, street line, street`,
   unit: `unit, unit number, unit no, unit num, unit nbr, situs unit, apt, apt number, apartment number, address line 2,
     address 2`,
@@ -27,9 +28,10 @@ const SYNONYMS: Record<ImportField, string> = {
     zip or postal code, postal code, zip postal code, zip5, postcode`,
   lat: 'lat, latitude, geo lat, geo latitude, property latitude, centroid lat, lat dd, point y, y',
   lng: 'lng, longitude, lon, long, geo lon, geo longitude, property longitude, centroid lon, long dd, point x, x',
+  point: 'coordinates, geometry coordinates, the geom, geom, geometry, location, location 1, lat long, lat lng, point',
   salePrice: `sale price, close price, sold price, closed price, closing price, sales price, selling price, price sold,
     sale amount, sale amt, sales amount, sold amount, sale prc, sale prc1, sale price 1, sp, consideration,
-    total consideration, transfer amount, transfer price, purchase price, last sale price, last sold price,
+    total consideration, transfer amount, transfer price, sale consideration, purchase price, last sale price, last sold price,
     last sale amount, last sales price`,
   saleDate: `sale date, close date, sold date, closed date, closing date, sales date, date sold, date of sale,
     date closed, selling date, settled date, settlement date, close of escrow, close of escrow date, coe date, sale dt,
@@ -55,7 +57,7 @@ const SYNONYMS: Record<ImportField, string> = {
   fullBaths: `full baths, bathrooms full, baths full, full bathrooms, full bath, fbath, fbaths, fb, bath full,
     bath full count, total full baths, number of full baths, num full baths, fixbath`,
   halfBaths: `half baths, bathrooms half, baths half, half bathrooms, half bath, hbath, hbaths, hb, bath half,
-    bath half count, total half baths, number of half baths, num half baths, partial baths, fixhalf, hf bathrm`,
+    bath half count, total half baths, number of half baths, num half baths, partial baths, bathrooms partial, fixhalf, hf bathrm`,
   threeQuarterBaths: 'bathrooms three quarter, three quarter baths, baths three quarter, 3/4 baths, bath 3qtr count',
   bathRooms: 'bathrooms total integer',
   sqft: `sqft, living area, square feet, square ft, sq feet, square footage, living sqft, sqft living, living area sqft,
@@ -63,12 +65,13 @@ const SYNONYMS: Record<ImportField, string> = {
     gross living area, finished sqft, finished square feet, finished area, total finished sqft, fin sqft, heated sqft,
     sqft heated, heated area, heated square feet, total livable area, approx sqft, apx sqft, est sqft, interior sqft,
     home sqft, above grade finished area, sqft total, total sqft, total square feet, building sqft, bldg sqft,
-    building square feet, building area total, building area, gross square feet, sf`,
+    building square feet, building area total, building area, gross square feet, sf, sqft finished, finished sq feet,
+    living sf, total living sqft, total heated area, square feet living area, home size, house size`,
   lotSqft: `lot sqft, lot size square feet, lot size sqft, lot square feet, lot square footage, sqft lot, lot sf,
     land sqft, land square feet, land sf, lnd sqfoot, approx lot sqft, lot size, lot area`,
   lotAcres: 'lot size acres, lot acres, acres, acreage, land acres, total acres, total acreage, lot acreage',
-  yearBuilt:
-    'year built, yr built, yr blt, year blt, built, actual year built, act yr blt, ayb, build year, built year',
+  yearBuilt: `year built, yr built, yr blt, year blt, built, actual year built, act yr blt, ayb, build year, built year,
+    year property built`,
   qualified: `qualified sales, qualified sale, qualified, sale qualified, sales validity, sale validity, validity,
     valid sale, arms length, arms length sale, is arms length, sale qualification, qualification, qualification code,
     qual code, validity code, market sale, terms of sale`,
@@ -83,7 +86,7 @@ const SYNONYMS: Record<ImportField, string> = {
 export function headerKey(header: string): string {
   return header
     .toLowerCase()
-    .replace(/\((\$|usd)\)|\$\s*$/g, '')
+    .replace(/\((\$|usd|[mdy/.-]{6,10})\)|\$\s*$/g, '')
     .replace(/[^\p{L}\p{N}$%]/gu, '');
 }
 

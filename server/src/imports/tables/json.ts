@@ -2,13 +2,15 @@ import streamJson from 'stream-json';
 import { AppError, systemCode } from '../../infra/errors';
 import { checkColumnCount } from './header';
 import { parsedBatches } from './parse-stream';
-import { unreadable, type ImportFile, type Table, type TableRow } from './table';
+import { checkRowCount, unreadable, type ImportFile, type Table, type TableRow } from './table';
 import { textOf } from './text';
 
 /** Keys under which a file keeps its list of records. `value` is the RESO Web API's. */
 const LIST_KEY = /^(value|sales|listings|properties|homes|comps|records|results|data|rows|items|features|bundle)$/i;
 /** Groups whose members are the home's own. Any other keeps its name in front: "office.city". */
 const OWN_GROUP = /^(attributes|properties|address|location)\./i;
+const GEOJSON_POINT = 'geometry.coordinates';
+const MAX_KEY_LENGTH = 200;
 const MAX_DEPTH = 32;
 
 interface Token {
@@ -56,9 +58,16 @@ class RecordCollector {
   }
 
   private keep(record: Map<string, string>, value: string): void {
+    const ownKey = this.path.length === this.recordDepth + 1 && this.path.at(-1);
+    if (ownKey && ownKey.length <= MAX_KEY_LENGTH) return checkColumnCount(record.set(ownKey, value).size);
     const keys = this.path.slice(this.recordDepth);
+    if (keys.length === 3 && keys.join('.') === 'geometry.coordinates.')
+      record.set(
+        GEOJSON_POINT,
+        record.has(GEOJSON_POINT) ? `${record.get(GEOJSON_POINT)} ${value}`.slice(0, 100) : value,
+      );
     if (keys.includes(null)) return;
-    record.set(keys.join('.').replace(OWN_GROUP, '').slice(0, 200), value);
+    record.set(keys.join('.').replace(OWN_GROUP, '').slice(0, MAX_KEY_LENGTH), value);
     checkColumnCount(record.size);
   }
 }
@@ -70,7 +79,7 @@ async function* recordBatches(file: ImportFile, onProgress?: (share: number) => 
   try {
     for await (const tokens of parsedBatches<Token>(textOf(file, onProgress), parser)) {
       for (const token of tokens) collector.take(token);
-      count += collector.finished.length;
+      checkRowCount((count += collector.finished.length));
       yield collector.finished.splice(0);
     }
   } catch (error) {

@@ -1,6 +1,8 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { basename } from 'node:path';
+import { IMPORT_LIMITS } from '@flipwright/core/imports';
+import { formatNumber } from '@flipwright/core/money';
 import { AppError, systemCode } from '../../infra/errors';
 
 export interface ImportFile {
@@ -33,6 +35,11 @@ export async function localFile(path: string): Promise<ImportFile> {
   });
   if (!stats.isFile()) throw new AppError('invalid_input', `${path} is not a file.`);
   return { name: basename(path), size: stats.size, bytes: () => createReadStream(path) };
+}
+
+export function checkRowCount(count: number): void {
+  if (count > IMPORT_LIMITS.rows)
+    throw new AppError('too_large', `This file has over ${formatNumber(IMPORT_LIMITS.rows)} rows. Split it in parts.`);
 }
 
 export function unreadable(message: string): AppError {

@@ -115,6 +115,17 @@ test.for([
   [{ X: '2543210.5', Y: '387654.1' }, { lat: null }],
   [{ APN: '3.06157E+09' }, { parcelId: null }],
   [{ APN: '40,012,000' }, { parcelId: '40012000' }],
+  [{ Location: 'POINT (-87.985411 43.072513)' }, { lat: 43.072513, lng: -87.985411 }],
+  [{ 'Location 1': '5 Quill Ct\n(43.072513, -87.985411)' }, { lat: 43.072513, lng: -87.985411 }],
+  [
+    { 'Owner Address': '1 Far Rd', City: 'Elsewhere', State: 'NY' },
+    { address: '5 Quill Ct', city: null, state: null },
+  ],
+  [{ City: 'Tarnwick', 'Owner Address': '1 Far Rd' }, { city: 'Tarnwick' }],
+  [{ 'Land Use': '510 - One-Family Dwlg on Platted Lot' }, { homeType: 'single_family' }],
+  [{ Type: 'Attached Single' }, { homeType: null }],
+  [{ PropertyType: 'Residential', PropertySubType: 'Apartment' }, { homeType: null }],
+  [{ PropertyType: 'ResidentialIncome', PropertySubType: 'Quadruplex' }, { homeType: 'multi_family' }],
   [{ state: 'new mexico' }, { state: 'NM' }],
   [{ address: '9 Pine St, Unit NE' }, { address: '9 Pine St, Unit NE', state: null }],
   [

@@ -83,6 +83,9 @@ test('a workbook is read from the sheet that holds the table, with its dates and
 
 test('a file past a limit is refused', async () => {
   await expect(openTable({ ...fileOf(ONE_SALE), size: IMPORT_LIMITS.fileBytes + 1 })).rejects.toThrow('over 1024 MB');
+  await expect(openTable(fileOf(`id,beds\n${'1,2\n'.repeat(IMPORT_LIMITS.rows + 100)}`))).rejects.toThrow(
+    'over 2,000,000 rows',
+  );
   const padded = workbook({ Sales: ' '.repeat(IMPORT_LIMITS.unpackedWorkbookBytes) });
   await expect(recordsOf(padded)).rejects.toThrow('unpacks to over 60 MB');
   const sparse = workbook({

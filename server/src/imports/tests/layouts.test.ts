@@ -102,6 +102,16 @@ test('the native record shape, as a list, under a key, or one record a line', as
     ]);
 });
 
+test('GeoJSON points', async () => {
+  const feature = {
+    type: 'Feature',
+    geometry: { type: 'Point', coordinates: [-71.27, 42.49] },
+    properties: { PIN: '0070014000' },
+  };
+  const records = await recordsOf(JSON.stringify({ type: 'FeatureCollection', features: [feature] }));
+  expect(records).toMatchObject([{ parcelId: '0070014000', lat: 42.49, lng: -71.27 }]);
+});
+
 test('a row number is not taken for a parcel, nor a price per square foot for a size', async () => {
   const [home] = await recordsOf('ID,Address,$/SqFt,Sold Price\n1,5 Quill Ct,210,300000');
   expect(home).toMatchObject({ parcelId: null, sqft: null });
