@@ -1,6 +1,7 @@
 import type { User } from '@flipwright/core/accounts';
 import { getMe, type Session } from '@flipwright/core/api/auth';
 import { createContext, use } from 'react';
+import { ref } from 'valtio';
 import { cacheStore } from '@/platform/cache-store';
 import { tokenStore } from '@/platform/token-store';
 import { call } from './client';
@@ -18,7 +19,8 @@ export function useUser(): User {
 }
 
 export async function rememberUser(user: User): Promise<void> {
-  session.user = user;
+  // Compared as a whole. Tracked field by field, a screen that loads later would read an outdated user.
+  session.user = ref(user);
   await cacheStore.setItem(USER_KEY, JSON.stringify(user));
 }
 
@@ -47,7 +49,7 @@ export async function beginSession({ token, user }: Session): Promise<void> {
 export async function restoreSession(): Promise<void> {
   const [token, cachedUser] = await Promise.all([tokenStore.read(), cacheStore.getItem(USER_KEY)]).catch(() => []);
   session.token = token ?? null;
-  session.user = token && cachedUser ? (JSON.parse(cachedUser) as User) : null;
+  session.user = token && cachedUser ? ref(JSON.parse(cachedUser) as User) : null;
   const reloading = reloadUser();
   if (!session.user) await reloading;
   session.status = session.user ? 'signedIn' : 'signedOut';

@@ -7,8 +7,12 @@ import { subscribeKey } from 'valtio/utils';
 import { connection, watchConnection } from '@/api/connection';
 import { queryClient } from '@/api/queries';
 import { reloadUser, restoreSession } from '@/api/session';
+import { startCrashReports } from '@/platform/crashes';
 import { useStartup } from '@/platform/startup';
 import { ConfirmHost, ToastHost, useTheme } from '@/ui';
+
+// Before the first render, so that a crash in it is reported too.
+startCrashReports();
 
 function keepDataFresh(): () => void {
   const stopWatching = watchConnection();

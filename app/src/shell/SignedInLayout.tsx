@@ -1,4 +1,4 @@
-import type { User } from '@flipwright/core/accounts';
+import { isStaff, type User } from '@flipwright/core/accounts';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Modal, View } from 'react-native';
@@ -7,6 +7,7 @@ import { useIsOnline } from '@/api/connection';
 import { SignedInUser } from '@/api/session';
 import { session } from '@/api/session-state';
 import { SignInScreen } from '@/features/accounts/SignInScreen';
+import { TwoStepGate } from '@/features/accounts/two-step/TwoStepGate';
 import { useKeepDealsOffline } from '@/features/deals/offline-copies';
 import { ToastHost, useIsWide } from '@/ui';
 import { NavigationRail } from './navigation';
@@ -34,6 +35,7 @@ export function SignedInLayout(): ReactNode {
   return (
     <SignedInUser value={user as User}>
       <MemberScreens key={user.id} />
+      {status === 'signedIn' && isStaff(user.role) && <TwoStepGate />}
       {status === 'expired' && isOnline && (
         <Modal aria-label="Sign in again">
           <SignInScreen />

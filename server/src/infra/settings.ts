@@ -20,6 +20,9 @@ const environmentSchema = z.object({
     .regex(/^(https?:\/\/[^\s;]+|none)$/, 'must be a tile address or "none"')
     .default('https://tile.openstreetmap.org/{z}/{x}/{y}.png'),
   MAP_CREDIT: z.string().default('© OpenStreetMap contributors'),
+  PHONE_APP_ID: z.string().default('com.flipwright.app'),
+  APPLE_TEAM_ID: z.string().regex(/^[A-Z\d]{10}$/, 'must be 10 capitals and digits').optional(),
+  ANDROID_CERT_SHA256: z.string().regex(/^(([A-F\d]{2}:){31}[A-F\d]{2}(,(?=.)|$))+$/, 'must be fingerprints like 14:6D:…, with commas between').optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 

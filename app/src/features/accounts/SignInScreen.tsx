@@ -1,78 +1,37 @@
-import { signIn, signUp } from '@flipwright/core/api/auth';
 import { useState, type ReactNode } from 'react';
-import { ApiError, call, hasErrorCode } from '@/api/client';
-import { beginSession } from '@/api/session';
 import { useOptionalUser } from '@/api/session-state';
-import { Button, Column, Notice, NumberField, Screen, Select, STATE_OPTIONS, Text, TextField, useForm } from '@/ui';
+import { Screen } from '@/ui';
+import { CredentialsStep } from './sign-in/CredentialsStep';
+import type { Credentials, FinishWithCode } from './sign-in/enter';
+import { Masthead } from './sign-in/Masthead';
+import { ProfileStep } from './sign-in/ProfileStep';
+import { NewPasswordStep, RequestCodeStep } from './sign-in/reset-steps';
+import { SecondFactorStep } from './sign-in/SecondFactorStep';
 
-export function SignInScreen(): ReactNode {
+type Place = { typed: Credentials } & ({ step: 'credentials' | 'profile' | 'requestCode' | 'newPassword' } | { step: 'secondFactor'; finish: FinishWithCode });
+
+export function SignInScreen({ email = '' }: { email?: string }): ReactNode {
   const expiredUser = useOptionalUser();
-  const [isNew, setIsNew] = useState(false);
-  const [isUnavailable, setIsUnavailable] = useState(false);
-  const form = useForm({
-    schema: isNew ? signUp.input : signIn.input,
-    initialValues: {
-      email: expiredUser?.email ?? '',
-      password: '',
-      name: '',
-      state: null as string | null,
-      flipsCompleted: 0 as number | null,
-    },
-    async onSubmit(input) {
-      setIsUnavailable(false);
-      try {
-        await beginSession(await call(isNew ? signUp : signIn, input));
-      } catch (error) {
-        if (hasErrorCode(error, 'unknown_email')) setIsNew(true);
-        else if (error instanceof ApiError && error.isPassing) setIsUnavailable(true);
-        else throw error;
-      }
-    },
-  });
+  const [place, go] = useState<Place>({ step: 'credentials', typed: { email: expiredUser?.email ?? email, password: '' } });
+  const { step, typed } = place;
+  const onBack = (): void => go({ step: 'credentials', typed });
+  const goWithEmail = (next: 'requestCode' | 'newPassword') => (address: string) => go({ step: next, typed: { email: address, password: '' } });
 
   return (
     <Screen title="Flipwright" width="narrow">
-      <Column gap="lg">
-        <Text tone="inkMuted">
-          {expiredUser
-            ? 'Your session has ended. Sign in to carry on.'
-            : 'Sign in, or enter a new email to create an account.'}
-        </Text>
-        {isUnavailable && (
-          <Notice
-            mood="loss"
-            title="Sign-in unavailable"
-            message="The server cannot be reached. Try again in a moment."
-          />
-        )}
-        <TextField
-          label="Email"
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          {...form.field('email')}
+      {step === 'credentials' && !expiredUser && <Masthead />}
+      {step === 'credentials' && (
+        <CredentialsStep
+          typed={typed}
+          onUnknownEmail={(credentials) => go({ step: 'profile', typed: credentials })}
+          onSecondFactor={(credentials, finish) => go({ step: 'secondFactor', typed: credentials, finish })}
+          onForgot={goWithEmail('requestCode')}
         />
-        <TextField
-          label="Password"
-          secureTextEntry
-          autoComplete={isNew ? 'new-password' : 'current-password'}
-          onSubmitEditing={form.submit}
-          {...form.field('password')}
-        />
-        {isNew && (
-          <>
-            <TextField label="Name" autoComplete="name" {...form.field('name')} />
-            <Select label="State" options={STATE_OPTIONS} {...form.field('state')} />
-            <NumberField label="Flips done" kind="whole" {...form.field('flipsCompleted')} />
-          </>
-        )}
-        <Button
-          kind="primary"
-          label={isNew ? 'Create account' : 'Continue'}
-          busy={form.isSubmitting}
-          onPress={form.submit}
-        />
-      </Column>
+      )}
+      {step === 'profile' && <ProfileStep typed={typed} onBack={onBack} />}
+      {step === 'requestCode' && <RequestCodeStep email={typed.email} onBack={onBack} onNext={goWithEmail('newPassword')} />}
+      {step === 'newPassword' && <NewPasswordStep email={typed.email} onBack={onBack} onSecondFactor={(finish) => go({ step: 'secondFactor', typed, finish })} />}
+      {place.step === 'secondFactor' && <SecondFactorStep finish={place.finish} onBack={onBack} />}
     </Screen>
   );
 }

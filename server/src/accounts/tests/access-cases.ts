@@ -1,7 +1,7 @@
 import * as account from '@flipwright/core/api/account';
 import * as auth from '@flipwright/core/api/auth';
 import { accessCase, type Cast } from '../../testing/access-case';
-import { enroll, mailedCode, mailedToken, NEWCOMER, nextCode, password } from './helpers';
+import { enroll, mailedCode, mailedToken, NEWCOMER, nextCode, password } from '../../testing/accounts';
 
 // The other expert joins after a case is set up, and so has no authenticator.
 const WITHOUT_AUTHENTICATOR = { alsoAllowed: [409] };
@@ -29,7 +29,7 @@ export const accessCases = [
     await owner.call(account.changeEmail, { email, password });
     return { token: await mailedToken(server, email) };
   }),
-  accessCase(account.updateProfile, ({ owner }) => ({ ...owner.user, phone: '480 555 0142' })),
+  accessCase(account.updateProfile, ({ owner }) => ({ ...owner.user, phone: '928 555 0177' })),
   accessCase(account.setNotification, () => ({ topic: 'replies' as const, isOn: false })),
   accessCase(account.getSecurity, () => ({})),
   accessCase(account.changePassword, () => ({ password, newPassword: password })),

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { HOUR_MS } from '../../infra/clock';
 import { startTestServer } from '../../testing/vitest';
 import { RESET_MAILS } from '../reset-password';
-import { atOnce, countStatuses, inbox, mailedCode, password, withSession } from './helpers';
+import { atOnce, countStatuses, inbox, mailedCode, password, withSession } from '../../testing/accounts';
 import { runCommand } from './run-command';
 
 const email = 'pat@example.com';

@@ -8,7 +8,7 @@ import { TestClient } from '../../testing/client';
 import { startTestServer } from '../../testing/vitest';
 import { saveInventedDeal } from '../../testing/worksheets';
 import { ExportedFile } from '../exported-file';
-import { enroll, mailedCode, mailedToken, NEWCOMER, password, withSession } from './helpers';
+import { enroll, mailedCode, mailedToken, NEWCOMER, password, withSession } from '../../testing/accounts';
 import { readEveryTable } from './read-everything';
 
 const { email } = NEWCOMER;

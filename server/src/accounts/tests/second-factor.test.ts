@@ -6,7 +6,7 @@ import { startTestServer } from '../../testing/vitest';
 import { AUTHENTICATOR_MISSES } from '../second-factor/check';
 import { startSession } from '../sessions';
 import { updateUser } from '../users';
-import { atOnce, countStatuses, enroll, mailedCode, nextCode, password, withSession } from './helpers';
+import { atOnce, countStatuses, enroll, mailedCode, nextCode, password, withSession } from '../../testing/accounts';
 import { runCommand } from './run-command';
 
 const email = 'pat@example.com';

@@ -6,7 +6,7 @@ import { expect, test, vi } from 'vitest';
 import { startTestServer } from '../../testing/vitest';
 import { dropExpiredJob } from '../drop-expired';
 import { accountCodes, familiarClients, sessions, users } from '../schema';
-import { atOnce, countStatuses, NEWCOMER, password, withSession } from './helpers';
+import { atOnce, countStatuses, NEWCOMER, password, withSession } from '../../testing/accounts';
 
 test('an unknown email is told apart from a wrong password, and letter case never matters', async () => {
   const { stranger } = await startTestServer();

@@ -7,7 +7,7 @@ import type { TestServer } from '../../testing/server';
 import { startTestServer } from '../../testing/vitest';
 import { ATTEMPTS, MISSES_AT_ACCOUNT, MISSES_BY_STRANGERS, MISSES_FROM_NETWORK } from '../guesses';
 import { SIGN_UPS } from '../sign-up';
-import { atOnce, countStatuses, from, mailedCode, NEWCOMER, password } from './helpers';
+import { atOnce, countStatuses, from, mailedCode, NEWCOMER, password } from '../../testing/accounts';
 
 const BEHIND_PROXY = { environment: { TRUSTED_PROXIES: '1' } };
 const { email } = NEWCOMER;

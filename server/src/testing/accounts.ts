@@ -1,7 +1,7 @@
 import * as account from '@flipwright/core/api/account';
 import { Secret, TOTP } from 'otpauth';
-import { TestClient } from '../../testing/client';
-import { TEST_PASSWORD, type TestServer } from '../../testing/server';
+import { TestClient } from './client';
+import { TEST_PASSWORD, type TestServer } from './server';
 
 export const password = TEST_PASSWORD;
 export const NEWCOMER = { email: 'new@example.com', password, name: 'New', state: 'AZ', flipsCompleted: 0 };

@@ -1,0 +1,2 @@
+declare const firebaseFiles: Record<'android' | 'ios', string | undefined>;
+export default firebaseFiles;

@@ -1,0 +1,26 @@
+import type { resetPassword, signIn, signUp } from '@flipwright/core/api/auth';
+import type { InputOf } from '@flipwright/core/api/endpoint';
+import Toast from 'react-native-toast-message';
+import { call } from '@/api/client';
+import { newId } from '@/api/new-id';
+import { beginSession } from '@/api/session';
+import { deviceKeyStore } from '@/platform/device-key-store';
+
+type Entrance = typeof signIn | typeof signUp | typeof resetPassword;
+
+export interface Credentials {
+  email: string;
+  password: string;
+}
+
+/** A sign-in or a reset that lacks only its second factor. */
+export type FinishWithCode = (secondFactorCode: string) => Promise<void>;
+
+export async function enter<E extends Entrance>(endpoint: E, input: InputOf<E>): Promise<void> {
+  const deviceKey = (await deviceKeyStore.read()) ?? newId();
+  await deviceKeyStore.write(deviceKey);
+  const session = await call(endpoint, { ...input, deviceKey });
+  // It may still say that the session has ended.
+  Toast.hide();
+  await beginSession(session);
+}

@@ -1,0 +1,7 @@
+import type { Crashes } from './crashes-contract';
+
+export const { startCrashReports, reportError, restartApp }: Crashes = {
+  startCrashReports: () => undefined,
+  reportError: () => undefined,
+  restartApp: () => window.location.assign('/'),
+};

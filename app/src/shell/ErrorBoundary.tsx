@@ -1,0 +1,17 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useEffect, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { reportError, restartApp } from '@/platform/crashes';
+import { Button, EmptyState, space, useTheme } from '@/ui';
+
+/** It may stand in for the root layout, so it needs none of that layout's providers. */
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactNode {
+  useEffect(() => reportError(error), [error]);
+  return (
+    <ScrollView role="main" style={{ backgroundColor: useTheme().colors.paper }} contentContainerStyle={{ flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.lg }}>
+      <EmptyState icon={CircleAlert} title="Something went wrong" message="This screen could not be shown. Everything that you saved is safe." action={{ label: 'Try again', onPress: () => void retry() }} />
+      <Button kind="quiet" label="Restart Flipwright" onPress={restartApp} />
+    </ScrollView>
+  );
+}
