@@ -9,7 +9,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUser } from '@/api/session';
+import { useUnreadMessageCount } from '@/features/loans/use-applications';
 import { Icon, makeStyles, radius, space, Tappable, Text, type IconShape } from '@/ui';
+import { UnreadCount } from '@/ui/UnreadCount';
 
 interface Destination {
   label: string;
@@ -40,6 +42,8 @@ function open({ path }: Destination): void {
 function Tab({ destination, isInRail }: { destination: Destination; isInRail?: boolean }): ReactNode {
   const styles = useStyles();
   const isCurrent = destination.owns.test(usePathname());
+  const unreadMessages = useUnreadMessageCount();
+  const unread = destination.path === '/loans' ? unreadMessages : 0;
   const tone = isCurrent ? 'accent' : 'inkMuted';
   const style = isInRail
     ? [styles.railTab, isCurrent && styles.railTabOn]
@@ -47,7 +51,7 @@ function Tab({ destination, isInRail }: { destination: Destination; isInRail?: b
   return (
     <Tappable
       role="tab"
-      aria-label={destination.label}
+      aria-label={unread > 0 ? `${destination.label}, ${unread} unread` : destination.label}
       aria-selected={isCurrent}
       onPress={() => open(destination)}
       style={style}
@@ -61,6 +65,11 @@ function Tab({ destination, isInRail }: { destination: Destination; isInRail?: b
       >
         {destination.label}
       </Text>
+      {unread > 0 && (
+        <View style={isInRail ? styles.railCount : styles.barCount}>
+          <UnreadCount count={unread} />
+        </View>
+      )}
     </Tappable>
   );
 }
@@ -120,6 +129,8 @@ const useStyles = makeStyles((colors) => ({
     paddingHorizontal: space.md,
     borderRadius: radius.control,
   },
+  railCount: { marginLeft: 'auto' },
+  barCount: { position: 'absolute', top: 2, left: '50%', marginLeft: 6 },
   railTabOn: { backgroundColor: colors.accentWash },
   wordmark: { flexShrink: 0, paddingHorizontal: space.md, paddingVertical: 20 },
   bold: { fontWeight: '600' },

@@ -100,6 +100,12 @@ export const APPLICATION_STEPS = [
 ] as const satisfies readonly { name: string; title: string; fields: readonly AnswerName[] }[];
 export type StepName = (typeof APPLICATION_STEPS)[number]['name'];
 
+/** The index of the first step with something to put right, which for complete answers is the review. */
+export function firstUnfinishedStep(errors: AnswerErrors): number {
+  const index = APPLICATION_STEPS.findIndex(({ fields }) => fields.some((name: AnswerName) => errors[name]));
+  return index < 0 ? APPLICATION_STEPS.length - 1 : index;
+}
+
 export function borrowsAsEntity({ borrowerType }: Pick<Answers, 'borrowerType'>): boolean {
   return borrowerType !== null && borrowerType !== 'individual';
 }
@@ -147,4 +153,12 @@ export function answerErrors(kind: ApplicationKind, answers: Answers, today: Cal
   for (const { path, message } of submissionRules(kind, answers, today).safeParse(answers).error?.issues ?? [])
     errors[path[0] as AnswerName] ??= message;
   return errors;
+}
+
+/** `answerErrors` as a form takes it. */
+export function submissionSchema(kind: ApplicationKind, today: CalendarDate): z.ZodType<Answers> {
+  return z.custom<Answers>().superRefine((answers, context) => {
+    for (const [name, message] of Object.entries(answerErrors(kind, answers, today)))
+      context.addIssue({ code: 'custom', path: [name], message });
+  });
 }

@@ -65,6 +65,8 @@ export const pricingSchema = z.object({ product: loanProductSchema, eligibility:
 /** What the borrower and the staff both see. */
 export const applicationSchema = applicationSummarySchema.extend({
   answers: answersSchema,
+  /** The deal's own, or else the usual one. Cash to close depends on it. */
+  buyClosingPct: z.number(),
   /** The words that were agreed to, and when. */
   consent: z.object({ text: z.string(), at: timestampSchema }).nullable(),
   /** The chosen product as it stood on the day of submitting. */

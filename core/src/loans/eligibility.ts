@@ -1,11 +1,12 @@
 import { z } from 'zod';
-import { calculateFlip, DEFAULT_ASSUMPTIONS, monthlyPayment, type Financing } from '../deals';
-import { roundDollars } from '../money';
+import type { Financing } from '../deals';
 import { CHECK_NAMES, findShortfalls, loanLimit } from './checks';
+import { loanCosts, loanCostsSchema } from './costs';
 import type { LoanProduct } from './product';
 import type { Scenario } from './scenario';
 
-export const eligibilitySchema = z.object({
+/** The costs are worked on the amount asked for, capped at the maximum. */
+export const eligibilitySchema = loanCostsSchema.extend({
   productId: z.string(),
   eligible: z.boolean(),
   /** Names the first check that failed. */
@@ -16,16 +17,6 @@ export const eligibilitySchema = z.object({
   ),
   maxLoan: z.int(),
   maxLoanBasis: z.string(),
-  /** What the costs are worked on: the amount asked for, capped at the maximum. */
-  loanAmount: z.int(),
-  months: z.int(),
-  monthsFrom: z.enum(['hold', 'term']),
-  interest: z.int(),
-  pointsCost: z.int(),
-  fees: z.int(),
-  estCost: z.int(),
-  monthlyPayment: z.int(),
-  cashToClose: z.int(),
 });
 export type Eligibility = z.infer<typeof eligibilitySchema>;
 
@@ -38,10 +29,6 @@ export function checkProduct(product: LoanProduct, scenario: Scenario): Eligibil
   const shortfalls = findShortfalls(product, scenario);
   const limit = loanLimit(product, scenario);
   const loanAmount = Math.min(scenario.loanAmount ?? limit.amount, limit.amount);
-  const months = scenario.holdMonths ?? product.termMonths;
-  const financing = financingOf(product, loanAmount);
-  const assumptions = { ...DEFAULT_ASSUMPTIONS, buyClosingPct: scenario.buyClosingPct };
-  const { financing: cost, cashToClose } = calculateFlip({ ...scenario, holdMonths: months, financing, assumptions });
   return {
     productId: product.id,
     eligible: shortfalls.length === 0,
@@ -49,15 +36,7 @@ export function checkProduct(product: LoanProduct, scenario: Scenario): Eligibil
     shortfalls,
     maxLoan: limit.amount,
     maxLoanBasis: limit.basis,
-    loanAmount,
-    months,
-    monthsFrom: scenario.holdMonths === null ? 'term' : 'hold',
-    interest: cost.interest,
-    pointsCost: cost.points,
-    fees: cost.fees,
-    estCost: cost.total,
-    monthlyPayment: roundDollars(monthlyPayment(financing)),
-    cashToClose,
+    ...loanCosts(financingOf(product, loanAmount), product.termMonths, scenario),
   };
 }
 

@@ -1,5 +1,6 @@
 export * from './answers';
 export * from './application';
+export * from './costs';
 export * from './decline';
 export * from './documents';
 export * from './eligibility';

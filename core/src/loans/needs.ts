@@ -25,7 +25,7 @@ type Progress = Pick<Application, 'kind' | 'status' | 'answers' | 'conditions' |
 
 /** Open conditions, then the usual documents that are missing and that no condition speaks for. */
 export function stillNeeded({ kind, status, answers, conditions, documents }: Progress): Need[] {
-  if (!isOpen(status)) return [];
+  if (status !== 'draft' && !isOpen(status)) return [];
   const hasSent = (documentKind: DocumentKind | null, since = ''): boolean =>
     documents.some((document) => document.kind === documentKind && document.uploadedAt >= since);
   const asked = conditions

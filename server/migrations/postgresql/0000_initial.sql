@@ -373,6 +373,7 @@ CREATE TABLE "applications" (
 	"address" text COLLATE "C" NOT NULL,
 	"loan_amount" bigint,
 	"closing_date" text COLLATE "C" NOT NULL,
+	"buy_closing_pct" double precision DEFAULT 2 NOT NULL,
 	"is_sample_home" boolean NOT NULL,
 	"is_sample_product" boolean DEFAULT false NOT NULL,
 	"borrower_unread" bigint DEFAULT 0 NOT NULL,

@@ -439,6 +439,7 @@ CREATE TABLE `applications` (
 	`address` text NOT NULL,
 	`loan_amount` integer,
 	`closing_date` text NOT NULL,
+	`buy_closing_pct` real DEFAULT 2 NOT NULL,
 	`is_sample_home` integer NOT NULL,
 	`is_sample_product` integer DEFAULT false NOT NULL,
 	`borrower_unread` integer DEFAULT 0 NOT NULL,

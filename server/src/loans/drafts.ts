@@ -68,6 +68,7 @@ export function startApplication(
       dealId,
       kind,
       status: 'draft',
+      buyClosingPct: worksheet?.assumptions.buyClosingPct,
       isSampleHome: worksheet !== null && restsOnSample(worksheet),
       createdAt: clock.now(),
       updatedAt: clock.now(),

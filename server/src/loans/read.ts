@@ -95,11 +95,12 @@ export async function readApplication(
   row: ApplicationRow,
   side: Side,
 ): Promise<Application> {
-  const { id, answers, consent, pricing, decline } = row;
+  const { id, answers, buyClosingPct, consent, pricing, decline } = row;
   const expert = await readPerson(db, row.expertId);
   return {
     ...summaryOf({ ...row, expertName: expert?.name ?? null }, side),
     answers,
+    buyClosingPct,
     consent,
     pricing,
     decline,

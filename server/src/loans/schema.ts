@@ -1,4 +1,4 @@
-import type { Worksheet } from '@flipwright/core/deals';
+import { DEFAULT_ASSUMPTIONS, type Worksheet } from '@flipwright/core/deals';
 import type {
   Answers,
   Application,
@@ -77,6 +77,7 @@ export const applications = table(
     address: text().notNull(),
     loanAmount: integer(),
     closingDate: text().notNull(),
+    buyClosingPct: real().notNull().default(DEFAULT_ASSUMPTIONS.buyClosingPct),
     isSampleHome: boolean().notNull(),
     isSampleProduct: boolean().notNull().default(false),
     borrowerUnread: integer().notNull().default(0),

@@ -1,7 +1,6 @@
 import type { ParsedInputOf } from '@flipwright/core/api/endpoint';
 import type * as api from '@flipwright/core/api/loans';
 import { DAY_MS } from '@flipwright/core/calendar';
-import type { Worksheet } from '@flipwright/core/deals';
 import {
   answerErrors,
   borrowsAsEntity,
@@ -41,11 +40,11 @@ function finalAnswers({ clock }: UserContext, { kind }: ApplicationRow, answers:
 }
 
 /** A product that the answers do not qualify for may still be chosen: finding a fit is the expert's work. */
-async function priceChoice(tx: Transaction, answers: Answers, deal?: Worksheet): Promise<Application['pricing']> {
+async function priceChoice(tx: Transaction, answers: Answers, buyClosingPct: number): Promise<Application['pricing']> {
   if (answers.productId === null) return null;
   const product = await findProduct(tx, answers.productId);
   if (!product?.active) throw invalidField('answers.productId', 'That loan is no longer offered. Choose another.');
-  const scenario = scenarioSchema.parse({ ...answers, buyClosingPct: deal?.assumptions.buyClosingPct });
+  const scenario = scenarioSchema.parse({ ...answers, buyClosingPct });
   return { product, eligibility: checkProduct(product, scenario) };
 }
 
@@ -58,7 +57,8 @@ async function submitDraft(
   const { user, clock } = context;
   const deal = draft.dealId === null ? undefined : (await findDeal(tx, user.id, draft.dealId))?.worksheet;
   const answers = finalAnswers(context, draft, { ...draft.answers, ...given, ...(deal && homeOfDeal(deal)) });
-  const pricing = await priceChoice(tx, answers, deal);
+  const { buyClosingPct } = deal?.assumptions ?? draft;
+  const pricing = await priceChoice(tx, answers, buyClosingPct);
   await spend(context, tx, SUBMIT_LIMIT, user.id);
   const submitted = await recordMove(context, tx, draft, {
     ...answerColumns(answers),
@@ -67,6 +67,7 @@ async function submitDraft(
     loanAmount: answers.loanAmount ?? pricing?.eligibility.maxLoan ?? null,
     isSampleHome: deal ? restsOnSample(deal) : draft.isSampleHome,
     isSampleProduct: pricing?.product.isSample ?? false,
+    buyClosingPct,
     pricing,
     consent: { text: CONSENT_TEXT, at: clock.now() },
     submittedAt: clock.now(),

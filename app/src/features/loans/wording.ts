@@ -7,7 +7,12 @@ export const formatDay = (timestamp: Timestamp): string => formatDate(calendarDa
 export const formatPoints = (points: number): string => `${points} ${points === 1 ? 'point' : 'points'}`;
 
 /** "11% · 2 points · $1,500 fees · 12 months" */
-export function priceLine({ ratePct, points, fixedFees, termMonths }: LoanProduct): string {
+export function priceLine({
+  ratePct,
+  points,
+  fixedFees,
+  termMonths,
+}: Pick<LoanProduct, 'ratePct' | 'points' | 'fixedFees' | 'termMonths'>): string {
   const fees = `${formatMoney(fixedFees)} fees`;
   return [`${ratePct}%`, formatPoints(points), fees, formatCount(termMonths, 'month')].join(' · ');
 }
