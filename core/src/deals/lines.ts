@@ -61,7 +61,7 @@ export function cashLines({ holdMonths }: Flip, cash: CashNeeded): Line[] {
 
 export function frontedNotice({ fronted }: CashNeeded): string | null {
   if (fronted === 0) return null;
-  return `The lender holds back ${formatMoney(fronted)} and repays it in draws as work is done. Each stage is paid for first, so keep cash for that on top of this total.`;
+  return `The lender holds back ${formatMoney(fronted)} and repays it in draws. Each stage of the work is paid for before its draw, which takes cash beyond these figures.`;
 }
 
 export function lineLabel({ label, basis }: Line): string {

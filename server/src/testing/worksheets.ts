@@ -68,3 +68,8 @@ export function inventedWorksheet(changes: Partial<Worksheet> = {}): Worksheet {
 export function saveInventedDeal(member: TestClient, changes: Partial<Worksheet> = {}) {
   return member.call(saveDeal, { id: randomUUID(), worksheet: inventedWorksheet(changes) });
 }
+
+/** For the phone's tests, which call a helper with the server first. */
+export function remoteWorksheet(_server: unknown, changes: Partial<Worksheet> = {}) {
+  return inventedWorksheet(changes);
+}

@@ -56,8 +56,9 @@ export function CompareHeader({ deals }: { deals: DealSummary[] }): ReactNode {
 
 export function CompareTable({ deals }: { deals: Deal[] }): ReactNode {
   const styles = useStyles();
-  const variant = useIsWide() || deals.length < 3 ? 'body' : 'label';
-  return compareWorksheets(deals.map((deal) => deal.worksheet)).map(({ title, measures }) => (
+  const isNarrow = !useIsWide() && deals.length > 2;
+  const worksheets = deals.map((deal) => deal.worksheet);
+  return compareWorksheets(worksheets, isNarrow).map(({ title, measures }) => (
     <Section key={title} title={title} gap="none">
       {measures.map(({ label, cells, isProfit }) => (
         <TableRow key={label} label={label}>
@@ -70,7 +71,7 @@ export function CompareTable({ deals }: { deals: Deal[] }): ReactNode {
               style={[styles.cell, isBest && styles.best]}
             >
               <Text
-                variant={variant}
+                variant={isNarrow ? 'label' : 'body'}
                 align="right"
                 tone={isProfit ? toneOfAmount(value) : 'ink'}
                 style={isBest && styles.bold}

@@ -1,9 +1,15 @@
 import { analyzeWorksheet, breakEvenMonthLabel, cashNeeded, stressTest, type Worksheet } from '@flipwright/core/deals';
-import { formatCount, formatMoney, formatNumber, formatPercent, formatSignedMoney } from '@flipwright/core/money';
+import {
+  formatCount,
+  formatMoney,
+  formatMoneyShort,
+  formatNumber,
+  formatPercent,
+  formatSignedMoney,
+} from '@flipwright/core/money';
 
 interface Measure {
   label: string;
-
   cells: { text: string; value: number | null; isBest: boolean }[];
   isProfit?: boolean;
 }
@@ -13,8 +19,10 @@ export interface MeasureGroup {
   measures: Measure[];
 }
 
-/** The rows of the comparison, with one cell for each worksheet. */
-export function compareWorksheets(worksheets: Worksheet[]): MeasureGroup[] {
+/** The rows of the comparison, with one cell for each worksheet. Narrow cells shorten millions, which would wrap. */
+export function compareWorksheets(worksheets: Worksheet[], isNarrow: boolean): MeasureGroup[] {
+  const money = (dollars: number): string =>
+    (isNarrow && dollars >= 1_000_000 ? formatMoneyShort : formatMoney)(dollars);
   const deals = worksheets.map((worksheet) => {
     const analysis = analyzeWorksheet(worksheet);
     const { flip, result } = analysis;
@@ -50,7 +58,7 @@ export function compareWorksheets(worksheets: Worksheet[]): MeasureGroup[] {
       measures: [
         row('Profit', (deal) => deal.result?.profit, formatSignedMoney, max),
         row('ROI', (deal) => deal.result?.roiPct, formatPercent, max),
-        row('All cash needed', (deal) => deal.cash?.total, formatMoney, min),
+        row('All cash needed', (deal) => deal.cash?.total, money, min),
         row('Return on all cash', (deal) => deal.cash?.returnPct, formatPercent, max),
       ],
     },
@@ -58,8 +66,8 @@ export function compareWorksheets(worksheets: Worksheet[]): MeasureGroup[] {
       title: 'Risk',
       measures: [
         row('Profit in a bad case', (deal) => deal.stress?.badCaseProfit, formatSignedMoney, max),
-        row('Break-even sale price', (deal) => deal.stress?.breakEvenArv, formatMoney),
-        row('The price can fall by', (deal) => deal.stress?.cushionPct, formatPercent, max),
+        row('Break-even sale price', (deal) => deal.stress?.breakEvenArv, money),
+        row('Cushion above break-even', (deal) => deal.stress?.cushionPct, formatPercent, max),
         row(
           'Longest hold without a loss',
           (deal) => deal.stress && (deal.stress.breakEvenMonth ?? 0),
@@ -71,11 +79,11 @@ export function compareWorksheets(worksheets: Worksheet[]): MeasureGroup[] {
     {
       title: 'Plan',
       measures: [
-        row('ARV', (deal) => deal.arv, formatMoney),
-        row('Purchase', (deal) => deal.purchasePrice, formatMoney),
-        row('Rehab', (deal) => deal.rehabTotal, formatMoney),
-        row('Total costs', (deal) => deal.result?.totalCosts, formatMoney),
-        row('Loan', (deal) => deal.financing.loanAmount, formatMoney),
+        row('ARV', (deal) => deal.arv, money),
+        row('Purchase', (deal) => deal.purchasePrice, money),
+        row('Rehab', (deal) => deal.rehabTotal, money),
+        row('Total costs', (deal) => deal.result?.totalCosts, money),
+        row('Loan', (deal) => deal.financing.loanAmount, money),
         row(
           'Hold',
           (deal) => deal.holdMonths,

@@ -16,7 +16,7 @@ import { LiveNumberField } from '@/ui/LiveNumberField';
 import { FundingFields, FundingNotes } from './Funding';
 import { targetOf, useOfferChoices, type OfferChoices } from './offer-choices';
 import { OfferOutcome } from './OfferOutcome';
-import { MissingInput } from './parts';
+import { DataNote, MissingInput } from './parts';
 import type { ToolSheetProps } from './worksheet-props';
 
 const TITLE = 'Maximum offer';
@@ -100,12 +100,15 @@ function Offer({ base, worksheet, onChange, onClose }: ToolSheetProps & { base: 
       {!isFunding && !offer && (
         <Notice mood="caution" message="No price meets this target. Lower the target or the rehab." />
       )}
+      {base.rehabTotal === 0 && (
+        <Notice mood="caution" message="No rehab is entered yet, so these offers leave no room for any." />
+      )}
       {offer && <OfferOutcome offer={offer} listPrice={worksheet.subject.listing?.price} />}
       <Text variant="note">
-        {base.rehabTotal === 0 && 'No rehab is entered yet, so these offers leave no room for any. '}
         {!isFunding && base.financing.loanAmount > 0 && `The loan stays at ${formatMoney(base.financing.loanAmount)}. `}
         The 70% rule is 70% of the {formatMoney(base.arv)} ARV, less {formatMoney(base.rehabTotal)} of rehab.
       </Text>
+      <DataNote worksheet={worksheet} />
     </Sheet>
   );
 }

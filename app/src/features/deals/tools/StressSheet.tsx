@@ -9,7 +9,7 @@ import {
 import { formatMoney, formatSignedMoney } from '@flipwright/core/money';
 import type { ReactNode } from 'react';
 import { Column, LedgerRow, Section, Sheet, toneOfAmount } from '@/ui';
-import { MissingInput } from './parts';
+import { DataNote, MissingInput } from './parts';
 import { ProfitByMonth } from './ProfitByMonth';
 import { StressGrid } from './StressGrid';
 import type { ToolSheetProps } from './worksheet-props';
@@ -52,6 +52,7 @@ export function StressSheet({ worksheet, onClose }: ToolSheetProps): ReactNode {
   const { flip } = analyzeWorksheet(worksheet);
   return (
     <Sheet title="Stress test" onClose={onClose}>
+      <DataNote worksheet={worksheet} />
       {flip ? <Stress flip={flip} /> : <MissingInput worksheet={worksheet} />}
     </Sheet>
   );

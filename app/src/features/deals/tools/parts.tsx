@@ -1,7 +1,7 @@
-import { analyzeWorksheet, type Line, type Worksheet } from '@flipwright/core/deals';
+import { analyzeWorksheet, dataNotices, type Line, type Worksheet } from '@flipwright/core/deals';
 import { formatMoney, formatSignedMoney } from '@flipwright/core/money';
 import type { ReactNode } from 'react';
-import { Column, Figure, LedgerRow, Notice, toneOfAmount } from '@/ui';
+import { Column, Figure, LedgerRow, Notice, Text, toneOfAmount } from '@/ui';
 
 /** Says what the analyzer still lacks for a profit. */
 export function MissingInput({ worksheet }: { worksheet: Worksheet }): ReactNode {
@@ -10,6 +10,18 @@ export function MissingInput({ worksheet }: { worksheet: Worksheet }): ReactNode
     <Notice
       message={hasArv ? 'Enter a purchase price first.' : 'This needs an ARV. Include a comp, or enter your own ARV.'}
     />
+  );
+}
+
+/** A sheet covers the analyzer's own "Sample data" and "as of" marks, so it repeats them. */
+export function DataNote({ worksheet }: { worksheet: Worksheet }): ReactNode {
+  const notices = dataNotices(worksheet);
+  return (
+    notices.length > 0 && (
+      <Text variant="note" tone="caution">
+        {notices.join(' ')}
+      </Text>
+    )
   );
 }
 
@@ -24,14 +36,6 @@ export function Ledger({ lines, totalLabel, total }: { lines: Line[]; totalLabel
   );
 }
 
-export function ProfitFigure({
-  label = 'Profit',
-  profit,
-  testID,
-}: {
-  label?: string;
-  profit: number;
-  testID?: string;
-}): ReactNode {
-  return <Figure label={label} value={formatSignedMoney(profit)} tone={toneOfAmount(profit)} testID={testID} />;
+export function ProfitFigure({ profit, testID }: { profit: number; testID?: string }): ReactNode {
+  return <Figure label="Profit" value={formatSignedMoney(profit)} tone={toneOfAmount(profit)} testID={testID} />;
 }

@@ -58,7 +58,7 @@ export function RehabEditor({ worksheet, onChange }: WorksheetProps): ReactNode 
           <Button
             kind="quiet"
             label="Use one total"
-            onPress={() => change({ mode: 'total', total: Math.min(itemized, MAX_PRICE) })}
+            onPress={() => change({ mode: 'total', total: rehab.total || Math.min(itemized, MAX_PRICE) })}
           />
         )}
       </Row>
