@@ -1,7 +1,12 @@
+// The set-up file unmounts the app itself, before it closes the server.
+process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
+process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
+
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
+  globalSetup: '<rootDir>/src/testing/build-server.js',
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.tsx'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',

@@ -1,5 +1,6 @@
+import 'expo-router/testing-library';
 import http from 'node:http';
-import { configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native';
 import axios from 'axios';
 import { queryClient } from '@/api/queries';
 import { endSession } from '@/api/session';
@@ -53,6 +54,7 @@ beforeAll(() => {
 });
 beforeEach(() => backend.open());
 afterEach(async () => {
+  cleanup();
   await endSession();
   await backend.close();
 });

@@ -16,6 +16,7 @@ const commands: Record<string, (...args: never[]) => unknown> = {
   },
 };
 
+process.on('disconnect', () => process.exit());
 process.on('message', async ({ command, args }: { command: string; args: never[] }) => {
   try {
     process.send!({ result: await commands[command]!(...args) });

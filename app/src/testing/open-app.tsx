@@ -1,7 +1,8 @@
 import { join } from 'node:path';
 import type { Session } from '@flipwright/core/api/auth';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
 import { connection } from '@/api/connection';
 import { queryClient } from '@/api/queries';
 import { session } from '@/api/session-state';
@@ -12,8 +13,8 @@ export function startApp(initialUrl = '/') {
   queryClient.clear();
   Object.assign(session, { status: 'loading', token: null, user: null });
   connection.isOnline = true;
-  renderRouter(join(__dirname, '../app'), { initialUrl });
-  jest.useRealTimers();
+  // Not renderRouter, whose fake timers cannot wait for a real server.
+  render(<ExpoRoot context={getMockContext(join(__dirname, '../app'))} location={initialUrl} />);
 }
 
 export async function openAs({ token }: Session, path = '/') {
