@@ -28,7 +28,7 @@ test('acceptance check 7: Lead job', async ({ server, openAs }) => {
   await page.getByRole('textbox', { name: 'Maximum rehab' }).fill('40k');
   await expect(page.getByText('leaves out homes over 1,600 sqft')).toBeVisible();
   await expect(page.getByText('2 leads · 1 worth an offer')).toBeVisible();
-  await expect(page.getByText('minimum ROI removes the most: 2')).toBeVisible();
+  await expect(page.getByText('Minimum ROI removes the most: 2 of 4')).toBeVisible();
   await checkScreen(page, 'buy-box');
   await button(page, 'Save buy box').click();
 
@@ -104,7 +104,7 @@ test('a radius is placed by a search and moved by a tap on the map', async ({ se
   await page.getByRole('checkbox', { name: 'Search within a radius' }).click();
   await page.getByRole('textbox', { name: 'Center' }).fill('1 bargain');
   await button(page, /^1 Bargain St/).click();
-  await expect(page.getByText('Of 4 listings')).toBeVisible();
+  await expect(page.getByText('of 4 listings')).toBeVisible();
   await checkScreen(page, 'buy-box-radius');
   await page.getByRole('group', { name: 'Map of the radius' }).click({ position: { x: 180, y: 80 } });
   await button(page, 'Save buy box').click();

@@ -36,6 +36,8 @@ export const secondOpinionSchema = z.union([
 export type SecondOpinion = z.infer<typeof secondOpinionSchema>;
 
 export const leadSchema = z.object({
+  /** A member has one lead for a property, so this is the property's id too. */
+  id: propertyIdSchema,
   propertyId: propertyIdSchema,
   home: valuedListingSchema,
   kind: z.enum(LEAD_KINDS),

@@ -5,9 +5,9 @@ import type { ValuedListing } from './lead';
 
 export const LIMIT_LABELS = {
   price: 'Price range',
-  beds: 'Minimum beds',
-  baths: 'Minimum baths',
-  homeType: 'Home types',
+  beds: 'Bed minimum',
+  baths: 'Bath minimum',
+  homeType: 'Home type',
   rehab: 'Maximum rehab',
   roi: 'Minimum ROI',
   profit: 'Minimum profit',

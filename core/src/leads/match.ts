@@ -87,6 +87,7 @@ export function leadOf(search: Search, { home, renovated, foundAt, dealId }: Mat
   const result = calculateFlip(flip);
   const marginPct = marginPctOf(search.box, result);
   return {
+    id: home.propertyId,
     propertyId: home.propertyId,
     home,
     kind,

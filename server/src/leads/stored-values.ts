@@ -32,18 +32,23 @@ export async function readScopeValues(db: Reader, scope: LeadScope | null): Prom
 
 type Lookup = (keys: readonly (string | number)[]) => Promise<StoredValue[]>;
 
-function sharedValuesBy(column: 'zip' | 'cell', slotCount: number): (db: Reader) => Lookup {
+function sharedValuesBy(
+  column: 'zip' | 'cell',
+  slotCount: number,
+): (db: Reader, held: Map<string, StoredValue>) => Lookup {
   const select = preparedForKeys(slotCount, (db, keys) =>
     db
       .select()
       .from(listingValues)
       .where(and(eq(listingValues.scopeKey, SHARED_KEY), inArray(listingValues[column], keys))),
   );
-  return (db) => {
+  return (db, held) => {
     const known = new Map<string | number | null, StoredValue[]>();
     return async (keys) => {
       const missing = keys.filter((key) => !known.has(key));
-      const read = groupBy<StoredValue, string | number | null>(await select(db, missing), (value) => value[column]);
+      const rows = (await select(db, missing)).map((row) => held.get(row.propertyId) ?? row);
+      for (const row of rows) held.set(row.propertyId, row);
+      const read = groupBy<StoredValue, string | number | null>(rows, (value) => value[column]);
       for (const key of missing) known.set(key, read.get(key) ?? []);
       const values: StoredValue[] = [];
       for (const key of keys) for (const value of known.get(key) ?? []) values.push(value);
@@ -60,8 +65,10 @@ export class SharedValues {
   private readonly inZips: Lookup;
 
   constructor(db: Reader) {
-    this.inCells = byCell(db);
-    this.inZips = byZip(db);
+    // One object for a listing, however it was found, so that it gets one second opinion.
+    const held = new Map<string, StoredValue>();
+    this.inCells = byCell(db, held);
+    this.inZips = byZip(db, held);
   }
 
   /** The open listings in an area as one member sees them: their own valuation of a home replaces the shared one. */

@@ -7,7 +7,9 @@ import type { ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
 import { useApiMutation } from '@/api/mutations';
 import { useApiQuery } from '@/api/queries';
-import { Badge, Button, EmptyState, LedgerRow, ListRow, Notice, QueryView, Screen, Section, showToast } from '@/ui';
+import { useUser } from '@/api/session';
+import { Badge, Button, EmptyState, LedgerRow, ListRow, Notice, QueryView, Section, showToast } from '@/ui';
+import { AdminScreen } from '../staff/AdminScreen';
 
 const POLL_MS = 3000;
 const STATUSES = {
@@ -57,17 +59,16 @@ function Runs({ runs: [last, ...earlier] }: { runs: LeadRun[] }): ReactNode {
 
 export function LeadRunsScreen(): ReactNode {
   const isOnline = useIsOnline();
-  const query = useApiQuery(listLeadRuns, {}, { refetchInterval: POLL_MS });
+  const query = useApiQuery(listLeadRuns, {}, { refetchInterval: POLL_MS, enabled: useUser().role === 'admin' });
   const start = useApiMutation(startLeadRun, {
     refreshes: [listLeadRuns],
     onSuccess: () => showToast('A run is starting'),
   });
   const nextRunAt = query.data?.nextRunAt;
   return (
-    <Screen
+    <AdminScreen
       title="Lead runs"
       subtitle={nextRunAt ? `Next on schedule: ${formatTimestamp(nextRunAt)}` : undefined}
-      backTo="/profile"
       onRefresh={query.refetch}
       footer={
         query.data && (
@@ -82,6 +83,6 @@ export function LeadRunsScreen(): ReactNode {
       }
     >
       <QueryView query={query}>{({ runs }) => <Runs runs={runs} />}</QueryView>
-    </Screen>
+    </AdminScreen>
   );
 }

@@ -6,7 +6,19 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { apiQuery } from '@/api/queries';
-import { Column, makeStyles, Notice, ProgressBar, Row, SampleBadge, Section, space, Text, useDebounced } from '@/ui';
+import {
+  Column,
+  makeStyles,
+  Notice,
+  ProgressBar,
+  radius,
+  Row,
+  SampleBadge,
+  Section,
+  space,
+  Text,
+  useDebounced,
+} from '@/ui';
 
 /** The count, or why there is none. */
 export type LivePreview = OutputOf<typeof previewBuyBox> | string;
@@ -29,10 +41,10 @@ function adviceOn({ listingCount, withoutComps, limits: [worst], isScanning }: E
   if (isScanning && listingCount === 0) return 'Listings are still being valued…';
   if (listingCount === 0) return 'No open listings are on record in this area.';
   const listings = formatCount(listingCount, 'listing');
-  if (withoutComps === listingCount) return `Of ${listings}, none has comps.`;
+  if (withoutComps === listingCount) return `No comps were found for ${listings}.`;
   return worst
-    ? `Of ${listings}, ${LIMIT_LABELS[worst.limit].replace(/^./, (first) => first.toLowerCase())} removes the most: ${formatNumber(worst.removes)}.`
-    : `Of ${listings}, your limits remove none.`;
+    ? `${LIMIT_LABELS[worst.limit]} removes the most: ${formatNumber(worst.removes)} of ${listings}.`
+    : `Your limits remove none of ${listings}.`;
 }
 
 export function PreviewCount({ preview }: { preview: LivePreview }): ReactNode {
@@ -96,5 +108,11 @@ export function MissingData({ preview }: { preview: LivePreview }): ReactNode {
 }
 
 const useStyles = makeStyles((colors) => ({
-  count: { minHeight: 58, paddingVertical: space.sm, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.ink },
+  count: {
+    minHeight: 58,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.accentWash,
+  },
 }));

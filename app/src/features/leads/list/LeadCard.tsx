@@ -25,6 +25,7 @@ interface LeadCardProps {
 }
 
 const MATCH_MOODS = { strong: 'accent', good: 'accent', narrow: 'neutral', few_comps: 'caution' } as const;
+const OPINION_TONES = { confirmed: 'ink', disagrees: 'caution', pending: 'inkMuted', unavailable: 'inkMuted' } as const;
 const joined = (...parts: (string | null | false)[]): string => parts.filter(Boolean).join(' · ');
 
 function Badges({ lead, today }: Omit<LeadCardProps, 'box'>): ReactNode {
@@ -37,7 +38,9 @@ function Badges({ lead, today }: Omit<LeadCardProps, 'box'>): ReactNode {
       {(lead.kind === 'lead' || lead.match === 'few_comps') && (
         <Badge label={MATCH_LABELS[lead.match]} mood={MATCH_MOODS[lead.match]} />
       )}
-      {lead.kind === 'offer' && <Badge label={`${formatPercent(discountPct(lead))} below list`} mood="accent" />}
+      {lead.kind === 'offer' && (
+        <Badge label={`${formatPercent(discountPct(lead))} below ${formatMoney(lead.listPrice)} list`} mood="accent" />
+      )}
       {earlierPrice !== null && <Badge label={`Price cut ${formatMoney(earlierPrice - lead.listPrice)}`} />}
       {lead.state === 'saved' ? <Badge label="Saved" /> : isNew && <Badge label="New" />}
       {lead.home.isSample && <SampleBadge />}
@@ -92,7 +95,6 @@ export const LeadCard = memo(function LeadCard({ lead, box, today }: LeadCardPro
       </Row>
       <Text variant="label" style={{ fontWeight: '400' }}>
         {joined(
-          isOffer && `Listed at ${formatMoney(lead.listPrice)}`,
           HOME_TYPE_LABELS[home.homeType],
           `${home.beds} bd`,
           `${home.baths} ba`,
@@ -117,7 +119,7 @@ export const LeadCard = memo(function LeadCard({ lead, box, today }: LeadCardPro
         <Figure isSmall align="right" label="ROI" value={formatPercent(lead.estRoiPct)} />
       </Row>
       <Column gap="xs">
-        <Text variant="note" tone={secondOpinion.verdict === 'disagrees' ? 'caution' : 'ink'}>
+        <Text variant="note" tone={OPINION_TONES[secondOpinion.verdict]}>
           {describeSecondOpinion(lead)}
         </Text>
         <Text variant="note">

@@ -14,8 +14,9 @@ import { useIsOnline } from '@/api/connection';
 import { useDownload } from '@/api/mutations';
 import { CAN_SHOW_MAP } from '@/platform/PinMap';
 import { Button, EmptyState, IconButton, QueryView, Row, Screen, space, useTheme, ViewTabs } from '@/ui';
+import { PagedList } from '@/ui/PagedList';
 import { ArrangeSheet } from './ArrangeSheet';
-import { LeadList } from './LeadList';
+import { LeadCard } from './LeadCard';
 import { LeadMap } from './LeadMap';
 import { NoLeads } from './NoLeads';
 import { filterCount, PLAIN, useLeads, type Arrangement } from './use-leads';
@@ -105,7 +106,7 @@ export function LeadsScreen(): ReactNode {
       onShowOffers={() => setKind('offer')}
     />
   );
-  const shown = { leads, box, today: summary.today };
+  const { today } = summary;
   const viewKey = JSON.stringify([kind, arrangement, box]);
 
   return (
@@ -116,15 +117,18 @@ export function LeadsScreen(): ReactNode {
       pinned={controls}
       scrolls={false}
     >
-      <QueryView query={query}>
-        {() =>
-          showsMap && leads.length > 0 ? (
-            <LeadMap key={viewKey} total={summary.total} {...shown} />
-          ) : (
-            <LeadList key={viewKey} query={query} empty={empty} {...shown} />
-          )
-        }
-      </QueryView>
+      {showsMap && leads.length > 0 ? (
+        <LeadMap key={viewKey} leads={leads} total={summary.total} box={box} today={today} />
+      ) : (
+        <PagedList
+          key={viewKey}
+          query={query}
+          items={leads}
+          extraData={today}
+          renderItem={(lead) => <LeadCard lead={lead} box={box} today={today} />}
+          empty={empty}
+        />
+      )}
       {isArranging && <ArrangeSheet value={chosen} onChange={setChosen} onClose={() => setIsArranging(false)} />}
     </Screen>
   );
