@@ -115,7 +115,8 @@ export function questionIn(error: unknown): NonNullable<Preview['obstacle']> {
 export async function previewFile(services: Services, request: ImportRequest): Promise<Preview> {
   const pass = await FilePass.open(services, request);
   try {
-    for await (const _records of pass.records());
+    const batches = pass.records();
+    while (!(await batches.next()).done);
     return pass.preview();
   } catch (error) {
     return pass.preview(questionIn(error));
