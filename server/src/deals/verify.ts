@@ -3,9 +3,14 @@ import { scoreComp, type Comp } from '@flipwright/core/comps';
 import { analyzeWorksheet, dealLabel, usesSampleData, type Worksheet } from '@flipwright/core/deals';
 import { hasPoint, milesBetween } from '@flipwright/core/geo';
 import { isSampleId } from '@flipwright/core/properties';
+import { invalidField } from '../infra/errors';
+
+/** Far above any sale on record, and low enough that an ARV made from it is still an exact integer. */
+const MAX_COMP_PRICE = 10_000_000_000;
 
 /** Works out again all that follows from a comp's facts, whatever the caller said of it. */
 function verifiedComp({ subject, compSet }: Worksheet, comp: Comp, isTyped: boolean): Comp {
+  if (comp.salePrice > MAX_COMP_PRICE) throw invalidField('worksheet', "A comp's sale price is too large to be real.");
   const distanceMi = !isTyped && hasPoint(subject) && hasPoint(comp) ? milesBetween(subject, comp) : comp.distanceMi;
   const score = scoreComp(subject, { ...comp, distanceMi }, compSet.asOf);
   return { ...comp, distanceMi, pricePerSqft: comp.salePrice / comp.sqft, score, isTyped };

@@ -1,20 +1,12 @@
 import { calendarDateSchema, type CalendarDate } from '@flipwright/core/calendar';
 import { holdMonthsSchema, targetSchema } from '@flipwright/core/deals';
 import { costSchema, parseMoney, parseNumber, priceSchema } from '@flipwright/core/money';
-import { InvalidArgumentError, type Command } from 'commander';
-import type { z } from 'zod';
+import type { Command } from 'commander';
+import { flag } from '../../cli/flag';
 import type { WithServices } from '../../infra/feature';
 import { analyzeWith, type AnalyzeOptions } from './analysis';
 import { openAddress } from './open-address';
 import { analysisText } from './text';
-
-function flag<T>(schema: z.ZodType<T>, read: (typed: string) => unknown): (typed: string) => T {
-  return (typed) => {
-    const parsed = schema.safeParse(read(typed));
-    if (!parsed.success) throw new InvalidArgumentError(parsed.error.issues[0]?.message ?? '');
-    return parsed.data;
-  };
-}
 
 const parsePercent = (typed: string): number | null => parseNumber(typed.replace(/%$/, ''));
 

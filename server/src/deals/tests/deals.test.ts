@@ -39,6 +39,12 @@ test('a deal with no comps has no ARV, and one from old data says as of when', a
   expect(deal).toMatchObject({ arv: null, profit: null, roiPct: null, datedAsOf: compSet.asOf });
 });
 
+test('a comp priced beyond any real sale is refused', async () => {
+  const [comp] = inventedWorksheet().compSet.comps;
+  const typedComps = [{ ...comp!, salePrice: Number.MAX_SAFE_INTEGER, sqft: 1 }];
+  await expect(saveInventedDeal(await aMember(), { typedComps })).rejects.toThrow(/400 A comp's sale price/);
+});
+
 test('a repeated save has one effect, and an outdated one is refused', async () => {
   const member = await aMember();
   const save = (holdMonths: number, baseVersion: number) =>

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { renderPdf } from '..';
 import { pdfPages, pdfText } from '../../../testing/pdf-pages';
@@ -19,6 +20,18 @@ test.for(['Nguyễn Thị Hồng', 'Дмитрий Щербаков', 'Kalaniana
 
 test('what no font can draw is marked, never left blank', async () => {
   expect(await printed('Home \u{1F3E0} sweet')).toContain('Home \uFFFD sweet');
+});
+
+test('any text can be printed, in every typeface', async () => {
+  const scripts = fc.integer({ min: 0, max: 0x2100 }).map((code) => String.fromCodePoint(code));
+  const accents = fc.integer({ min: 0x300, max: 0x36f }).map((code) => String.fromCodePoint(code));
+  const unit = fc.oneof(scripts, accents, fc.constantFrom(...'a مש'), fc.string({ unit: 'binary', maxLength: 1 }));
+  const texts = fc.sample(fc.string({ unit, maxLength: 30 }), 100);
+  const { bytes } = await renderPdf(OPTIONS, (pdf) => {
+    for (const text of texts) pdf.title(text).paragraph(text).paragraph(text, { typeface: 'bold' });
+    pdf.paragraph('The end');
+  });
+  expect(await pdfText(bytes)).toContain('The end');
 });
 
 test('a long table keeps every row inside the margins, with its header and the stamp on each page', async () => {
