@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import { STATE_NAMES, type Place, type StateCode } from '../geo';
 import type { AddressQuery } from './query';
-import { doorNumbers, startsWithDirection, type StreetAddress } from './street-address';
+import { doorNumbers, startsWithDirection, UNIT_WORDS, type StreetAddress } from './street-address';
 import { isDirection, isStreetType, plainWords, spellingsOf, standardWord } from './words';
 
 const [SAME, BEGUN, MISSPELLED] = [6, 4, 2];
@@ -13,7 +13,7 @@ export interface AddressMatch {
 }
 
 function isMisspelling(typed: string, word: string): boolean {
-  if (typed.length < 4 || /\d/.test(typed + word)) return false;
+  if (typed.length < 4 || word.length < typed.length - 2 || /\d/.test(typed + word)) return false;
   const slips = Math.min(distance(typed, word), distance(typed, word.slice(0, typed.length)));
   const hasSameLetters = (): boolean => [...typed].sort().join() === [...word].sort().join();
   return slips <= (typed.length < 8 ? 1 : 2) || (slips === 2 && hasSameLetters());
@@ -51,7 +51,7 @@ export function matchStreet(typed: readonly string[], street: string): StreetMat
     // A direction is often put at the other end of the name.
     const at = inOrder < 0 && isDirection(word) ? fits.indexOf(SAME) : inOrder;
     if (at < 0) break;
-    const isMoved = at < next || (isDirection(word) && used === 0 && at > nameAt && typed.length > 1);
+    const isMoved = at < next || (isDirection(word) && used === 0 && at > nameAt && !isName(at) && typed.length > 1);
     scores[at] = isMoved ? BEGUN : (fits[at] ?? 0);
     if (!isMoved) next = at + 1;
     used++;
@@ -94,8 +94,10 @@ export function matchNumber(typed: string, number: string): AddressMatch | null 
 
 /** How well a reading fits a home, given how it fits the home's street. Null when they disagree. */
 export function matchHome(query: AddressQuery, street: StreetMatch, home: StreetAddress & Place): AddressMatch | null {
-  const hasBareUnit = query.unit === '' && home.unit !== '' && street.rest[0] === home.unit;
-  const unit = hasBareUnit ? home.unit : query.unit;
+  const [next = ''] = street.rest;
+  const isUnitBegun = street.rest.length === 1 && [home.unit, ...UNIT_WORDS].some((word) => word.startsWith(next));
+  const hasBareUnit = query.unit === '' && home.unit !== '' && (next === home.unit || isUnitBegun);
+  const unit = hasBareUnit && next === home.unit ? home.unit : query.unit;
   const number = matchNumber(query.number, home.number);
   const place = matchPlace(street.rest.slice(hasBareUnit ? 1 : 0), home);
   if (!number || !place || !home.unit.startsWith(unit)) return null;

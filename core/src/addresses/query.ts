@@ -24,5 +24,6 @@ export function readAddressQuery(typed: string): AddressQuery[] {
   const late = words.findIndex((word, index) => index > 0 && /^\d{1,6}$/.test(word));
   if (late > 0) readings.push({ number: words[late] ?? '', unit, words: words.filter((_, index) => index !== late) });
   if (words.length > 0 && !number) readings.push({ number: '', unit, words });
-  return readings;
+  // In "apt 12 d" the letter may be the unit's, or begin the city.
+  return unit && /\w [a-z]$/.test(plain) ? [...readings, ...readAddressQuery(plain.slice(0, -2))] : readings;
 }

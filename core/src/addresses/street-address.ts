@@ -8,8 +8,10 @@ export interface StreetAddress {
   unit: string;
 }
 
+export const UNIT_WORDS = ['unit', 'apt', 'apartment', 'suite', 'ste'];
 const HOUSE_NUMBER = /^\s*0*(\d{1,7})(?:\s*-+\s*(\d{1,7})\b(?!\/)|-*([a-z])\b)?(?:[\s-]+(\d\/\d))?(?=[\s,]|$)/;
-const UNIT = /(?:(?:#|\b(?:unit|apt|apartment|suite|ste)\b)[\s.:]*)+([a-z\d-]*(?: (?:[a-z]|\d{1,4})(?=\s*(?:,|$)))?)/;
+const UNIT =
+  /(?:(?:#|\b(?:unit|apt|apartment|suite|ste(?!\.? [a-z]{3}))\b)[\s.:]*)+([a-z\d-]*(?: (?:[a-z]|\d{1,4})(?=\s*(?:,|$)))?)/;
 const NUMBERED_ROAD = /\b(?:hwy|rte|county|state|us|farm)\b/;
 
 export const wordsIn = (plain: string): string[] => plain.match(/[a-z\d]+/g) ?? [];

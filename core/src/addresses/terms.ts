@@ -1,6 +1,6 @@
 import type { AddressQuery } from './query';
 import { doorNumbers, startsWithDirection, type StreetAddress } from './street-address';
-import { isDirection, standardWord } from './words';
+import { isDirection, isStreetType, standardWord } from './words';
 
 /** People leave out a street's direction, so it is filed under its name. */
 function streetName(street: string): string {
@@ -16,13 +16,24 @@ export function indexTerms({ number, street }: Omit<StreetAddress, 'unit'>): str
 /** Beginnings of the terms to look under, in ever wider rounds: the wider ones find misspelled names. */
 export function termPrefixRounds({ number, words }: AddressQuery): string[][] {
   const [door] = doorNumbers(number);
-  const names = words.slice(0, isDirection(words[0] ?? '') ? 2 : 1).reverse();
-  const spelled = names.flatMap((name) => [standardWord(name), name]);
-  const rounds = [spelled.filter((name) => name.length > 1 || /\d/.test(name))];
-  rounds.push(...[4, 2].map((length) => names.map((name) => name.slice(0, length))));
-  if (door) rounds.push(['']);
-  const tried = new Set<string>();
-  return rounds.map((round) =>
-    round.filter((start) => !tried.has(start) && tried.add(start)).map((start) => `${door}|${start}`),
+  const [first = '', ...others] = words;
+  const names = isDirection(first) && others.length > 0 ? [others, words] : [words];
+  const oneWord = names.flatMap(([one = '', two]) => (isDirection(one) && two ? [] : [standardWord(one), one]));
+  const twoWords = names.flatMap(([one = '', two]) =>
+    two
+      ? [two, standardWord(two)].flatMap((next) => [
+          `${standardWord(one)} ${next}`,
+          ...(isDirection(one) && isStreetType(two) ? [`${one} ${next}`] : []),
+        ])
+      : [],
   );
+  const rounds = [
+    // With no number to narrow it, one word can begin too many streets.
+    ...(door ? [[...oneWord, ...twoWords]] : [twoWords, oneWord]),
+    ...[4, 2].map((length) => names.map(([one = '']) => one.slice(0, length))),
+    door ? [''] : [],
+  ];
+  const tried: string[] = [];
+  const isNew = (start: string): boolean => !tried.some((wider) => start.startsWith(wider)) && tried.push(start) > 0;
+  return rounds.map((round) => round.filter(isNew).map((start) => `${door}|${start}`));
 }

@@ -22,11 +22,12 @@ export const spellingsOf = (word: string): readonly string[] => SPELLINGS.get(wo
 
 /** "Avenue" and "AV" are `ave`; "55th" is `55`, and so is "55t" on the way there. */
 export function standardWord(word: string): string {
-  return SPELLINGS.get(word)?.[0] ?? word.replace(/^(\d+)(?:st|nd|rd|th?)$/, '$1');
+  return SPELLINGS.get(word)?.[0] ?? (word < 'a' ? word.replace(/^(\d+)(?:st|nd|rd|th?)$/, '$1') : word);
 }
 
 /** Lower case, with no accents or apostrophes. */
 export function plainText(text: string): string {
+  if (/^[\w ,.#/-]*$/.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .replace(/(\d)(\d\u2044\d)/g, '$1 $2')

@@ -58,9 +58,14 @@ export function scoreComp(subject: Size, comp: Scorable, asOf: CalendarDate): nu
 }
 
 export function compFromSale(subject: Size, sale: UsableSale, distanceMi: number, asOf: CalendarDate): Comp {
-  const comp = { ...sale, distanceMi, pricePerSqft: sale.salePrice / sale.sqft, score: 0, isTyped: false };
-  comp.score = scoreComp(subject, comp, asOf);
-  return comp;
+  const { propertyId, address, lat, lng, beds, baths, sqft, lotSqft, yearBuilt, homeType, salePrice, saleDate } = sale;
+  const score = scoreComp(subject, { beds, baths, sqft, saleDate, distanceMi }, asOf);
+  // Spelled out: spreading the sale took as long as finding it.
+  // prettier-ignore
+  return {
+    propertyId, address, lat, lng, beds, baths, sqft, lotSqft, yearBuilt, homeType, salePrice, saleDate,
+    distanceMi, pricePerSqft: salePrice / sqft, score, isTyped: false,
+  };
 }
 
 const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);

@@ -1,7 +1,9 @@
-import type { CalendarDate } from '../calendar';
+import { addDays, type CalendarDate } from '../calendar';
 import { hasPoint } from '../geo';
 import type { Listing, ListingStatus, Property } from './property';
 import type { HomeRecord } from './record';
+
+const STALE_FILE_DAYS = 30;
 
 /** When a file was imported, and between which days it was made, as far as the dates in it tell. */
 export interface FileAge {
@@ -36,9 +38,13 @@ function newerListing(held: Sighting, later: Sighting): Sighting {
 function openListing(latest: Sighting, sightings: readonly Sighting[]): Listing | null {
   const { listPrice: price, listedOn, file } = latest;
   if (latest.listingStatus !== 'open' || price === null) return null;
-  const since = listedOn ?? file.madeFrom ?? file.importedOn;
-  const closesIt = (row: Sighting): boolean =>
-    row.listingStatus !== 'open' && !row.isNonMarket && row.saleDate !== null && row.saleDate >= since;
+  const seenOn = file.madeFrom ?? file.importedOn;
+  // A listing with no date may come from a stale file, so a recent sale that is reported afterwards ends it too.
+  const since = (index: number): CalendarDate =>
+    listedOn ??
+    (index > sightings.indexOf(latest) && sightings[index]?.file !== file ? addDays(seenOn, -STALE_FILE_DAYS) : seenOn);
+  const closesIt = (row: Sighting, index: number): boolean =>
+    row.listingStatus !== 'open' && !row.isNonMarket && row.saleDate !== null && row.saleDate >= since(index);
   if (sightings.some(closesIt)) return null;
   const lastSaleDate = sightings.reduce((last, { saleDate }) => (saleDate && saleDate > last ? saleDate : last), '');
   const sinceLastSale = sightings.filter(

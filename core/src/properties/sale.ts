@@ -48,5 +48,6 @@ export function usableSaleOf(record: HomeRecord, propertyId: string): UsableSale
   const { address, lat, lng, beds, baths, sqft, lotSqft, yearBuilt, homeType } = record;
   const { price: salePrice, date: saleDate, isNonMarket } = record.sale;
   const sale = { propertyId, address, lat, lng, beds, baths, sqft, lotSqft, yearBuilt, homeType, salePrice, saleDate };
-  return whyUnusable({ ...sale, isNonMarket }) === null ? (sale as UsableSale) : null;
+  const recorded = { lat, lng, beds, baths, sqft, lotSqft, yearBuilt, homeType, salePrice, saleDate, isNonMarket };
+  return whyUnusable(recorded) === null ? (sale as UsableSale) : null;
 }

@@ -9,7 +9,7 @@ async function idAtAddress(services: Services, userId: string | null, address: s
   const named = (await searchAddresses(services, userId, address)).filter((match) => match.isFull);
   const real = named.filter((match) => !match.isSample);
   const [best, second] = real.length > 0 ? real : named;
-  return best && (!second || second.score < best.score) ? best.propertyId : undefined;
+  return best && (!second || second.score < best.score) ? best.home.propertyId : undefined;
 }
 
 /** By its id, or by an address that names exactly one. Null when there is no such record. */

@@ -1,17 +1,35 @@
 import type { CalendarDate } from '@flipwright/core/calendar';
-import { boundsOverlap, cellBounds, type Bounds } from '@flipwright/core/geo';
-import { distinctSales, type StoredSale, type UsableSale } from '@flipwright/core/properties';
-import { and, between, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { boundsOverlap, cellBounds, cellsIn, type Bounds } from '@flipwright/core/geo';
+import { distinctSales, HOME_TYPES, type StoredSale, type UsableSale } from '@flipwright/core/properties';
+import { and, between, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { prepared } from '../infra/database/prepared';
 import type { Services } from '../infra/services';
-import { chunksOf, preparedForKeys } from './batches';
+import { preparedForKeys } from './batches';
 import { salesPerCell } from './coverage';
 import { inVisibleDataset, visibleDatasets } from './datasets';
 import { homeRecords } from './schema';
 import type { SalesScope } from './scope';
 
 const CELLS_PER_QUERY = 16;
-const { datasetId, propertyId, address, lat, lng, beds, baths, sqft, lotSqft, yearBuilt, homeType, salePrice, saleDate } = homeRecords;
+const EVERYWHERE = { south: -90, north: 90, west: -180, east: 180 };
+/** About 400 cells: trying each is quicker than listing those that have sales. */
+const SMALL_AREA_SQUARE_DEGREES = 0.1;
+const {
+  datasetId,
+  propertyId,
+  address,
+  lat,
+  lng,
+  beds,
+  baths,
+  sqft,
+  lotSqft,
+  yearBuilt,
+  homeType,
+  salePrice,
+  saleDate,
+} = homeRecords;
 
 /** All are in the comps index. */
 // prettier-ignore
@@ -24,16 +42,30 @@ type SaleRow = { [Key in keyof StoredSale]: StoredSale[Key] | null };
 export function salesInScope(rows: readonly SaleRow[], scope: SalesScope, subjectId?: string | null): UsableSale[] {
   const inScope = (rows as StoredSale[]).filter((row) => scope.datasetIds.includes(row.datasetId));
   return distinctSales(inScope, subjectId).map((sale) => {
-    const { propertyId, address, lat, lng, beds, baths, sqft, lotSqft, yearBuilt, homeType, salePrice, saleDate } = sale;
+    const { propertyId, address, lat, lng, beds, baths, sqft, lotSqft, yearBuilt, homeType, salePrice, saleDate } =
+      sale;
     return { propertyId, address, lat, lng, beds, baths, sqft, lotSqft, yearBuilt, homeType, salePrice, saleDate };
   });
 }
+
+export const isBetween = (column: SQLiteColumn, low: string, high: string): SQL =>
+  between(column, sql.placeholder(low), sql.placeholder(high));
 
 const selectInCells = preparedForKeys(CELLS_PER_QUERY, (db, cells) =>
   db
     .select(saleColumns)
     .from(homeRecords)
-    .where(and(inArray(homeRecords.cell, cells), between(saleDate, sql.placeholder('from'), sql.placeholder('to')), inVisibleDataset(datasetId))),
+    .where(
+      and(
+        inArray(homeRecords.cell, cells),
+        // Naming every type lets the index seek by date.
+        inArray(homeType, [...HOME_TYPES]),
+        isBetween(saleDate, 'from', 'to'),
+        isBetween(lat, 'south', 'north'),
+        isBetween(lng, 'west', 'east'),
+        inVisibleDataset(datasetId),
+      ),
+    ),
 );
 
 /** The grid cells in which the scope has sales, and how many records of them. */
@@ -50,15 +82,14 @@ export async function cellsOfScope(services: Services, scope: SalesScope): Promi
 export async function readSales(
   services: Services,
   scope: SalesScope,
-  { bounds, from = '0000', to = '9999' }: { bounds?: Bounds; from?: CalendarDate; to?: CalendarDate } = {},
+  { bounds = EVERYWHERE, from = '0000', to = '9999' }: { bounds?: Bounds; from?: CalendarDate; to?: CalendarDate } = {},
 ): Promise<UsableSale[]> {
-  const cells = [...(await cellsOfScope(services, scope)).keys()].filter((cell) => !bounds || boundsOverlap(bounds, cellBounds(cell)));
-  const pages: SaleRow[][] = [];
-  for (const chunk of chunksOf(cells.sort((a, b) => a - b), CELLS_PER_QUERY))
-    pages.push(await selectInCells(services.db.read, chunk, { from, to, userId: scope.ownerId }));
-  const sales = salesInScope(pages.flat(), scope);
-  if (!bounds) return sales;
-  return sales.filter((sale) => boundsOverlap(bounds, { south: sale.lat, north: sale.lat, west: sale.lng, east: sale.lng }));
+  const isSmall = (bounds.north - bounds.south) * (bounds.east - bounds.west) < SMALL_AREA_SQUARE_DEGREES;
+  const cells = isSmall
+    ? cellsIn(bounds)
+    : [...(await cellsOfScope(services, scope)).keys()].filter((cell) => boundsOverlap(bounds, cellBounds(cell)));
+  const rows = await selectInCells(services.db.read, cells, { ...bounds, from, to, userId: scope.ownerId });
+  return salesInScope(rows, scope);
 }
 
 const selectOfHome = prepared((db) =>

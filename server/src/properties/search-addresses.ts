@@ -10,21 +10,24 @@ import {
   type StreetMatch,
 } from '@flipwright/core/addresses';
 import type { Suggestion } from '@flipwright/core/api/properties';
+import { hasPoint } from '@flipwright/core/geo';
 import { addressLabel, isSampleId } from '@flipwright/core/properties';
 import { and, asc, gte, lt, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { prepared } from '../infra/database/prepared';
 import type { Services } from '../infra/services';
-import { readProperties } from './current-properties';
+
 import { inVisibleDataset } from './datasets';
-import { addressTerms, homeRecords } from './schema';
+import { addressTerms, homeRecords, type HomeRow } from './schema';
 
 export const MAX_SUGGESTIONS = 8;
 /** These bound the work of a search, however many homes there are. */
-const LIMITS = { termsPerPrefix: 100, termsBeforeAName: 24, buildings: 12, rowsPerBuilding: 300, rowsPerStreet: 24 };
+const LIMITS = { termsPerPrefix: 100, termsBeforeAName: 12, buildings: 12, rows: 16, rowsToPickFrom: 600 };
+
+type HomeEntry = Pick<HomeRow, 'propertyId' | 'address' | 'city' | 'state' | 'lat' | 'lng'>;
 
 export interface FoundAddress extends AddressMatch {
-  propertyId: string;
+  home: HomeEntry;
   isSample: boolean;
 }
 
@@ -42,10 +45,10 @@ const selectBuildings = prepared((db) =>
     .limit(sql.placeholder('limit')),
 );
 
-const { propertyId, addressKey, city, state, zip } = homeRecords;
+const { propertyId, addressKey, address, city, state, zip, lat, lng } = homeRecords;
 const selectHomes = prepared((db) =>
   db
-    .selectDistinct({ propertyId, addressKey, city, state, zip })
+    .selectDistinct({ propertyId, addressKey, address, city, state, zip, lat, lng })
     .from(homeRecords)
     .where(and(startsWithPrefix(addressKey), inVisibleDataset(homeRecords.datasetId)))
     .orderBy(asc(addressKey))
@@ -53,7 +56,12 @@ const selectHomes = prepared((db) =>
 );
 
 /** The buildings, or with no number the streets, under some terms that fit the query, best first. */
-async function findBuildings({ db }: Services, userId: string | null, query: AddressQuery, prefixes: string[]): Promise<[string, StreetMatch][]> {
+async function findBuildings(
+  { db }: Services,
+  userId: string | null,
+  query: AddressQuery,
+  prefixes: string[],
+): Promise<[string, StreetMatch][]> {
   const limit = query.words.length === 0 ? LIMITS.termsBeforeAName : LIMITS.termsPerPrefix;
   const buildings = new Map<string, StreetMatch>();
   for (const prefix of prefixes) {
@@ -66,40 +74,67 @@ async function findBuildings({ db }: Services, userId: string | null, query: Add
   return [...buildings].sort(([, a], [, b]) => b.score - a.score).slice(0, LIMITS.buildings);
 }
 
-async function findHomes(services: Services, userId: string | null, query: AddressQuery, prefixes: string[]): Promise<FoundAddress[]> {
+async function findHomes(
+  services: Services,
+  userId: string | null,
+  query: AddressQuery,
+  prefixes: string[],
+): Promise<FoundAddress[]> {
   const found: FoundAddress[] = [];
+  let fewestLeftOver = Infinity;
   for (const [keyPrefix, street] of await findBuildings(services, userId, query, prefixes)) {
-    if (found.length >= MAX_SUGGESTIONS && !street.isFull) break;
+    if (found.length >= MAX_SUGGESTIONS && (!street.isFull || query.number === '')) break;
+    if (street.rest.length > fewestLeftOver) continue;
     const isWholeStreet = query.number === '';
     const range = prefixRange(isWholeStreet ? keyPrefix : keyPrefix + query.unit);
-    const limit = isWholeStreet && street.rest.length === 0 ? LIMITS.rowsPerStreet : LIMITS.rowsPerBuilding;
+    // A place or a unit after the street picks among its homes, so more of them are read.
+    const hasMore = street.rest.length > 0;
+    const limit = (isWholeStreet ? street.isFull && hasMore : street.isFull || hasMore)
+      ? LIMITS.rowsToPickFrom
+      : LIMITS.rows;
     for (const home of await selectHomes(services.db.read, { ...range, userId, limit })) {
-      const match = matchHome(query, street, { ...home, ...parseAddressKey(home.addressKey ?? '') });
-      if (match) found.push({ ...match, propertyId: home.propertyId, isSample: isSampleId(home.propertyId) });
+      const match = matchHome(query, street, Object.assign(home, parseAddressKey(home.addressKey ?? '')));
+      if (!match) continue;
+      fewestLeftOver = Math.min(fewestLeftOver, street.rest.length);
+      found.push({ score: match.score, isFull: match.isFull, home, isSample: isSampleId(home.propertyId) });
     }
   }
   return found;
 }
 
 /** The homes that fit what was typed, each once, best first. */
-export async function searchAddresses(services: Services, userId: string | null, typed: string): Promise<FoundAddress[]> {
+export async function searchAddresses(
+  services: Services,
+  userId: string | null,
+  typed: string,
+): Promise<FoundAddress[]> {
   for (const query of readAddressQuery(typed)) {
     for (const prefixes of termPrefixRounds(query)) {
       const found = await findHomes(services, userId, query, prefixes);
-      found.sort((a, b) => b.score - a.score || Number(a.isSample) - Number(b.isSample));
+      found.sort(
+        (a, b) =>
+          b.score - a.score ||
+          Number(a.isSample) - Number(b.isSample) ||
+          Number(hasPoint(b.home)) - Number(hasPoint(a.home)),
+      );
       const seen = new Set<string>();
-      if (found.length > 0) return found.filter((home) => !seen.has(home.propertyId) && seen.add(home.propertyId));
+      if (found.length > 0) return found.filter(({ home }) => !seen.has(home.propertyId) && seen.add(home.propertyId));
     }
   }
   return [];
 }
 
-export async function suggestAddresses(services: Services, userId: string | null, typed: string): Promise<Suggestion[]> {
+export async function suggestAddresses(
+  services: Services,
+  userId: string | null,
+  typed: string,
+): Promise<Suggestion[]> {
   const best = (await searchAddresses(services, userId, typed)).slice(0, MAX_SUGGESTIONS);
-  if (best.length === 0) return [];
-  const properties = await readProperties(services, userId, best.map((home) => home.propertyId));
-  return properties.map((property) => {
-    const { id, lat, lng, isSample } = property;
-    return { id, label: addressLabel(property), lat, lng, isSample };
-  });
+  return best.map(({ home, isSample }) => ({
+    id: home.propertyId,
+    label: addressLabel(home),
+    lat: home.lat,
+    lng: home.lng,
+    isSample,
+  }));
 }

@@ -1,20 +1,30 @@
 import type { SearchSubject } from '@flipwright/core/api/properties';
 import type { CalendarDate } from '@flipwright/core/calendar';
-import { defaultFilters, MAX_COMPS, selectComps, type CompFilters, type CompSet, type SaleFinder } from '@flipwright/core/comps';
+import {
+  defaultFilters,
+  MAX_COMPS,
+  selectComps,
+  type CompFilters,
+  type CompSet,
+  type SaleFinder,
+} from '@flipwright/core/comps';
 import { boundsAround, cellsIn, hasPoint } from '@flipwright/core/geo';
-import { and, between, eq, inArray, isNotNull, lte, notExists, sql, type SQL } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { and, eq, inArray, isNotNull, lte, notExists, sql } from 'drizzle-orm';
+
 import { alias } from '../infra/database/columns';
 import type { Services } from '../infra/services';
 import { preparedForKeys } from './batches';
 import { inVisibleDataset } from './datasets';
-import { saleColumns, salesInScope } from './read-sales';
+import { isBetween, saleColumns, salesInScope } from './read-sales';
 import { homeRecords as sale } from './schema';
 import { findScope, type SalesScope } from './scope';
 
 const given = sql.placeholder;
 const later = alias(sale, 'later');
-const isBetween = (column: SQLiteColumn, low: string, high: string): SQL => between(column, given(low), given(high));
+
+/** As shares of the radius. The ellipse that they make is cut a little wide; the exact distance is the rules' job. */
+const northward = sql`((${sale.lat} - ${given('lat')}) / ${given('latSpan')})`;
+const eastward = sql`((${sale.lng} - ${given('lng')}) / ${given('lngSpan')})`;
 
 const selectLatestSales = preparedForKeys(16, (db, cells) =>
   db
@@ -25,8 +35,7 @@ const selectLatestSales = preparedForKeys(16, (db, cells) =>
         inArray(sale.cell, cells),
         eq(sale.homeType, given('homeType')),
         isBetween(sale.saleDate, 'from', 'to'),
-        isBetween(sale.lat, 'south', 'north'),
-        isBetween(sale.lng, 'west', 'east'),
+        sql`${northward} * ${northward} + ${eastward} * ${eastward} <= 1.02`,
         isBetween(sale.beds, 'fewestBeds', 'mostBeds'),
         isBetween(sale.baths, 'fewestBaths', 'mostBaths'),
         inVisibleDataset(sale.datasetId),
@@ -55,10 +64,23 @@ export function saleFinder({ db }: Services, scope: SalesScope, subject?: Search
     const bounds = boundsAround(center, filters.maxMiles);
     const { beds = 0, baths = 0 } = subject ?? {};
     const [bedsDelta, bathsDelta] = subject ? [filters.bedsDelta, filters.bathsDelta + 1e-6] : [1000, 1000];
-    const rooms = { fewestBeds: beds - bedsDelta, mostBeds: beds + bedsDelta, fewestBaths: baths - bathsDelta, mostBaths: baths + bathsDelta };
-    const values = { ...bounds, ...rooms, from, to, userId: scope.ownerId };
+    const rooms = {
+      fewestBeds: beds - bedsDelta,
+      mostBeds: beds + bedsDelta,
+      fewestBaths: baths - bathsDelta,
+      mostBaths: baths + bathsDelta,
+    };
+    const circle = {
+      lat: center.lat,
+      lng: center.lng,
+      latSpan: bounds.north - center.lat,
+      lngSpan: bounds.east - center.lng,
+    };
+    const values = { ...circle, ...rooms, from, to, userId: scope.ownerId };
     const ofTypes = await Promise.all(
-      [...new Set(filters.homeTypes)].map((homeType) => selectLatestSales(db.read, cellsIn(bounds), { ...values, homeType })),
+      [...new Set(filters.homeTypes)].map((homeType) =>
+        selectLatestSales(db.read, cellsIn(bounds), { ...values, homeType }),
+      ),
     );
     return salesInScope(ofTypes.flat(), scope, subject?.propertyId);
   };

@@ -6,7 +6,23 @@ export type KeyedRecord = HomeRecord & HomeKeys;
 
 /** Arrays are half the size of objects, and do not depend on the order in which a reader set the fields. */
 function pack(record: HomeRecord, { parcelKey, addressKey }: HomeKeys): string {
-  const { address, city, state, zip, lat, lng, beds, baths, sqft, lotSqft, yearBuilt, homeType, source, sale, listing } = record;
+  const {
+    address,
+    city,
+    state,
+    zip,
+    lat,
+    lng,
+    beds,
+    baths,
+    sqft,
+    lotSqft,
+    yearBuilt,
+    homeType,
+    source,
+    sale,
+    listing,
+  } = record;
   // prettier-ignore
   return JSON.stringify([
     parcelKey, addressKey, address, city, state, zip, lat, lng, beds, baths, sqft, lotSqft, yearBuilt, homeType, source,
@@ -68,7 +84,7 @@ export class Spool {
 
   add(record: HomeRecord): void {
     const keys = homeKeys(record);
-    const order = JSON.stringify([record.state, record.city?.toLowerCase(), keys.addressKey]);
+    const order = `${record.state} ${record.city?.toLowerCase()}\t${keys.addressKey}`;
     const line = `${order}\n${pack(record, keys)}`;
     this.hash.update(line);
     this.sorter.add(line);
@@ -83,7 +99,7 @@ export class Spool {
   *batches(size: number): Generator<KeyedRecord[]> {
     let batch: KeyedRecord[] = [];
     for (const line of this.sorter.sorted()) {
-      const record = unpack(line.slice(line.indexOf('\n') + 1));
+      const record = unpack(line.slice(line.lastIndexOf('\n') + 1));
       const isSameAddress = record.addressKey !== null && record.addressKey === batch.at(-1)?.addressKey;
       if (batch.length >= (isSameAddress ? 4 * size : size)) {
         yield batch;
