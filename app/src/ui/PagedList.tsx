@@ -30,6 +30,8 @@ export function PagedList<Item extends { id: string | number }>({
   ref,
 }: PagedListProps<Item>): ReactNode {
   const pull = usePullToRefresh(query.refetch);
+  // On the web the list ignores paddingHorizontal.
+  const side = isFlush ? 0 : space.lg;
   const paddingBottom = space.xl + useSafeAreaInsets().bottom;
   const loadMore = (): void => void (query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage());
   const footer = query.isFetchingNextPage ? (
@@ -55,7 +57,7 @@ export function PagedList<Item extends { id: string | number }>({
             ListFooterComponent={footer}
             keyboardShouldPersistTaps="handled"
             style={{ flex: 1 }}
-            contentContainerStyle={{ paddingHorizontal: isFlush ? 0 : space.lg, paddingBottom }}
+            contentContainerStyle={{ paddingLeft: side, paddingRight: side, paddingBottom }}
             {...pull}
           />
         )

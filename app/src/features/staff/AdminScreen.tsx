@@ -10,6 +10,7 @@ const PAGES = optionsOf<string>({
   '/staff/audit': 'Audit log',
   '/staff/mail': 'Mail',
   '/staff/moderation': 'Moderation',
+  '/staff/lead-runs': 'Lead runs',
 });
 
 /** On a desktop, tabs lead from each admin screen to the others. */

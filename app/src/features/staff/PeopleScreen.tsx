@@ -6,6 +6,7 @@ import { useIsOnline } from '@/api/connection';
 import { useApiMutation } from '@/api/mutations';
 import { useApiQuery } from '@/api/queries';
 import { useUser } from '@/api/session';
+import { StaffSecondFactorSwitch } from '@/features/accounts/StaffSecondFactorSwitch';
 import { Badge, Button, Column, ListRow, Notice, QueryView, Section, showToast } from '@/ui';
 import { AdminScreen } from './AdminScreen';
 import { InviteSheet } from './InviteSheet';
@@ -82,6 +83,9 @@ export function PeopleScreen(): ReactNode {
                 ))}
               </Section>
             )}
+            <Section title="Sign-in">
+              <StaffSecondFactorSwitch />
+            </Section>
           </>
         )}
       </QueryView>

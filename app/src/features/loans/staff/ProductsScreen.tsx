@@ -1,27 +1,26 @@
 import { listAllProducts } from '@flipwright/core/api/loan-products';
 import { MIN_CREDIT_LABELS, type LoanProduct } from '@flipwright/core/loans';
-import { formatCount, formatMoney } from '@flipwright/core/money';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useApiQuery } from '@/api/queries';
 import { AdminScreen } from '@/features/staff/AdminScreen';
-import { Badge, Button, Column, EmptyState, ListRow, Notice, QueryView, Text } from '@/ui';
+import { Badge, Button, Column, EmptyState, ListRow, Notice, QueryView } from '@/ui';
+import { priceLine } from '../wording';
 import { ProductSheet } from './ProductSheet';
 
 function summaryOf(product: LoanProduct): string {
-  const { points, fixedFees, termMonths, maxLtcPct, maxArvPct, minFlips, minCreditBand, states } = product;
+  const { maxLtcPct, maxArvPct, minFlips, minCreditBand, states } = product;
   return [
-    `${formatCount(termMonths, 'month')} · ${points} ${points === 1 ? 'point' : 'points'} · ${formatMoney(fixedFees)} in fees`,
+    priceLine(product),
     `Up to ${maxLtcPct}% of cost and ${maxArvPct}% of ARV`,
     `${minFlips}+ flips · credit: ${MIN_CREDIT_LABELS[minCreditBand].toLowerCase()} · ${states.join(', ') || 'every state'}`,
   ].join('\n');
 }
 
-function Standing({ product: { ratePct, active, isSample } }: { product: LoanProduct }): ReactNode {
+function Standing({ product: { active, isSample } }: { product: LoanProduct }): ReactNode {
   return (
     <Column gap="xs" align="flex-end">
-      <Text variant="strong">{`${ratePct}%`}</Text>
       {isSample && <Badge label="Sample" mood="caution" />}
       {!active && <Badge label="Not offered" />}
     </Column>

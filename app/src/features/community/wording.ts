@@ -1,0 +1,19 @@
+import { calendarDateOf, formatDate } from '@flipwright/core/calendar';
+import type { SharedDeal } from '@flipwright/core/community';
+import { formatNumber } from '@flipwright/core/money';
+import { addressLabel, HOME_TYPE_LABELS } from '@flipwright/core/properties';
+
+export function postedOn(timestamp: string): string {
+  const day = calendarDateOf(new Date(timestamp));
+  return day === calendarDateOf(new Date()) ? 'today' : formatDate(day);
+}
+
+export function placeOf(deal: SharedDeal): string {
+  return addressLabel({ ...deal, address: deal.address ?? '' });
+}
+
+export function factsOf({ homeType, beds, baths, sqft, yearBuilt, isExact }: SharedDeal): string {
+  const size = `${isExact ? '' : 'about '}${formatNumber(sqft)} sqft`;
+  const built = yearBuilt && (isExact ? `built ${yearBuilt}` : `built in the ${yearBuilt}s`);
+  return [HOME_TYPE_LABELS[homeType], `${beds} bd`, `${baths} ba`, size, built].filter(Boolean).join(' · ');
+}

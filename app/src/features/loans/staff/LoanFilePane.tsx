@@ -1,0 +1,119 @@
+import { getLoanFile, type LoanFile } from '@flipwright/core/api/loan-staff';
+import FolderX from 'lucide-react-native/icons/folder-x';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { hasErrorCode } from '@/api/client';
+import { useApiQuery } from '@/api/queries';
+import { Column, EmptyState, makeStyles, QueryView, Section, space, useIsWide, ViewTabs } from '@/ui';
+import { DocumentList } from '../file/DocumentList';
+import { MessageComposer } from '../file/MessageComposer';
+import { MessageList } from '../file/MessageThread';
+import { PaperList } from '../file/PaperList';
+import { useLiveInterval } from '../polling';
+import { Conditions } from './Conditions';
+import type { FileProps } from './file-changes';
+import { FileActions, hasActions } from './FileActions';
+import { FileHeader } from './FileHeader';
+import { Notes } from './Notes';
+import { Overview } from './Overview';
+import { ValueReview } from './ValueReview';
+
+export const FILE_TABS = ['overview', 'value', 'documents', 'messages', 'notes'] as const;
+export type FileTab = (typeof FILE_TABS)[number];
+
+function tabLabels({ unread, notes, documents }: LoanFile, isWide: boolean): Record<FileTab, string> {
+  const counted = (label: string, count: number): string => (count > 0 ? `${label} (${count})` : label);
+  return {
+    overview: isWide ? 'Overview' : 'Loan',
+    value: 'Value',
+    documents: isWide ? counted('Documents', documents.length) : 'Files',
+    messages: counted('Messages', unread),
+    notes: counted('Notes', isWide ? notes.length : 0),
+  };
+}
+
+function Paperwork({ file }: FileProps): ReactNode {
+  return (
+    <>
+      <Conditions file={file} />
+      <Section title="Documents" gap="none">
+        <DocumentList application={file} side="staff" />
+      </Section>
+      <Section title="Letters and notices" gap="none">
+        <PaperList application={file} />
+      </Section>
+    </>
+  );
+}
+
+const TAB_VIEWS: Record<FileTab, (props: FileProps) => ReactNode> = {
+  overview: Overview,
+  value: ValueReview,
+  documents: Paperwork,
+  messages: ({ file }) => <MessageList application={file} side="staff" />,
+  notes: Notes,
+};
+
+interface TabProps {
+  tab: FileTab;
+  onChangeTab(tab: FileTab): void;
+}
+
+function OpenFile({ file, tab, onChangeTab }: FileProps & TabProps): ReactNode {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const paddingBottom = space.sm + useSafeAreaInsets().bottom;
+  const scroller = useRef<ScrollView>(null);
+  const labels = tabLabels(file, isWide);
+  const TabView = TAB_VIEWS[tab];
+  const isMessaging = tab === 'messages' && !file.closedAt;
+  return (
+    <>
+      <Column gap="xs" style={styles.padded}>
+        <FileHeader file={file} />
+        <ViewTabs
+          label="Parts of the application"
+          options={FILE_TABS.map((value) => ({ value, label: labels[value] }))}
+          value={tab}
+          onChange={onChangeTab}
+        />
+      </Column>
+      <ScrollView
+        key={tab}
+        ref={scroller}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        onContentSizeChange={() => tab === 'messages' && scroller.current?.scrollToEnd({ animated: false })}
+      >
+        <Column gap="xl" style={styles.content}>
+          <TabView file={file} />
+        </Column>
+      </ScrollView>
+      {(isMessaging || hasActions(file)) && (
+        <View style={[styles.footer, styles.padded, { paddingBottom }]}>
+          {isMessaging ? <MessageComposer applicationId={file.id} /> : <FileActions file={file} />}
+        </View>
+      )}
+    </>
+  );
+}
+
+export function LoanFilePane({ id, ...tabs }: TabProps & { id: string }): ReactNode {
+  const query = useApiQuery(getLoanFile, { id }, { refetchInterval: useLiveInterval() });
+  if (hasErrorCode(query.error, 'not_found'))
+    return (
+      <EmptyState
+        icon={FolderX}
+        title="This is not in your queue"
+        message="It may have been assigned to someone else, or deleted."
+      />
+    );
+  return <QueryView query={query}>{(file) => <OpenFile file={file} {...tabs} />}</QueryView>;
+}
+
+const useStyles = makeStyles((colors) => ({
+  padded: { paddingHorizontal: space.lg },
+  content: { padding: space.lg, paddingBottom: space.xl },
+  footer: { paddingTop: space.sm, backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.rule },
+}));

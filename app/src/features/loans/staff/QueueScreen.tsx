@@ -1,0 +1,95 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Settings from 'lucide-react-native/icons/settings';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useUser } from '@/api/session';
+import { StaffOnly } from '@/features/staff/StaffOnly';
+import { useShortcuts } from '@/platform/shortcuts';
+import { Button, EmptyState, IconButton, makeStyles, Row, Screen, useIsWide } from '@/ui';
+import { FILE_TABS, LoanFilePane, type FileTab } from './LoanFilePane';
+import { QueueList } from './QueueList';
+import { useQueue } from './use-queue';
+
+const KEYS_HINT = 'J and K move through the queue, / searches it, and 1 to 5 switch between a file’s tabs.';
+
+function StaffQueue(): ReactNode {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const isAdmin = useUser().role === 'admin';
+  const { id: openId, ...startingFilter } = useLocalSearchParams<{ id?: string }>();
+  const queue = useQueue(startingFilter, openId);
+  const [tab, setTab] = useState<FileTab>('overview');
+
+  function open(id: string | undefined): void {
+    if (!id) return;
+    if (isWide || openId) router.setParams({ id });
+    // On a phone the file is a screen above the list, and takes the filter along for its Next button.
+    else router.push({ pathname: '/staff/queue', params: { ...queue.filter, id } });
+  }
+  const [openPrevious, openNext] = [() => open(queue.previousId), () => open(queue.nextId)];
+  useShortcuts({
+    j: openNext,
+    k: openPrevious,
+    ...Object.fromEntries(FILE_TABS.map((each, index) => [index + 1, () => setTab(each)])),
+  });
+
+  const list = <QueueList queue={queue} openId={openId} onOpen={open} />;
+  const file = openId && <LoanFilePane key={openId} id={openId} tab={tab} onChangeTab={setTab} />;
+  const actions = (
+    <>
+      {isAdmin && isWide && (
+        <Button kind="quiet" icon={Settings} label="Administration" onPress={() => router.push('/staff/products')} />
+      )}
+      {openId && (
+        <IconButton label="Previous application" icon={ChevronUp} disabled={!queue.previousId} onPress={openPrevious} />
+      )}
+      {openId && <IconButton label="Next application" icon={ChevronDown} disabled={!queue.nextId} onPress={openNext} />}
+    </>
+  );
+
+  if (!isWide)
+    return (
+      <Screen
+        title={openId ? 'Application' : 'Staff queue'}
+        backTo={openId ? '/staff/queue' : '/profile'}
+        actions={actions}
+        scrolls={false}
+      >
+        {file || list}
+      </Screen>
+    );
+  return (
+    <Screen title="Staff queue" actions={actions} width="wide" scrolls={false}>
+      <Row grow gap="none" align="stretch" style={styles.desk}>
+        <View style={styles.list}>{list}</View>
+        <View style={styles.file}>
+          {file || (
+            <EmptyState
+              icon={FolderOpen}
+              title="No application is open"
+              message={KEYS_HINT}
+              action={queue.nextId ? { label: 'Open the next application', onPress: openNext } : undefined}
+            />
+          )}
+        </View>
+      </Row>
+    </Screen>
+  );
+}
+
+export function QueueScreen(): ReactNode {
+  return (
+    <StaffOnly>
+      <StaffQueue />
+    </StaffOnly>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  desk: { borderTopWidth: 1, borderTopColor: colors.rule },
+  list: { width: 344, paddingTop: 12, borderRightWidth: 1, borderRightColor: colors.rule },
+  file: { flex: 1, minWidth: 0, paddingTop: 12 },
+}));
