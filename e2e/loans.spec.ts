@@ -192,6 +192,6 @@ test('the Loans tab counts unread messages, and a decline keeps its reasons thro
 
   await page.context().setOffline(true);
   await page.getByRole('tab', { name: /Messages/ }).click();
-  await expect(page.getByText("You're offline.")).toBeVisible();
+  await expect(page.getByRole('status').getByText("You're offline.")).toBeVisible();
   await expect(page.getByRole('textbox', { name: 'Message' })).not.toBeEditable();
 });

@@ -11,6 +11,7 @@ import { changeStatus, issueTerms } from './decide';
 import { fillLoanDemo } from './demo';
 import { deleteDocument, getDocument, uploadDocument } from './documents';
 import { deleteDraft, saveDraft, startApplication } from './drafts';
+import { estimateApplicationJob } from './estimate-job';
 import { exportApplications } from './export';
 import { readLender, saveLender } from './lender';
 import { markMessagesRead, readMessages, sendMessage } from './messages';
@@ -80,6 +81,7 @@ const staffRoutes = [
 
 export const loansFeature: Feature = {
   routes: [...productRoutes, ...applicationRoutes, ...staffRoutes],
+  jobs: [estimateApplicationJob],
   on: { staffChanged: followStaffChange, accountDeleting: closeApplications },
   prepare: addSampleProducts,
   exportData: exportApplications,

@@ -21,6 +21,7 @@ import { spend, type RateLimit } from '../infra/throttle';
 import { asOwner } from './access';
 import { assignNew } from './assign';
 import { answerColumns } from './drafts';
+import { requestEstimate } from './estimate-job';
 import { receiptNotice, tell } from './mail';
 import { findProduct } from './products';
 import { readApplication } from './read';
@@ -73,8 +74,9 @@ async function submitDraft(
     submittedAt: clock.now(),
   });
   if (deal) {
-    const valuation = summarizeValuation(deal, null);
+    const valuation = summarizeValuation(deal, { estimate: null, reason: 'fitting' });
     await tx.insert(applicationSnapshots).values({ applicationId: draft.id, worksheet: deal, valuation });
+    await requestEstimate(context, tx, draft.id);
   }
   await indexWords(tx, submitted);
   const assigned = await assignNew(context, tx, submitted);

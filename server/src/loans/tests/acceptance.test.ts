@@ -6,7 +6,7 @@ import { expect, test } from 'vitest';
 import { addProduct } from '../../testing/loans';
 import { startLender, startReview } from './lending';
 
-test('acceptance 8: too little experience fails one product, and the others show their costs', async () => {
+test('acceptance check 8: Eligibility', async () => {
   const { owner, admin } = await startLender();
   await addProduct(admin, { name: 'Seasoned', minFlips: 2 });
   await addProduct(admin, { name: 'Starter' });
@@ -25,7 +25,7 @@ test('acceptance 8: too little experience fails one product, and the others show
   ]);
 });
 
-test("acceptance 9: a submitted draft goes into review, and the expert's message reaches the member", async () => {
+test('acceptance check 9: Submitting an application', async () => {
   const { owner, expert, id } = await startReview();
   const application = await owner.call(getApplication, { id });
   expect(application.timeline.map(({ status }) => status)).toEqual(['submitted', 'in_review']);
@@ -34,7 +34,7 @@ test("acceptance 9: a submitted draft goes into review, and the expert's message
   expect((await owner.call(listMessages, { id })).messages).toMatchObject([{ body: 'Welcome aboard', side: 'staff' }]);
 });
 
-test("acceptance 10: a member cannot change an application's status", async () => {
+test('acceptance check 10: Staff permissions', async () => {
   const { owner, id } = await startReview();
   for (const status of APPLICATION_STATUSES)
     expect(await owner.attempt(changeStatus, { id, status })).toMatchObject({

@@ -4,8 +4,10 @@ import { getLoanFile, getQueue } from '@flipwright/core/api/loan-staff';
 import * as api from '@flipwright/core/api/loans';
 import { CONSENT_TEXT } from '@flipwright/core/loans';
 import { expect, test } from 'vitest';
+import { MINUTE_MS } from '../../infra/clock';
 import { addProduct, startDraft, submitInvented } from '../../testing/loans';
-import { inventedWorksheet, saveInventedDeal } from '../../testing/worksheets';
+import { neighbors, seedMarket, TOWN } from '../../testing/market';
+import { INVENTED_SUBJECT, inventedWorksheet, saveInventedDeal } from '../../testing/worksheets';
 import { startLender } from './lending';
 
 test('a draft is filled in from the profile and the deal', async () => {
@@ -102,4 +104,21 @@ test('a product that was withdrawn from offer cannot be applied for', async () =
   const { owner, admin } = await startLender();
   const { id } = await startDraft(owner, { productId: (await addProduct(admin, { active: false })).id });
   expect((await owner.attempt(api.submitApplication, { id })).error?.fields).toHaveProperty(['answers.productId']);
+});
+
+test("the independent estimate joins the snapshot once the model is fitted, unmoved by the borrower's own sales", async () => {
+  const { server, owner, expert } = await startLender();
+  await seedMarket(
+    server,
+    neighbors(60, (index) => ({ price: 290_000 + 350 * index })),
+  );
+  await seedMarket(server, neighbors(90, { price: 900_000 }), { ownerId: owner.user.id });
+  const deal = await saveInventedDeal(owner, { subject: { ...INVENTED_SUBJECT, ...TOWN } });
+  const { id } = await submitInvented(owner, { dealId: deal.id });
+  await server.runJobs();
+  server.advanceClock(MINUTE_MS);
+  await server.runJobs();
+  const { valuation } = await expert.call(getLoanFile, { id });
+  expect(valuation?.opinion?.estimate?.asIs.value).toBeGreaterThan(250_000);
+  expect(valuation?.opinion?.estimate?.asIs.value).toBeLessThan(380_000);
 });

@@ -1,12 +1,15 @@
+import { getDeal } from '@flipwright/core/api/deals';
 import {
   answersSchema,
   BORROWER_TYPE_LABELS,
   borrowsAsEntity,
   CONSENT_TEXT,
   EXIT_LABELS,
+  homeOfDeal,
   VALUATION_RIGHT,
 } from '@flipwright/core/loans';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useApiQuery } from '@/api/queries';
 import {
   Checkbox,
   Choice,
@@ -81,18 +84,20 @@ export function EntityFields({ draft }: DraftProps): ReactNode {
 
 /** A deal's comps are of its own home, so the address that came with one stays. */
 export function HomeFields({ draft }: DraftProps): ReactNode {
-  const { dealId, kind, answers } = draft.application;
-  const [isFromDeal] = useState(dealId !== null && answers.address !== '');
-  const hint = isFromDeal
-    ? 'From your deal'
-    : kind === 'pre_approval'
-      ? 'Leave it blank if you have no home in mind yet'
-      : undefined;
-  const [asksState] = useState(!isFromDeal || answers.state === null);
+  const { dealId, kind } = draft.application;
+  const deal = useApiQuery(getDeal, { id: dealId ?? '' }, { offline: true, enabled: dealId !== null }).data;
+  const settled = deal ? homeOfDeal(deal.worksheet) : {};
+  const optional = kind === 'pre_approval' ? 'Leave it blank if you have no home in mind yet' : undefined;
   return (
     <>
-      <TextAnswer draft={draft} name="address" autoComplete="off" disabled={isFromDeal} hint={hint} />
-      {asksState && <Select label={ANSWER_LABELS.state} options={STATE_OPTIONS} {...draft.field('state')} />}
+      <TextAnswer
+        draft={draft}
+        name="address"
+        autoComplete="off"
+        disabled={!!settled.address}
+        hint={settled.address ? 'The home in your deal' : optional}
+      />
+      {!settled.state && <Select label={ANSWER_LABELS.state} options={STATE_OPTIONS} {...draft.field('state')} />}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { withdrawApplication } from '@flipwright/core/api/loans';
 import { formatTimestamp } from '@flipwright/core/calendar';
-import { canWithdraw, stillNeeded, type Application } from '@flipwright/core/loans';
+import { canWithdraw, isOpen, stillNeeded, type Application } from '@flipwright/core/loans';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
@@ -8,6 +8,8 @@ import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { useIsOnline } from '@/api/connection';
 import { showFailure, useApiMutation } from '@/api/mutations';
+import { useUser } from '@/api/session';
+import { ConfirmEmailNotice } from '@/features/accounts/ConfirmEmailNotice';
 import { Button, Column, confirm, Disclosure, IconButton, Row, Section, Text } from '@/ui';
 import { AnswerRows } from '../file/AnswerRows';
 import { NeedRows } from '../file/NeedRows';
@@ -72,10 +74,12 @@ function WithdrawButton({ id }: { id: string }): ReactNode {
 
 export function Overview({ application, onMessage }: OverviewProps): ReactNode {
   const { id, status, answers, pricing, consent } = application;
+  const { emailConfirmed } = useUser();
   const needs = stillNeeded(application);
   return (
     <>
       <Standing application={application} />
+      {!emailConfirmed && isOpen(status) && <ConfirmEmailNotice />}
       {needs.length > 0 && (
         <Section title="Still needed" gap="none">
           <NeedRows applicationId={id} needs={needs} />
