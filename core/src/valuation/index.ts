@@ -1,3 +1,4 @@
 export * from './accuracy';
 export * from './estimate';
 export * from './resales';
+export * from './wording';

@@ -30,6 +30,11 @@ export interface Guess {
   weights: Float64Array;
 }
 
+export interface Appraisal {
+  asIs: Guess;
+  renovated(rooms: Pick<Plan, 'beds' | 'baths'>): Guess;
+}
+
 /** Applies a model to the sales around homes, as of one date. Later sales are ignored. */
 export class Appraiser<Model extends PriceModel = PriceModel> {
   readonly saleCount: number;
@@ -52,24 +57,27 @@ export class Appraiser<Model extends PriceModel = PriceModel> {
     return this.salesAround(this.traitsOf(home)).miles;
   }
 
-  /** Null with too few similar sales. The renovated guess is made only when it is asked for. */
-  appraise(subject: PlacedHome): { asIs: Guess; renovated(plan?: Plan): Guess } | null {
+  /** Null with too few sales like the home, as it stands or at its planned size. */
+  appraise(subject: PlacedHome, plannedSqft = subject.sqft): Appraisal | null {
     const home = this.traitsOf(subject);
+    const enlarged = { ...home, logSqft: Math.log(plannedSqft) };
     const { sales } = this.salesAround(home);
     const others = sales.filter((sale) => sale.propertyId !== home.propertyId);
-    if (others.filter((sale) => isSimilar(home, sale)).length < FEWEST_SIMILAR_SALES) return null;
+    const hasPeers = (traits: Traits): boolean =>
+      others.filter((sale) => isSimilar(traits, sale)).length >= FEWEST_SIMILAR_SALES;
+    if (!hasPeers(home) || !hasPeers(enlarged)) return null;
     const kriging = this.krigingFor(home, sales);
     return {
       asIs: this.guess(kriging, home),
-      renovated: ({ beds, baths, sqft } = subject) => {
-        const enlarged = { ...home, logSqft: Math.log(sqft), renovated: 1 };
+      renovated: ({ beds, baths }) => {
         // The home's own earlier prices tell of a condition that the work will undo.
-        const isReusable = others.length === sales.length && sqft === subject.sqft;
-        const guess = this.guess(isReusable ? kriging : this.krigingFor(enlarged, others), enlarged);
+        const isReusable = others.length === sales.length && plannedSqft === subject.sqft;
+        const finished = { ...enlarged, renovated: 1 };
+        const guess = this.guess(isReusable ? kriging : this.krigingFor(enlarged, others), finished);
         // Rooms are priced by the regression alone, so that their worth does not jump with the choice of neighbors.
         const { regression } = this.model;
         const rooms =
-          expectedLogPrice(regression, { ...enlarged, beds, baths }) - expectedLogPrice(regression, enlarged);
+          expectedLogPrice(regression, { ...finished, beds, baths }) - expectedLogPrice(regression, finished);
         return { ...guess, logPrice: guess.logPrice + rooms };
       },
     };

@@ -60,7 +60,7 @@ export function explainHome(
   home: PlacedHome,
   plan: Plan = home,
 ): Explanation | null {
-  const appraisal = appraiser.appraise(home);
+  const appraisal = appraiser.appraise(home, plan.sqft);
   if (!appraisal) return null;
   const { model } = appraiser;
   const values = valuesOf(model, appraisal.asIs, appraisal.renovated(plan));

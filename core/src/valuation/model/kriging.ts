@@ -6,6 +6,9 @@ import { compareSales, type Observation, type Traits } from './traits';
 /** How many sales' worth of belief the market's usual scatter has, against that of the sales at hand. */
 const USUAL_SCATTER_SALES = 20;
 
+/** In standard deviations. */
+const WILD_MISS = 2;
+
 export function mostAlike(kernel: Kernel, home: Traits, sales: readonly Observation[], count: number): Observation[] {
   const likeness = new Float64Array(sales.length);
   sales.forEach((sale, index) => (likeness[index] = covariance(kernel, home, sale)));
@@ -42,7 +45,10 @@ export class Kriging {
     const variances = sales.map((sale) => covariance(kernel, sale, sale));
     const residuals = sales.map((sale) => sale.residual);
     const usualNoises = sales.map((sale) => noiseOf(kernel, sale));
-    for (let round = 0, noises = usualNoises; ; round++) {
+    // A wild price is doubted from the start, before it can cast doubt on its neighbors.
+    const wildness = (i: number): number => residuals[i]! ** 2 / (WILD_MISS ** 2 * (usualNoises[i]! + variances[i]!));
+    let noises = doubtRounds === 0 ? usualNoises : usualNoises.map((usual, i) => usual * (1 + wildness(i) ** 2));
+    for (let round = 0; ; round++) {
       noises.forEach((noise, i) => (matrix[rowStart(i) + i] = variances[i]! + noise));
       this.solve = solverOf(matrix, sales.length);
       this.pulls = this.solve(residuals);

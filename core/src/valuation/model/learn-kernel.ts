@@ -11,13 +11,22 @@ const NEIGHBORS = 25;
 const FIRST_STEP = 0.2;
 const TAIL_DEGREES = 3;
 
-/** Adds the slopes of one sale's Student's t loss, when it is predicted from the sales before it. */
+/** Student's t loss, with its slopes. */
+export function lossOf(miss: number, variance: number): { loss: number; byMiss: number; byVariance: number } {
+  const squared = miss ** 2 / variance;
+  const trust = (TAIL_DEGREES + 1) / (TAIL_DEGREES + squared);
+  return {
+    loss: (Math.log(variance) - (TAIL_DEGREES + 1) * Math.log(trust)) / 2,
+    byMiss: (trust * miss) / variance,
+    byVariance: (1 - trust * squared) / (2 * variance),
+  };
+}
+
+/** Adds the slopes of one sale's loss, when it is predicted from the sales before it. */
 export function addLossSlopes(slopes: Float64Array, kernel: Kernel, sale: Observation, earlier: Observation[]): void {
   const kriging = new Kriging(kernel, earlier, 0);
   const { residual, variance, weights } = kriging.predict(sale);
-  const miss = sale.residual - residual;
-  const trust = (TAIL_DEGREES + 1) / (TAIL_DEGREES + miss ** 2 / variance);
-  const [byMiss, byVariance] = [(trust * miss) / variance, (1 - (trust * miss ** 2) / variance) / (2 * variance)];
+  const { byMiss, byVariance } = lossOf(sale.residual - residual, variance);
   // The miss is contrast·residuals and its variance is contrast·C·contrast, with C the covariance of all these homes.
   const homes = [...earlier, sale];
   const contrast = [...weights.map((weight) => -weight), 1];

@@ -10,6 +10,7 @@ const HALF_LIFE_DAYS = 3 * DAYS_PER_YEAR;
 const NORMAL_SPREAD = 1.4826;
 /** Prices that fit exactly are made up, and would leave nothing to divide by. */
 const LEAST_SPREAD = 0.02;
+const FIRST_SPREAD = 0.7;
 
 interface Fit {
   layout: Layout;
@@ -46,7 +47,7 @@ function missOf({ columns, values, target }: Equation, coefficients: readonly nu
   return miss;
 }
 
-/** Reweighted least squares. It starts from the sales' residuals, where they have any, and leaves them its own. */
+/** Reweighted least squares. It starts from the sales' residuals, and leaves them its own. */
 function fitTerms(terms: readonly Term[], sales: readonly Observation[], spread: number, rounds: number): Fit {
   const layout = layOut(terms, sales);
   const { priors, columnCount } = priorsOf(terms, layout);
@@ -68,7 +69,7 @@ function fitTerms(terms: readonly Term[], sales: readonly Observation[], spread:
   const equations = [...priors, ...rows.map((row) => row.equation)];
   let coefficients: number[] = [];
   for (let round = 0; round < rounds; round++) {
-    for (const { sale, equation, recency } of rows) equation.weight = recency * trustIn(sale.residual / spread || 0);
+    for (const { sale, equation, recency } of rows) equation.weight = recency * trustIn(sale.residual / spread);
     coefficients = leastSquares(equations, columnCount);
     for (const { sale, equation } of rows) sale.residual = missOf(equation, coefficients);
     const misses = sales.map((sale) => Math.abs(sale.residual));
@@ -94,7 +95,13 @@ function mostTelling(sales: readonly Observation[]): Observation[] {
 /** The sales are in order of date. */
 export function fitRegression(allSales: readonly Observation[]): Regression {
   const sales = mostTelling(allSales);
-  const levels = fitTerms(MAIN_TERMS, sales, 1, 2);
+  // Price per square foot gives the first residuals, so that not even the first round trusts a wild price.
+  const typical = quantile(
+    sales.map((sale) => sale.logPrice - sale.logSqft),
+    0.5,
+  );
+  for (const sale of sales) sale.residual = sale.logPrice - sale.logSqft - typical;
+  const levels = fitTerms(MAIN_TERMS, sales, FIRST_SPREAD, 2);
   const typicalLevel = quantile(
     sales.map((sale) => levelAt({ levels, typicalLevel: 0 }, sale)),
     0.5,

@@ -1,4 +1,4 @@
-import type { HomeValues, Plan, ValueRange } from '../estimate';
+import type { HomeValues, ValueRange } from '../estimate';
 import type { Appraiser, Guess } from './appraiser';
 import type { MarketModel } from './fit';
 import type { PlacedHome } from './traits';
@@ -27,7 +27,7 @@ export function valuesOf(model: MarketModel, asIs: Guess, renovated: Guess): Hom
 }
 
 /** Null with too few similar sales around the home. */
-export function valueHome(appraiser: Appraiser<MarketModel>, home: PlacedHome, plan?: Plan): HomeValues | null {
+export function valueHome(appraiser: Appraiser<MarketModel>, home: PlacedHome): HomeValues | null {
   const appraisal = appraiser.appraise(home);
-  return appraisal && valuesOf(appraiser.model, appraisal.asIs, appraisal.renovated(plan));
+  return appraisal && valuesOf(appraiser.model, appraisal.asIs, appraisal.renovated(home));
 }

@@ -1,0 +1,108 @@
+import { allComps, type Worksheet } from '@flipwright/core/deals';
+import { arvFromComps, includedComps } from '@flipwright/core/comps';
+import { MAX_PRICE } from '@flipwright/core/money';
+import {
+  comparisonLine,
+  NO_ESTIMATE_MESSAGES,
+  placeInRange,
+  type Estimate,
+  type Plan,
+} from '@flipwright/core/valuation';
+import Check from 'lucide-react-native/icons/check';
+import { useMemo, useState, type ReactNode } from 'react';
+import { errorMessage } from '@/api/client';
+import { useIsOnline } from '@/api/connection';
+import type { WorksheetProps } from '@/features/deals/tools/worksheet-props';
+import { Button, Column, Loading, Notice, Row, Section, Text, useDebounced } from '@/ui';
+import { Basis } from './Basis';
+import { EstimateDetails } from './EstimateDetails';
+import { PlanFields } from './PlanFields';
+import { RangeProfits } from './RangeProfits';
+import { useOpinion, valuedHomeOf } from './use-opinion';
+import { ValueRanges } from './ValueRanges';
+
+const TYPING_PAUSE_MS = 350;
+
+function useCompArv({ compSet, typedComps, excludedCompIds, subject }: Worksheet): number | null {
+  return useMemo(
+    () => arvFromComps(includedComps(allComps({ compSet, typedComps }), excludedCompIds), subject.sqft),
+    [compSet, typedComps, excludedCompIds, subject.sqft],
+  );
+}
+
+function Verdict({
+  worksheet,
+  onChange,
+  estimate,
+  isCurrent,
+}: WorksheetProps & { estimate: Estimate; isCurrent: boolean }): ReactNode {
+  const { asIs, renovated } = estimate;
+  const { arvOverride } = worksheet;
+  const compArv = useCompArv(worksheet);
+  const isInUse = arvOverride === renovated.value;
+  const [name, arv] = arvOverride === null || isInUse ? ['The comp ARV', compArv] : ['Your ARV', arvOverride];
+  const comparison = arv === null ? null : comparisonLine(name, arv, renovated);
+  const isRisky = arv !== null && !isInUse && placeInRange(arv, renovated) === 'above';
+  return (
+    <Column aria-busy={!isCurrent}>
+      <ValueRanges asIs={asIs} renovated={renovated} compArv={compArv} />
+      <Basis estimate={estimate} />
+      {comparison &&
+        (isRisky ? <Notice mood="caution" message={comparison} /> : <Text variant="label">{comparison}</Text>)}
+      {worksheet.subject.isApproximate && (
+        <Notice
+          mood="caution"
+          message="This values a home at the center of the ZIP code. Place it on the map for its own street."
+        />
+      )}
+      <RangeProfits worksheet={worksheet} renovated={renovated} />
+      <Row wrap>
+        <Button
+          label={isInUse ? 'Used as ARV' : 'Use as ARV'}
+          icon={isInUse ? Check : undefined}
+          disabled={isInUse || !isCurrent || renovated.value > MAX_PRICE}
+          onPress={() => onChange({ arvOverride: renovated.value })}
+        />
+        {isInUse && compArv !== null && (
+          <Button kind="quiet" label="Back to the comp ARV" onPress={() => onChange({ arvOverride: null })} />
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+function Opinion({ worksheet, onChange }: WorksheetProps): ReactNode {
+  const { subject } = worksheet;
+  const [plan, setPlan] = useState<Plan | null>(null);
+  const settledPlan = useDebounced(plan, TYPING_PAUSE_MS);
+  const { data, error, isPlaceholderData, refetch } = useOpinion(subject, settledPlan ?? undefined);
+  const isOnline = useIsOnline();
+  const estimate = data?.estimate;
+  const isCurrent = plan === settledPlan && !isPlaceholderData;
+  return (
+    <>
+      {estimate && <Verdict worksheet={worksheet} onChange={onChange} estimate={estimate} isCurrent={isCurrent} />}
+      {data?.reason && <Notice message={NO_ESTIMATE_MESSAGES[data.reason]} />}
+      {!data && !error && <Loading />}
+      {!data && error && (
+        <Notice
+          message={isOnline ? errorMessage(error) : 'A second opinion needs a connection.'}
+          actions={isOnline ? [{ label: 'Load the second opinion', onPress: () => void refetch() }] : []}
+        />
+      )}
+      <Column gap="none">
+        {(estimate || plan) && <PlanFields present={subject} plan={plan} estimate={estimate} onChange={setPlan} />}
+        {estimate && <EstimateDetails subject={subject} estimate={estimate} />}
+      </Column>
+    </>
+  );
+}
+
+export function SecondOpinion(props: WorksheetProps): ReactNode {
+  // Keyed, so that one home's figures never stand in while another's load.
+  return (
+    <Section title="Second opinion">
+      <Opinion key={JSON.stringify(valuedHomeOf(props.worksheet.subject))} {...props} />
+    </Section>
+  );
+}
