@@ -1,14 +1,25 @@
 import { readFile } from 'node:fs/promises';
 import { setSecondFactorPolicy, signOutOtherDevices } from '@flipwright/core/api/account';
 import { signIn } from '@flipwright/core/api/auth';
-import { enroll, inbox, mailedCode, mailedToken, nextCode, password, withSession } from '@flipwright/server/testing/accounts';
-import { saveTownBox } from '@flipwright/server/testing/leads';
-import { saveInventedDeal } from '@flipwright/server/testing/worksheets';
+import {
+  enroll,
+  inbox,
+  mailedCode,
+  mailedToken,
+  nextCode,
+  password,
+  saveDealAndBuyBox,
+  withSession,
+} from '@flipwright/server/testing/accounts';
 import type { Page } from '@playwright/test';
 import { checkScreen, expect, test } from './support/fixtures';
 
 const email = 'pat@example.com';
-const tap = (page: Page, name: string) => page.getByRole('button', { name: new RegExp(`^${name}`) }).last().click();
+const tap = (page: Page, name: string) =>
+  page
+    .getByRole('button', { name: new RegExp(`^${name}`) })
+    .last()
+    .click();
 const type = (page: Page, label: string, text: string) => page.getByLabel(label, { exact: true }).last().fill(text);
 const see = (page: Page, text: string) => expect(page.getByText(text).last()).toBeVisible();
 
@@ -42,10 +53,9 @@ async function storedOnDevice(page: Page) {
 
 test('acceptance check 12: Account deletion', async ({ server, openAs }) => {
   const member = await server.addUser({ email });
-  const deal = await saveInventedDeal(member);
-  await saveTownBox(member);
+  const dealId = await saveDealAndBuyBox(server, member.token);
   const page = await openAs(member, '/profile');
-  await expect.poll(() => storedOnDevice(page)).toContain(deal.id);
+  await expect.poll(() => storedOnDevice(page)).toContain(dealId);
   await tap(page, 'Delete account');
   await see(page, 'What is kept, and why');
   await checkScreen(page, 'delete-account');
@@ -136,7 +146,10 @@ test('an ended session returns to the same screen with the input intact', async 
   await see(page, 'Contact details saved.');
 });
 
-test('two-step sign-in guards a password reset, and signing out leaves nothing for the next person', async ({ server, openAs }) => {
+test('two-step sign-in guards a password reset, and signing out leaves nothing for the next person', async ({
+  server,
+  openAs,
+}) => {
   const member = await server.addUser({ email });
   const page = await openAs(member, '/account/two-step');
   const [recoveryCode] = await addAuthenticator(page, server);
@@ -178,7 +191,10 @@ test('staff who are already signed in must set up two-step sign-in once it is re
   await see(page, 'This device');
 });
 
-test('the deletion page explains itself to a stranger, and a sign-in link leads nowhere else', async ({ server, page }) => {
+test('the deletion page explains itself to a stranger, and a sign-in link leads nowhere else', async ({
+  server,
+  page,
+}) => {
   await server.addUser({ email });
   await page.goto('/account/delete');
   await see(page, 'What is kept, and why');

@@ -4,7 +4,7 @@ import { createContext, use } from 'react';
 import { ref } from 'valtio';
 import { cacheStore } from '@/platform/cache-store';
 import { tokenStore } from '@/platform/token-store';
-import { call } from './client';
+import { call, hasErrorCode } from './client';
 import { queryClient } from './queries';
 import { session } from './session-state';
 
@@ -18,30 +18,48 @@ export function useUser(): User {
   return user;
 }
 
-export async function rememberUser(user: User): Promise<void> {
+async function setUser(user: User): Promise<void> {
   // Compared as a whole. Tracked field by field, a screen that loads later would read an outdated user.
   session.user = ref(user);
   await cacheStore.setItem(USER_KEY, JSON.stringify(user));
 }
 
-/** Picks up a change of role or profile. With no answer, what is known stays. */
+/** An answer that arrives after its account has signed out is dropped. */
+export async function rememberUser(user: User): Promise<void> {
+  if (user.id === session.user?.id) await setUser(user);
+}
+
+/** Picks up a change of role or profile, or a deletion made elsewhere. With no answer, what is known stays. */
 export async function reloadUser(): Promise<void> {
   const { token } = session;
-  const user = token && (await call(getMe, {}).catch(() => null));
-  if (user && session.token === token) await rememberUser(user);
+  if (!token) return;
+  try {
+    const user = await call(getMe, {});
+    if (session.token === token) await setUser(user);
+  } catch (error) {
+    if (session.token === token && hasErrorCode(error, 'account_deleted')) await endSession();
+  }
+}
+
+const forgetters: (() => void)[] = [];
+
+/** For what a feature keeps in memory outside its screens, which the next person to sign in must not see. */
+export function onSessionEnd(forget: () => void): void {
+  forgetters.push(forget);
 }
 
 /** Forgets the account and all that was cached for it. */
 export async function endSession(): Promise<void> {
   Object.assign(session, { status: 'signedOut', token: null, user: null });
   queryClient.clear();
+  for (const forget of forgetters) forget();
   await Promise.all([tokenStore.remove(), cacheStore.clear()]);
 }
 
 export async function beginSession({ token, user }: Session): Promise<void> {
   if (session.user?.id !== user.id) await endSession();
   await tokenStore.write(token);
-  await rememberUser(user);
+  await setUser(user);
   Object.assign(session, { status: 'signedIn', token });
   void queryClient.invalidateQueries();
 }

@@ -7,6 +7,7 @@ import { subscribeKey } from 'valtio/utils';
 import { connection, watchConnection } from '@/api/connection';
 import { queryClient } from '@/api/queries';
 import { reloadUser, restoreSession } from '@/api/session';
+import { session } from '@/api/session-state';
 import { startCrashReports } from '@/platform/crashes';
 import { useStartup } from '@/platform/startup';
 import { ConfirmHost, ToastHost, useTheme } from '@/ui';
@@ -21,6 +22,8 @@ function keepDataFresh(): () => void {
     'isOnline',
     (isOnline) => isOnline && void queryClient.invalidateQueries(),
   );
+  // The session may have ended because the account was deleted on another device.
+  const stopChecking = subscribeKey(session, 'status', (status) => status === 'expired' && void reloadUser());
   const appState = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
     if (state === 'active') void reloadUser();
@@ -28,6 +31,7 @@ function keepDataFresh(): () => void {
   return () => {
     stopWatching();
     stopReloading();
+    stopChecking();
     appState.remove();
   };
 }

@@ -10,6 +10,7 @@ import { SignInScreen } from '@/features/accounts/SignInScreen';
 import { TwoStepGate } from '@/features/accounts/two-step/TwoStepGate';
 import { useKeepDealsOffline } from '@/features/deals/offline-copies';
 import { ToastHost, useIsWide } from '@/ui';
+import { InterruptionHost, Interruptions } from '@/ui/interruption';
 import { NavigationRail } from './navigation';
 
 function MemberScreens(): ReactNode {
@@ -32,9 +33,8 @@ export function SignedInLayout(): ReactNode {
   if (status === 'loading') return null;
   if (status === 'signedOut' || !user) return <SignInScreen />;
 
-  return (
-    <SignedInUser value={user as User}>
-      <MemberScreens key={user.id} />
+  const interruptions = (
+    <>
       {status === 'signedIn' && isStaff(user.role) && <TwoStepGate />}
       {status === 'expired' && isOnline && (
         <Modal aria-label="Sign in again">
@@ -42,6 +42,14 @@ export function SignedInLayout(): ReactNode {
           <ToastHost />
         </Modal>
       )}
+    </>
+  );
+  return (
+    <SignedInUser value={user as User}>
+      <Interruptions value={interruptions}>
+        <InterruptionHost />
+        <MemberScreens key={user.id} />
+      </Interruptions>
     </SignedInUser>
   );
 }

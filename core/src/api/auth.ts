@@ -74,7 +74,7 @@ export const confirmEmail = defineEndpoint({
 export const getMe = defineEndpoint({
   method: 'get',
   path: '/me',
-  summary: 'The signed-in user',
+  summary: 'The signed-in user. The token of a deleted account gets the error code account_deleted',
   access: 'signedIn',
   input: noInput,
   output: userSchema,

@@ -3,6 +3,7 @@ import { z } from 'zod';
 export const ERROR_STATUSES = {
   invalid_input: 400,
   unauthenticated: 401,
+  account_deleted: 401,
   wrong_credentials: 401,
   unknown_email: 401,
   second_factor_needed: 401,

@@ -2,7 +2,7 @@ import { beginSecondFactor, getSecurity, turnOnSecondFactor } from '@flipwright/
 import { getMe, signOut } from '@flipwright/core/api/auth';
 import type { Endpoint } from '@flipwright/core/api/endpoint';
 import { and, eq, gt, sql } from 'drizzle-orm';
-import { jwtVerify } from 'jose';
+import { decodeJwt, jwtVerify } from 'jose';
 import { LRUCache } from 'lru-cache';
 import { HOUR_MS } from '../infra/clock';
 import { prepared } from '../infra/database/prepared';
@@ -13,7 +13,7 @@ import type { Services } from '../infra/services';
 import { secondFactors, sessions, users } from './schema';
 import { needsSecondFactor } from './second-factor/policy';
 import { SESSION_IDLE_MS, sessionEnded, SIGNING_KEY } from './sessions';
-import { userColumns } from './users';
+import { findAccount, userColumns } from './users';
 
 const LAST_SEEN_PRECISION_MS = HOUR_MS;
 const OPEN_DURING_SETUP = new Set<Endpoint>([getMe, signOut, getSecurity, beginSecondFactor, turnOnSecondFactor]);
@@ -65,6 +65,8 @@ export async function createAuthenticator({ db, clock, log }: Services): Promise
     const sessionId = verifiedSessionIds.get(token) ?? (await verify(token));
     if (!sessionId) throw sessionEnded();
     const [session] = await selectSession(db.read, { sessionId, idleSince: clock.after(-SESSION_IDLE_MS) });
+    if (!session && endpoint === getMe && !(await findAccount(db.read, 'id', decodeJwt(token).sub ?? '')))
+      throw new AppError('account_deleted', 'This account has been deleted.');
     if (!session || (session.hasSecondFactor && !session.passedSecondFactor)) throw sessionEnded();
     const { user, hasSecondFactor, lastSeenAt } = session;
     if (!hasSecondFactor && !OPEN_DURING_SETUP.has(endpoint) && (await needsSecondFactor(db.read, user)))

@@ -55,7 +55,7 @@ export async function openSession(
 
 export async function withToken({ db }: Services, { id, user }: OpenedSession): Promise<Session> {
   const key = await secretKey(db, SIGNING_KEY);
-  return { token: await new SignJWT({ sid: id }).setProtectedHeader({ alg: 'HS256' }).sign(key), user };
+  return { token: await new SignJWT({ sid: id, sub: user.id }).setProtectedHeader({ alg: 'HS256' }).sign(key), user };
 }
 
 /** For an account that was just made. The session opens nothing for a user who has a second factor. */

@@ -1,7 +1,9 @@
 import * as account from '@flipwright/core/api/account';
 import { Secret, TOTP } from 'otpauth';
 import { TestClient } from './client';
+import { saveTownBox } from './leads';
 import { TEST_PASSWORD, type TestServer } from './server';
+import { saveInventedDeal } from './worksheets';
 
 export const password = TEST_PASSWORD;
 export const NEWCOMER = { email: 'new@example.com', password, name: 'New', state: 'AZ', flipsCompleted: 0 };
@@ -42,3 +44,10 @@ export function countStatuses(replies: { status: number }[]) {
 
 export const atOnce = <T>(count: number, call: (index: number) => Promise<T>) =>
   Promise.all(Array.from({ length: count }, (_, index) => call(index)));
+
+/** Gives the deal's id. */
+export async function saveDealAndBuyBox(server: TestServer, token: string) {
+  const member = withSession(server, { token });
+  await saveTownBox(member);
+  return (await saveInventedDeal(member)).id;
+}

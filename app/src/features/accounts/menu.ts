@@ -22,7 +22,13 @@ export interface MenuLink {
 }
 
 export const INVESTING_LINKS: MenuLink[] = [
-  { title: 'My assumptions', detail: 'The costs and targets behind your deals', icon: SlidersHorizontal, path: '/assumptions' },
+  { title: 'Buy box', detail: 'Where and what you want to buy', icon: Radar, path: '/buy-box' },
+  {
+    title: 'My assumptions',
+    detail: 'The costs and targets behind your deals',
+    icon: SlidersHorizontal,
+    path: '/assumptions',
+  },
   { title: 'Market data', detail: 'The sales and listings behind your comps', icon: Database, path: '/data' },
   { title: 'Community', detail: 'Questions and deals from other investors', icon: MessagesSquare, path: '/community' },
 ];

@@ -29,9 +29,11 @@ export function CredentialsStep({ typed, onUnknownEmail, onSecondFactor, onForgo
       setFailure(null);
       await enter(signIn, credentials).catch((error: unknown) => {
         if (!(error instanceof ApiError)) throw error;
-        if (hasErrorCode(error, 'wrong_credentials')) throw new ApiError(error.code, error.message, { password: error.message });
+        if (hasErrorCode(error, 'wrong_credentials'))
+          throw new ApiError(error.code, error.message, { password: error.message });
         if (hasErrorCode(error, 'unknown_email')) onUnknownEmail(credentials);
-        else if (hasErrorCode(error, 'second_factor_needed')) onSecondFactor(credentials, (secondFactorCode) => enter(signIn, { ...credentials, secondFactorCode }));
+        else if (hasErrorCode(error, 'second_factor_needed'))
+          onSecondFactor(credentials, (secondFactorCode) => enter(signIn, { ...credentials, secondFactorCode }));
         else setFailure(error);
       });
     },
@@ -41,11 +43,29 @@ export function CredentialsStep({ typed, onUnknownEmail, onSecondFactor, onForgo
   return (
     <Step
       title={isReturning ? 'Sign in again' : 'Sign in or join'}
-      intro={isReturning ? 'Your session ended before your last step went through. What you typed is still there.' : 'New here? Enter your email and choose a password.'}
+      intro={
+        isReturning
+          ? 'Your session has ended. You will be back where you were, with all that you typed.'
+          : 'New here? Enter your email and choose a password.'
+      }
     >
-      {isUnavailable && <Notice mood="loss" title="Sign-in unavailable" message="The server is not answering. Try again in a moment." />}
-      {failure && !isUnavailable && <Notice mood="loss" message={failure.code === 'too_many_requests' ? `${failure.message} Or reset your password now.` : failure.message} />}
-      <EmailField returnKeyType="next" submitBehavior="submit" onSubmitEditing={() => passwordInput.current?.focus()} {...form.field('email')} />
+      {isUnavailable && (
+        <Notice mood="loss" title="Sign-in unavailable" message="The server is not answering. Try again in a moment." />
+      )}
+      {failure && !isUnavailable && (
+        <Notice
+          mood="loss"
+          message={
+            failure.code === 'too_many_requests' ? `${failure.message} Or reset your password now.` : failure.message
+          }
+        />
+      )}
+      <EmailField
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => passwordInput.current?.focus()}
+        {...form.field('email')}
+      />
       <PasswordField ref={passwordInput} returnKeyType="go" onSubmitEditing={form.submit} {...form.field('password')} />
       <Button kind="primary" label="Continue" busy={form.isSubmitting} onPress={form.submit} />
       <Button kind="quiet" label="Forgot your password?" onPress={() => onForgot(form.values.email)} />

@@ -1,24 +1,49 @@
+import { calculateFlip, costLines, DEFAULT_ASSUMPTIONS, NO_FINANCING, type Flip } from '@flipwright/core/deals';
+import { formatMoney } from '@flipwright/core/money';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Column, makeStyles, space, Text } from '@/ui';
+import { Column, LedgerRow, makeStyles, Section, space, Text, useIsWide } from '@/ui';
 
 const ROOMY_FROM = 700;
+const EXAMPLE: Flip = {
+  arv: 385_000,
+  purchasePrice: 238_000,
+  rehabTotal: 46_000,
+  holdMonths: 5,
+  financing: NO_FINANCING,
+  assumptions: DEFAULT_ASSUMPTIONS,
+};
 
-/** What the product is for, over a ledger's double rule. A short screen keeps the room for the form. */
+function ExampleLedger(): ReactNode {
+  const result = calculateFlip(EXAMPLE);
+  return (
+    <Section title="An example" gap="none">
+      <LedgerRow label="After-repair value" value={formatMoney(result.arv)} />
+      {costLines(EXAMPLE, result).map(({ label, amount }) => (
+        <LedgerRow key={label} label={label} value={formatMoney(-amount)} />
+      ))}
+      <LedgerRow isTotal label="Profit" tone="gain" value={formatMoney(result.profit)} />
+    </Section>
+  );
+}
+
+/** What the product is for. A short screen keeps its room for the form. */
 export function Masthead(): ReactNode {
   const styles = useStyles();
-  if (useWindowDimensions().height < ROOMY_FROM) return <View style={styles.doubleRule} />;
+  const isWide = useIsWide();
+  if (useWindowDimensions().height < ROOMY_FROM && !isWide) return null;
   return (
-    <Column gap="lg" style={styles.masthead}>
-      <Text variant="figure" tone="accent" style={styles.promise}>Know the profit before you make the offer.</Text>
+    <Column gap="lg">
+      <Text variant="figure" tone="accent" style={styles.promise}>
+        Know the profit before you offer.
+      </Text>
       <Text tone="inkMuted">Comps, after-repair value, leads and loans for people who fix and flip homes.</Text>
-      <View style={styles.doubleRule} />
+      {isWide ? <ExampleLedger /> : <View style={styles.doubleRule} />}
     </Column>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  masthead: { paddingTop: space.lg },
-  promise: { fontSize: 34, lineHeight: 40 },
-  doubleRule: { height: 4, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.ink },
+  promise: { fontSize: 34, lineHeight: 40, maxWidth: 320 },
+  doubleRule: { height: 4, marginTop: space.xs, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.ink },
 }));
