@@ -80,6 +80,8 @@ export default defineConfig(
       '**/testing/*',
     ),
   },
+  // Numeric loops over typed arrays, where a checked lookup halves the speed.
+  { files: ['core/src/valuation/model/**'], rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
   {
     files: TESTS.map((pattern) => [pattern, '**/*.{ts,tsx}']),
     rules: {

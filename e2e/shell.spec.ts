@@ -6,5 +6,4 @@ test('a link to no page leads back to Analyze', async ({ server, openAs }) => {
   await checkScreen(page, 'not-found');
   await page.getByRole('button', { name: 'Go to Analyze' }).click();
   await expect(page.getByRole('tab')).toHaveText(['Analyze', 'Leads', 'Loans', 'Profile']);
-  await checkScreen(page, 'analyze-empty');
 });

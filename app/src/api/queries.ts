@@ -87,3 +87,8 @@ export async function remember<E extends Endpoint>(
   queryClient.setQueryData<unknown>(queryKey, output);
   if (offline) await offlineCopies.persistQueryByKey(queryKey, queryClient);
 }
+
+/** Takes an answer off the device, as when its record has been deleted. */
+export function forget<E extends Endpoint>(endpoint: E, input: InputOf<E>): Promise<void> {
+  return offlineCopies.removeQueries({ queryKey: queryKeyOf(endpoint, input), exact: true });
+}

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { ConfirmHost } from './confirm';
+import { InterruptionHost } from './interruption';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 import { makeStyles, radius, space, useIsWide } from './theme';
@@ -54,6 +55,7 @@ export function Sheet({ title, onClose, footer, pinned, children }: SheetProps):
         </View>
       </KeyboardAvoidingView>
       <ConfirmHost />
+      <InterruptionHost />
       <ToastHost />
     </Modal>
   );

@@ -9,6 +9,9 @@ import type { Logger } from '../logger';
 import type { Database, Reader, Transaction } from './database';
 
 const CONFLICT_CODES = new Set(['40001', '40P01']);
+// A lost race to insert can be reported as a duplicate key, which a second reading then sees coming.
+const DUPLICATE_KEY = '23505';
+const DUPLICATE_KEY_TRIES = 3;
 const CONFLICT_WAIT_MS = 15_000;
 const MIGRATION_LOCK = 7_411_001;
 
@@ -25,7 +28,9 @@ export function openPostgres(connectionString: string, log: Logger): Database {
         try {
           return await db.transaction((tx) => work(tx as unknown as Transaction), { isolationLevel: 'serializable' });
         } catch (error) {
-          if (!CONFLICT_CODES.has(systemCode(error)) || performance.now() > deadline) throw error;
+          const code = systemCode(error);
+          const isConflict = CONFLICT_CODES.has(code) || (code === DUPLICATE_KEY && attempt < DUPLICATE_KEY_TRIES);
+          if (!isConflict || performance.now() > deadline) throw error;
           await sleep(Math.random() * Math.min(2 ** attempt, 250));
         }
       }

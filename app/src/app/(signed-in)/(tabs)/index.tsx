@@ -1,1 +1,1 @@
-export { AnalyzeScreen as default } from '@/features/deals/AnalyzeScreen';
+export { AnalyzeScreen as default } from '@/features/deals/home/AnalyzeScreen';

@@ -1,0 +1,1 @@
+export { AnalyzerScreen as default } from '@/features/deals/analyzer/AnalyzerScreen';

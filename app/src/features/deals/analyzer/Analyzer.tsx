@@ -1,0 +1,87 @@
+import { addressLabel } from '@flipwright/core/properties';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
+import { BackHandler, ScrollView } from 'react-native';
+import { CAN_SHOW_MAP } from '@/platform/PinMap';
+import { Column, Row, Screen, space, useIsWide } from '@/ui';
+import { AnalyzerMenu } from './AnalyzerMenu';
+import { AllComps } from './comps/AllComps';
+import { SearchFailure } from './comps/CompNotices';
+import { CompsPreview } from './comps/CompsPreview';
+import { Costs } from './Costs';
+import { DealInputs } from './DealInputs';
+import { SubjectFacts } from './facts/SubjectFacts';
+import { FurtherAnalysis } from './FurtherAnalysis';
+import { ResultBar } from './ResultBar';
+import { SaveButtons } from './SaveButtons';
+import { AnalyzerContext, useWorksheet, type AnalyzerStore } from './store';
+
+function DealPane({ children: comps }: { children?: ReactNode }): ReactNode {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled">
+      <Column gap="lg" style={{ padding: space.lg, paddingTop: space.sm }}>
+        <SubjectFacts />
+        <SearchFailure />
+        <DealInputs />
+        {comps}
+        <Costs />
+        <FurtherAnalysis />
+      </Column>
+    </ScrollView>
+  );
+}
+
+function Panes({ showsMap }: { showsMap: boolean }): ReactNode {
+  const isWide = useIsWide();
+  const [wantsAllComps, setWantsAllComps] = useState(false);
+  const showsOnlyComps = wantsAllComps && !isWide;
+  useFocusEffect(
+    useCallback(() => {
+      if (!showsOnlyComps) return undefined;
+      const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
+        setWantsAllComps(false);
+        return true;
+      });
+      return () => backButton.remove();
+    }, [showsOnlyComps]),
+  );
+
+  return (
+    <Row gap="none" align="stretch" style={{ flex: 1 }}>
+      <Column grow style={showsOnlyComps && { display: 'none' }}>
+        <DealPane>
+          {!isWide && !showsOnlyComps && <CompsPreview showsMap={showsMap} onShowAll={() => setWantsAllComps(true)} />}
+        </DealPane>
+      </Column>
+      {(isWide || showsOnlyComps) && (
+        <AllComps showsMap={showsMap} onClose={isWide ? undefined : () => setWantsAllComps(false)} />
+      )}
+    </Row>
+  );
+}
+
+function AnalyzerPage({ showsMap }: { showsMap: boolean }): ReactNode {
+  const { subject } = useWorksheet();
+  return (
+    <Screen
+      title={subject.address || 'Home with no address'}
+      subtitle={[addressLabel({ ...subject, address: '' }), subject.zip].filter(Boolean).join(' ')}
+      backTo="/"
+      width="wide"
+      scrolls={false}
+      actions={<AnalyzerMenu />}
+      pinned={<ResultBar />}
+      footer={<SaveButtons />}
+    >
+      <Panes showsMap={showsMap && CAN_SHOW_MAP} />
+    </Screen>
+  );
+}
+
+export function Analyzer({ store, showsMap }: { store: AnalyzerStore; showsMap: boolean }): ReactNode {
+  return (
+    <AnalyzerContext value={store}>
+      <AnalyzerPage showsMap={showsMap} />
+    </AnalyzerContext>
+  );
+}

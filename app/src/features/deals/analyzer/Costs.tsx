@@ -1,0 +1,49 @@
+import { analyzeWorksheet, costLines, type Flip, type FlipResult } from '@flipwright/core/deals';
+import { formatMoney, formatPercent } from '@flipwright/core/money';
+import { memo, useDeferredValue, type ReactNode } from 'react';
+import { Column, LedgerRow, Section, toneOfAmount } from '@/ui';
+import { CostBar } from './CostBar';
+import { useWorksheet } from './store';
+
+function Ledger({ flip, result }: { flip: Flip; result: FlipResult }): ReactNode {
+  const { arv, totalCosts, profit, cashInvested, roiPct } = result;
+  const invested = `Purchase, rehab and buy closing${flip.financing.loanAmount > 0 ? ', less the loan' : ''}`;
+  return (
+    <Column gap="none">
+      {costLines(flip, result).map(({ label, basis, amount }) => (
+        <LedgerRow key={label} label={label} note={basis} value={formatMoney(amount)} />
+      ))}
+      <LedgerRow isTotal label="Total costs" value={formatMoney(totalCosts)} testID="total-costs" />
+      <LedgerRow
+        label={profit < 0 ? 'Loss' : 'Profit'}
+        note={`ARV of ${formatMoney(arv)} less total costs`}
+        value={formatMoney(profit)}
+        tone={toneOfAmount(profit)}
+      />
+      <LedgerRow label="Cash invested" note={invested} value={formatMoney(cashInvested)} />
+      <LedgerRow label="ROI" note="Profit ÷ cash invested" value={formatPercent(roiPct)} />
+    </Column>
+  );
+}
+
+const CostSection = memo(function CostSection({
+  flip,
+  result,
+}: {
+  flip: Flip | null;
+  result: FlipResult | null;
+}): ReactNode {
+  if (!flip || !result) return null;
+  return (
+    <Section title="Where the money goes">
+      <CostBar result={result} />
+      <Ledger flip={flip} result={result} />
+    </Section>
+  );
+});
+
+/** Drawn just after the result bar, so that typing never waits for it. */
+export function Costs(): ReactNode {
+  const { flip, result } = useDeferredValue(analyzeWorksheet(useWorksheet()));
+  return <CostSection flip={flip} result={result} />;
+}

@@ -1,0 +1,76 @@
+import { compFiltersSchema, defaultFilters, wideningNotice } from '@flipwright/core/comps';
+import { analyzeWorksheet } from '@flipwright/core/deals';
+import { formatCount, formatMoney } from '@flipwright/core/money';
+import { useEffect, type ReactNode } from 'react';
+import { Button, Column, Columns, MultiChoice, NumberField, Sheet, Text, useDebounced, useForm } from '@/ui';
+import { HOME_TYPE_OPTIONS } from '../facts/FactsFields';
+import { searchAgain } from '../search-comps';
+import { useAnalyzer, useProgress, useWorksheet, type AnalyzerStore } from '../store';
+import { SearchFailure } from './CompNotices';
+
+const TYPING_PAUSE_MS = 250;
+
+function applyFilters(store: AnalyzerStore, typed: unknown): void {
+  const filters = compFiltersSchema.safeParse(typed).data;
+  const current = store.progress.search?.request.filters ?? store.worksheet.filters;
+  if (filters && JSON.stringify(filters) !== JSON.stringify(compFiltersSchema.parse(current)))
+    void searchAgain(store, { filters });
+}
+
+function Outcome(): ReactNode {
+  const worksheet = useWorksheet();
+  const { search } = useProgress();
+  const { arvComputed } = analyzeWorksheet(worksheet);
+  const { comps, appliedFilters } = worksheet.compSet;
+  const widening = wideningNotice(worksheet.filters, appliedFilters);
+  if (search?.hasFailed) return <SearchFailure />;
+  return (
+    <Column gap="none" role="status">
+      <Text
+        variant="strong"
+        tone={search ? 'inkMuted' : 'ink'}
+      >{`${formatCount(comps.length, 'comp')}${arvComputed === null ? '' : ` · ARV ${formatMoney(arvComputed)}`}`}</Text>
+      {widening && <Text variant="note">{widening}</Text>}
+    </Column>
+  );
+}
+
+/** Filters take effect as they are typed. */
+export function FilterSheet({ onClose }: { onClose(): void }): ReactNode {
+  const store = useAnalyzer();
+  const { filters, subject } = useWorksheet();
+  const form = useForm({
+    schema: compFiltersSchema,
+    initialValues: filters,
+    onSubmit(values) {
+      applyFilters(store, values);
+      onClose();
+    },
+  });
+  const settled = useDebounced(form.values, TYPING_PAUSE_MS);
+  useEffect(() => applyFilters(store, settled), [store, settled]);
+  const footer = (
+    <>
+      <Button kind="quiet" label="Reset" onPress={() => void form.setValues(defaultFilters(subject.homeType))} />
+      <Button kind="primary" label="Done" grow onPress={form.submit} />
+    </>
+  );
+
+  return (
+    <Sheet title="Comp filters" onClose={onClose} pinned={<Outcome />} footer={footer}>
+      <Columns>
+        <NumberField label="Sold within" kind="whole" suffix="months" {...form.field('maxMonths')} />
+        <NumberField label="Distance" suffix="miles" {...form.field('maxMiles')} />
+      </Columns>
+      <Columns>
+        <NumberField label="Beds ±" kind="whole" hint={`This home has ${subject.beds}`} {...form.field('bedsDelta')} />
+        <NumberField label="Baths ±" hint={`This home has ${subject.baths}`} {...form.field('bathsDelta')} />
+      </Columns>
+      <MultiChoice label="Home types" options={HOME_TYPE_OPTIONS} {...form.field('homeTypes')} />
+      <Columns>
+        <NumberField label="Lowest per sqft" prefix="$" placeholder="Any" {...form.field('ppsfMin')} />
+        <NumberField label="Highest per sqft" prefix="$" placeholder="Any" {...form.field('ppsfMax')} />
+      </Columns>
+    </Sheet>
+  );
+}

@@ -1,0 +1,52 @@
+import { arvFromComps, medianPricePerSqft } from '@flipwright/core/comps';
+import { formatCount, formatMoney, formatNumber } from '@flipwright/core/money';
+import type { ReactNode } from 'react';
+import Svg, { Circle, Line } from 'react-native-svg';
+import { Column, Row, Text, useTheme } from '@/ui';
+import { useWorksheet } from '../store';
+import type { ListedComp } from './use-comps';
+
+const HEIGHT = 28;
+const MAX_DOTS = 250;
+
+/** The comps' prices per square foot on one line, and the ARV that their median gives. */
+export function PriceStrip({ comps }: { comps: ListedComp[] }): ReactNode {
+  const { colors } = useTheme();
+  const { sqft } = useWorksheet().subject;
+  const included = comps.filter((comp) => comp.included);
+  const [median, arv] = [medianPricePerSqft(included), arvFromComps(included, sqft)];
+  if (median === null || arv === null) return null;
+  const prices = Float64Array.from(included, (comp) => comp.pricePerSqft).sort();
+  const [low = 0, high = 0] = [prices[0], prices.at(-1)];
+  const place = (price: number): string => `${high === low ? 50 : 2 + (96 * (price - low)) / (high - low)}%`;
+  const middle = HEIGHT / 2;
+
+  return (
+    <Column gap="xs">
+      <Text variant="label">{`Median of ${formatCount(included.length, 'comp')}: $${median.toFixed(2)} × ${formatNumber(sqft)} sqft ≈ ${formatMoney(arv)}`}</Text>
+      <Row aria-hidden>
+        <Text variant="note">{formatMoney(low)}</Text>
+        <Column grow>
+          <Svg width="100%" height={HEIGHT}>
+            <Line x1="0" x2="100%" y1={middle} y2={middle} stroke={colors.rule} />
+            {included
+              .slice(0, MAX_DOTS)
+              .reverse()
+              .map(({ propertyId, pricePerSqft, isBest }) => (
+                <Circle
+                  key={propertyId}
+                  cx={place(pricePerSqft)}
+                  cy={middle}
+                  r={isBest ? 5 : 3.5}
+                  fill={isBest ? colors.accent : colors.outline}
+                  fillOpacity={isBest ? 1 : 0.45}
+                />
+              ))}
+            <Line x1={place(median)} x2={place(median)} y1={0} y2={HEIGHT} stroke={colors.ink} strokeWidth={2} />
+          </Svg>
+        </Column>
+        <Text variant="note">{formatMoney(high)}/sqft</Text>
+      </Row>
+    </Column>
+  );
+}
