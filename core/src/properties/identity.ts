@@ -60,7 +60,9 @@ function haveUnrelatedAddresses(a: HomeIdentity, b: HomeIdentity): boolean {
 export function isSameParcel(a: HomeIdentity, b: HomeIdentity, inOneFile: boolean): boolean {
   if (a.parcelKey === null || a.parcelKey !== b.parcelKey) return false;
   if (!inOneFile) return isSamePlace(a, b) && !haveUnrelatedAddresses(a, b);
-  return isSamePlace(a, b) || isPlaceless(a) || isPlaceless(b) || (!!a.city && a.city === b.city && a.state === b.state);
+  return (
+    isSamePlace(a, b) || isPlaceless(a) || isPlaceless(b) || (!!a.city && a.city === b.city && a.state === b.state)
+  );
 }
 
 export function isSameAddress(a: HomeIdentity, b: HomeIdentity): boolean {

@@ -481,6 +481,7 @@ CREATE TABLE "home_records" (
 	"sale_price" bigint,
 	"sale_date" text COLLATE "C",
 	"is_non_market" boolean NOT NULL,
+	"has_sibling" boolean NOT NULL,
 	"cell" bigint,
 	"list_price" bigint,
 	"listing_status" text COLLATE "C",
@@ -615,7 +616,7 @@ CREATE INDEX "cell_counts_by_dataset" ON "cell_counts" USING btree ("dataset_id"
 CREATE INDEX "datasets_by_owner" ON "datasets" USING btree ("owner_id","status");--> statement-breakpoint
 CREATE UNIQUE INDEX "datasets_once_per_owner" ON "datasets" USING btree ("owner_id","fingerprint") WHERE status = 'ready';--> statement-breakpoint
 CREATE UNIQUE INDEX "datasets_shared_once" ON "datasets" USING btree ("fingerprint") WHERE status = 'ready' and owner_id is null;--> statement-breakpoint
-CREATE INDEX "home_records_comps" ON "home_records" USING btree ("cell","home_type","sale_date","dataset_id","lat","lng","beds","baths","sqft","sale_price","lot_sqft","year_built","property_id","address") WHERE cell is not null;--> statement-breakpoint
+CREATE INDEX "home_records_comps" ON "home_records" USING btree ("cell","home_type","sale_date","dataset_id","lat","lng","beds","baths","sqft","sale_price","has_sibling","lot_sqft","year_built","property_id","address") WHERE cell is not null;--> statement-breakpoint
 CREATE INDEX "home_records_by_property" ON "home_records" USING btree ("property_id","sale_date","dataset_id","sale_price");--> statement-breakpoint
 CREATE INDEX "home_records_by_dataset" ON "home_records" USING btree ("dataset_id","id");--> statement-breakpoint
 CREATE INDEX "home_records_by_address" ON "home_records" USING btree ("address_key") WHERE address_key is not null;--> statement-breakpoint

@@ -567,6 +567,7 @@ CREATE TABLE `home_records` (
 	`sale_price` integer,
 	`sale_date` text,
 	`is_non_market` integer NOT NULL,
+	`has_sibling` integer NOT NULL,
 	`cell` integer,
 	`list_price` integer,
 	`listing_status` text,
@@ -574,7 +575,7 @@ CREATE TABLE `home_records` (
 	`original_price` integer
 );
 --> statement-breakpoint
-CREATE INDEX `home_records_comps` ON `home_records` (`cell`,`home_type`,`sale_date`,`dataset_id`,`lat`,`lng`,`beds`,`baths`,`sqft`,`sale_price`,`lot_sqft`,`year_built`,`property_id`,`address`) WHERE cell is not null;--> statement-breakpoint
+CREATE INDEX `home_records_comps` ON `home_records` (`cell`,`home_type`,`sale_date`,`dataset_id`,`lat`,`lng`,`beds`,`baths`,`sqft`,`sale_price`,`has_sibling`,`lot_sqft`,`year_built`,`property_id`,`address`) WHERE cell is not null;--> statement-breakpoint
 CREATE INDEX `home_records_by_property` ON `home_records` (`property_id`,`sale_date`,`dataset_id`,`sale_price`);--> statement-breakpoint
 CREATE INDEX `home_records_by_dataset` ON `home_records` (`dataset_id`,`id`);--> statement-breakpoint
 CREATE INDEX `home_records_by_address` ON `home_records` (`address_key`) WHERE address_key is not null;--> statement-breakpoint

@@ -15,13 +15,27 @@ export function* chunksOf<Item>(items: Iterable<Item>, size: number): Generator<
   if (chunk.length > 0) yield chunk;
 }
 
+export type KeyedQuery<Row> = (
+  db: Reader,
+  keys: Iterable<string | number>,
+  values?: Record<string, unknown>,
+) => Promise<Row[]>;
+
 /** A prepared query over any number of keys. A statement has a fixed number of slots, so spare ones hold null. */
 export function preparedForKeys<Row>(
   slotCount: number,
-  build: (db: Reader, keys: Placeholder[]) => { prepare(name?: string): { execute(values?: Record<string, unknown>): Promise<Row[]> } },
-): (db: Reader, keys: Iterable<string | number>, values?: Record<string, unknown>) => Promise<Row[]> {
+  build: (
+    db: Reader,
+    keys: Placeholder[],
+  ) => { prepare(name?: string): { execute(values?: Record<string, unknown>): Promise<Row[]> } },
+): KeyedQuery<Row> {
   const names = Array.from({ length: slotCount }, (_, slot) => `key${slot}`);
-  const select = prepared((db) => build(db, names.map((name) => sql.placeholder(name))));
+  const select = prepared((db) =>
+    build(
+      db,
+      names.map((name) => sql.placeholder(name)),
+    ),
+  );
   return async (db, keys, values) => {
     const pages: Row[][] = [];
     for (const chunk of chunksOf(keys, slotCount)) {

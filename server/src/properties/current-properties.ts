@@ -13,7 +13,11 @@ const selectRows = preparedForKeys(16, (db, ids) =>
 );
 
 /** The properties with these ids, as the member sees them. An id with no visible record is left out. */
-export async function readProperties(services: Services, userId: string | null, ids: Iterable<string>): Promise<Property[]> {
+export async function readProperties(
+  services: Services,
+  userId: string | null,
+  ids: Iterable<string>,
+): Promise<Property[]> {
   const datasets = new Map((await visibleDatasets(services, userId)).map((dataset) => [dataset.id, dataset]));
   const wanted = new Set(ids);
   const sightings = (await selectRows(services.db.read, wanted, { userId })).flatMap((row) => {
@@ -22,7 +26,10 @@ export async function readProperties(services: Services, userId: string | null, 
     const origin = own && (datasets.get(own.homesFromId ?? own.id) ?? own);
     return origin ? Object.assign(row, { file: origin.age, order: origin.id }) : [];
   });
-  const homes = groupBy(sightings.sort((a, b) => a.order - b.order || a.id - b.id), (row) => row.propertyId);
+  const homes = groupBy(
+    sightings.sort((a, b) => a.order - b.order || a.id - b.id),
+    (row) => row.propertyId,
+  );
   return [...wanted].flatMap((id) => {
     const rows = homes.get(id);
     return rows ? currentProperty(id, rows, isSampleId(id)) : [];

@@ -2,6 +2,7 @@ import { calendarDateOf } from '@flipwright/core/calendar';
 import type { Dataset, FileAge } from '@flipwright/core/properties';
 import { and, asc, eq, isNull, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { LRUCache } from 'lru-cache';
 import type { Reader } from '../infra/database/database';
 import { prepared } from '../infra/database/prepared';
 import type { Services } from '../infra/services';
@@ -19,7 +20,7 @@ export const isOwnedBy = (ownerId: string | null): SQL =>
 
 const isVisible = and(sql`${datasets.status} = 'ready'`, isOpenTo(sql.placeholder('userId')));
 
-/** For prepared queries that are given a `userId`. It is a subquery so that it never drives the search. */
+/** For prepared queries that are given a `userId`. The `+ 0` keeps the planner from searching by dataset. */
 export function inVisibleDataset(datasetId: SQLiteColumn): SQL {
   return sql`${datasetId} + 0 in (select ${datasets.id} from ${datasets} where ${isVisible})`;
 }
@@ -27,7 +28,12 @@ export function inVisibleDataset(datasetId: SQLiteColumn): SQL {
 const selectVisibleIds = prepared((db) =>
   db.select({ id: datasets.id }).from(datasets).where(isVisible).orderBy(asc(datasets.id)),
 );
-const selectDataset = prepared((db) => db.select().from(datasets).where(eq(datasets.id, sql.placeholder('id'))));
+const selectDataset = prepared((db) =>
+  db
+    .select()
+    .from(datasets)
+    .where(eq(datasets.id, sql.placeholder('id'))),
+);
 
 export async function visibleDatasetIds(db: Reader, userId: string | null): Promise<number[]> {
   return (await selectVisibleIds(db, { userId })).map(({ id }) => id);
@@ -39,7 +45,7 @@ export async function membersWithDatasets(db: Reader): Promise<string[]> {
 }
 
 /** A ready dataset never changes, so each is read once. Which ones are visible is asked every time. */
-const knownDatasets = new WeakMap<Reader, Map<number, VisibleDataset>>();
+const knownDatasets = new WeakMap<Reader, LRUCache<number, VisibleDataset>>();
 
 function withAge(row: DatasetRow): VisibleDataset {
   const importedOn = calendarDateOf(new Date(row.importedAt));
@@ -48,7 +54,7 @@ function withAge(row: DatasetRow): VisibleDataset {
 
 /** In the order of their import, placements included. */
 export async function visibleDatasets({ db }: Services, userId: string | null): Promise<VisibleDataset[]> {
-  const known = knownDatasets.get(db.read) ?? new Map<number, VisibleDataset>();
+  const known = knownDatasets.get(db.read) ?? new LRUCache<number, VisibleDataset>({ max: 5000 });
   knownDatasets.set(db.read, known);
   const visible: VisibleDataset[] = [];
   for (const id of await visibleDatasetIds(db.read, userId)) {
@@ -62,9 +68,22 @@ export async function visibleDatasets({ db }: Services, userId: string | null): 
 export function describeDataset(row: DatasetRow, visible: readonly DatasetRow[]): Dataset {
   const { id, name, isSample, importedAt, firstSaleDate, lastSaleDate, places, counts } = row;
   const placed = visible.filter((other) => other.homesFromId === id).map((other) => other.counts.usableSales);
-  const usableSales = Math.min(counts.sales, placed.reduce((total, count) => total + count, counts.usableSales));
+  const usableSales = Math.min(
+    counts.sales,
+    placed.reduce((total, count) => total + count, counts.usableSales),
+  );
   const isPrivate = row.ownerId !== null;
-  return { id, name, isPrivate, isSample, importedAt, firstSaleDate, lastSaleDate, places, counts: { ...counts, usableSales } };
+  return {
+    id,
+    name,
+    isPrivate,
+    isSample,
+    importedAt,
+    firstSaleDate,
+    lastSaleDate,
+    places,
+    counts: { ...counts, usableSales },
+  };
 }
 
 /** The shared datasets and the member's own, newest first. */

@@ -3,10 +3,11 @@ import { found } from '../infra/errors';
 import type { Feature } from '../infra/feature';
 import { route } from '../infra/http/route';
 import { readProperty } from './read-property';
-import { discardDatasetsOf, sweepDatasetsJob } from './remove-dataset';
-import { buildSampleTask, ensureSampleMarket, refreshSampleJob } from './sample/ensure';
+import { discardDatasetsOf } from './remove-dataset';
+import { buildSampleJob, ensureSampleMarket, refreshSampleJob } from './sample/ensure';
 import { suggestAddresses } from './search-addresses';
 import { searchComps } from './search-comps';
+import { emptyDatasetsJob, sweepDatasetsJob } from './sweep';
 import { findZipCenter } from './zip-center';
 
 export const propertiesFeature: Feature = {
@@ -20,8 +21,7 @@ export const propertiesFeature: Feature = {
     ),
     route(api.findComps, (context, { subject, filters }) => searchComps(context, context.user.id, subject, filters)),
   ],
-  jobs: [sweepDatasetsJob, refreshSampleJob],
-  tasks: [buildSampleTask],
+  jobs: [sweepDatasetsJob, emptyDatasetsJob, refreshSampleJob, buildSampleJob],
   on: { accountDeleting: (services, tx, { userId }) => discardDatasetsOf(services, tx, userId) },
   prepare: ensureSampleMarket,
 };

@@ -31,8 +31,11 @@ export async function* everListed(services: Services, ownerId: string | null): A
   const seen = new Set<string>();
   for (const dataset of await visibleDatasets(services, ownerId)) {
     if (dataset.ownerId !== ownerId) continue;
-    for (let after: number | undefined = 0; after !== undefined; ) {
-      const rows: { id: number; propertyId: string }[] = await selectListingRows(services.db.read, { datasetId: dataset.id, after });
+    for (let after: number | undefined = 0; after !== undefined;) {
+      const rows: { id: number; propertyId: string }[] = await selectListingRows(services.db.read, {
+        datasetId: dataset.id,
+        after,
+      });
       after = rows.at(ROWS_PER_PAGE - 1)?.id;
       const ids = rows.map((row) => row.propertyId).filter((id) => !seen.has(id) && seen.add(id));
       if (ids.length > 0) yield await readProperties(services, ownerId, ids);

@@ -1,7 +1,18 @@
 import type { DatasetCounts, HomeType, ListingStatus, Source } from '@flipwright/core/properties';
 import { sql } from 'drizzle-orm';
 import { users } from '../accounts/schema';
-import { boolean, check, index, integer, json, real, serialKey, table, text, uniqueIndex } from '../infra/database/columns';
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  json,
+  real,
+  serialKey,
+  table,
+  text,
+  uniqueIndex,
+} from '../infra/database/columns';
 
 /**
  * Only a `ready` dataset is visible. A `removed` one is waiting to be emptied, and is then `retired`: it keeps the
@@ -73,6 +84,8 @@ export const homeRecords = table(
     salePrice: integer(),
     saleDate: text(),
     isNonMarket: boolean().notNull(),
+    /** The dataset has another row of this home, which may hold a later sale. */
+    hasSibling: boolean().notNull(),
     /** The grid cell, set only for a usable sale. */
     cell: integer(),
     listPrice: integer(),
@@ -83,7 +96,23 @@ export const homeRecords = table(
   (row) => [
     // It covers every column of a comp, so a search never visits the table.
     index('home_records_comps')
-      .on(row.cell, row.homeType, row.saleDate, row.datasetId, row.lat, row.lng, row.beds, row.baths, row.sqft, row.salePrice, row.lotSqft, row.yearBuilt, row.propertyId, row.address)
+      .on(
+        row.cell,
+        row.homeType,
+        row.saleDate,
+        row.datasetId,
+        row.lat,
+        row.lng,
+        row.beds,
+        row.baths,
+        row.sqft,
+        row.salePrice,
+        row.hasSibling,
+        row.lotSqft,
+        row.yearBuilt,
+        row.propertyId,
+        row.address,
+      )
       .where(sql`cell is not null`),
     index('home_records_by_property').on(row.propertyId, row.saleDate, row.datasetId, row.salePrice),
     index('home_records_by_dataset').on(row.datasetId, row.id),

@@ -33,11 +33,19 @@ export async function listScopes(services: Services, userId: string | null): Pro
   const visible = await visibleDatasets(services, userId);
   const real = visible.filter((dataset) => !dataset.isSample);
   const scopes = [
-    scopeOver(visible.filter((dataset) => dataset.isSample), true),
-    scopeOver(real.filter((dataset) => dataset.ownerId === null), false),
+    scopeOver(
+      visible.filter((dataset) => dataset.isSample),
+      true,
+    ),
+    scopeOver(
+      real.filter((dataset) => dataset.ownerId === null),
+      false,
+    ),
     scopeOver(real, false),
   ];
-  return [...new Map(scopes.map((scope) => [scope.key, scope])).values()].filter((scope) => scope.datasetIds.length > 0);
+  return [...new Map(scopes.map((scope) => [scope.key, scope])).values()].filter(
+    (scope) => scope.datasetIds.length > 0,
+  );
 }
 
 /**

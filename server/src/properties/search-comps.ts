@@ -9,9 +9,10 @@ import {
   type SaleFinder,
 } from '@flipwright/core/comps';
 import { boundsAround, cellsIn, hasPoint } from '@flipwright/core/geo';
-import { and, eq, inArray, isNotNull, lte, notExists, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, lte, notExists, or, sql, type SQL } from 'drizzle-orm';
 
 import { alias } from '../infra/database/columns';
+import type { Reader } from '../infra/database/database';
 import type { Services } from '../infra/services';
 import { preparedForKeys } from './batches';
 import { inVisibleDataset } from './datasets';
@@ -26,6 +27,18 @@ const later = alias(sale, 'later');
 const northward = sql`((${sale.lat} - ${given('lat')}) / ${given('latSpan')})`;
 const eastward = sql`((${sale.lng} - ${given('lng')}) / ${given('lngSpan')})`;
 
+/** A home counts by its latest sale, even when that one has other facts and so does not match. */
+function hasNoLaterSale(db: Reader): SQL {
+  const isLater = and(
+    eq(later.propertyId, sale.propertyId),
+    sql`(${later.saleDate}, ${later.datasetId}, ${later.salePrice}) > (${sale.saleDate}, ${sale.datasetId}, ${sale.salePrice})`,
+    lte(later.saleDate, given('to')),
+    isNotNull(later.cell),
+    inVisibleDataset(later.datasetId),
+  );
+  return notExists(db.select({ id: later.id }).from(later).where(isLater));
+}
+
 const selectLatestSales = preparedForKeys(16, (db, cells) =>
   db
     .select(saleColumns)
@@ -39,21 +52,7 @@ const selectLatestSales = preparedForKeys(16, (db, cells) =>
         isBetween(sale.beds, 'fewestBeds', 'mostBeds'),
         isBetween(sale.baths, 'fewestBaths', 'mostBaths'),
         inVisibleDataset(sale.datasetId),
-        // A home counts by its latest sale, even when that one has other facts and so does not match.
-        notExists(
-          db
-            .select({ id: later.id })
-            .from(later)
-            .where(
-              and(
-                eq(later.propertyId, sale.propertyId),
-                sql`(${later.saleDate}, ${later.datasetId}, ${later.salePrice}) > (${sale.saleDate}, ${sale.datasetId}, ${sale.salePrice})`,
-                lte(later.saleDate, given('to')),
-                isNotNull(later.cell),
-                inVisibleDataset(later.datasetId),
-              ),
-            ),
-        ),
+        or(sql`(${given('datasetCount')} = 1 and not ${sale.hasSibling})`, hasNoLaterSale(db)),
       ),
     ),
 );
@@ -76,7 +75,7 @@ export function saleFinder({ db }: Services, scope: SalesScope, subject?: Search
       latSpan: bounds.north - center.lat,
       lngSpan: bounds.east - center.lng,
     };
-    const values = { ...circle, ...rooms, from, to, userId: scope.ownerId };
+    const values = { ...circle, ...rooms, from, to, userId: scope.ownerId, datasetCount: scope.datasetIds.length };
     const ofTypes = await Promise.all(
       [...new Set(filters.homeTypes)].map((homeType) =>
         selectLatestSales(db.read, cellsIn(bounds), { ...values, homeType }),

@@ -33,7 +33,10 @@ export interface StoredDataset {
   isUnchanged: boolean;
 }
 
-async function findTwin(db: Reader, { ownerId, fingerprint }: Pick<DatasetRow, 'ownerId' | 'fingerprint'>): Promise<DatasetRow | undefined> {
+async function findTwin(
+  db: Reader,
+  { ownerId, fingerprint }: Pick<DatasetRow, 'ownerId' | 'fingerprint'>,
+): Promise<DatasetRow | undefined> {
   const isTwin = and(isOwnedBy(ownerId), eq(datasets.status, 'ready'), eq(datasets.fingerprint, fingerprint));
   const [twin] = await db.select().from(datasets).where(isTwin);
   return twin;
@@ -42,8 +45,15 @@ async function findTwin(db: Reader, { ownerId, fingerprint }: Pick<DatasetRow, '
 /** The one write that makes a dataset visible, with its placements. */
 async function publish(services: Services, tx: Transaction, { id, isSample }: DatasetRow): Promise<void> {
   if (isSample) {
-    const old = await tx.select().from(datasets).where(and(eq(datasets.isSample, true), eq(datasets.status, 'ready')));
-    await discardDatasets(services, tx, old.map((sample) => sample.id));
+    const old = await tx
+      .select()
+      .from(datasets)
+      .where(and(eq(datasets.isSample, true), eq(datasets.status, 'ready')));
+    await discardDatasets(
+      services,
+      tx,
+      old.map((sample) => sample.id),
+    );
   }
   const isPartOfImport = or(eq(datasets.id, id), eq(datasets.homesFromId, id), eq(datasets.pointsFromId, id));
   const published = await tx
@@ -57,10 +67,14 @@ async function publish(services: Services, tx: Transaction, { id, isSample }: Da
 }
 
 /** Gives the dataset that now holds the records: another, if the same file was imported at the same time. */
-async function placeAndPublish(services: Services, dataset: DatasetRow, onReady: NewDataset['onReady']): Promise<DatasetRow> {
+async function placeAndPublish(
+  services: Services,
+  dataset: DatasetRow,
+  onReady: NewDataset['onReady'],
+): Promise<DatasetRow> {
   const met = new Set<number>();
   // A file of points may become ready meanwhile, so the last write checks that none was missed.
-  for (let partners = [dataset]; ; ) {
+  for (let partners = [dataset]; ;) {
     for (const partner of partners) {
       await writePlacements(services, dataset, partner);
       met.add(partner.id);
@@ -69,7 +83,10 @@ async function placeAndPublish(services: Services, dataset: DatasetRow, onReady:
       const twin = await findTwin(tx, dataset);
       const missed = twin ? [] : (await placementPartners(tx, dataset)).filter(({ id }) => !met.has(id));
       if (twin) await discardDatasets(services, tx, [dataset.id]);
-      else if (missed.length === 0) {await publish(services, tx, dataset); await onReady?.(tx, dataset.id);}
+      else if (missed.length === 0) {
+        await publish(services, tx, dataset);
+        await onReady?.(tx, dataset.id);
+      }
       return { twin, missed };
     });
     if (outcome.missed.length === 0) return outcome.twin ?? dataset;

@@ -14,7 +14,11 @@ const selectCenters = prepared((db) =>
 );
 
 /** The middle of the homes on record in a ZIP code: the real ones, if there are any. */
-export async function findZipCenter(services: Services, userId: string | null, typedZip: string): Promise<Point | null> {
+export async function findZipCenter(
+  services: Services,
+  userId: string | null,
+  typedZip: string,
+): Promise<Point | null> {
   const all = await selectCenters(services.db.read, { zip: parseZip(typedZip), userId });
   const sample = (await visibleDatasets(services, userId)).find((dataset) => dataset.isSample);
   const real = all.filter((center) => center.datasetId !== sample?.id);

@@ -39,19 +39,32 @@ export function soldHome({ price = 300_000, date = daysAgo(30), isNonMarket = fa
 }
 
 /** For sale at $150,000. */
-export function listedHome({ price = 150_000, status = 'open', listedOn = null, originalPrice = null, ...facts }: ListingOverrides = {}) {
+export function listedHome({
+  price = 150_000,
+  status = 'open',
+  listedOn = null,
+  originalPrice = null,
+  ...facts
+}: ListingOverrides = {}) {
   return home({ source: 'mls', ...facts, listing: { price, status, listedOn, originalPrice } });
 }
 
 /** Sold homes within half a mile of the town's center, each a comp of `home()`. */
 export function neighbors(count: number, overrides: SaleOverrides | ((index: number) => SaleOverrides) = {}) {
   return Array.from({ length: count }, (_, index) =>
-    soldHome({ ...milesNorth((0.5 * (index + 1)) / count), ...(typeof overrides === 'function' ? overrides(index) : overrides) }),
+    soldHome({
+      ...milesNorth((0.5 * (index + 1)) / count),
+      ...(typeof overrides === 'function' ? overrides(index) : overrides),
+    }),
   );
 }
 
 /** Stores the records as one dataset, shared unless it has an owner. */
-export async function seedMarket({ services }: { services: Services }, records: Iterable<HomeRecord>, options: Partial<NewDataset> = {}) {
+export async function seedMarket(
+  { services }: { services: Services },
+  records: Iterable<HomeRecord>,
+  options: Partial<NewDataset> = {},
+) {
   const { ownerId = null } = options;
   const stored = await storeDataset(services, { name: 'Test market', ...options, ownerId }, records);
   return {

@@ -1,7 +1,7 @@
 import { daysBetween } from '@flipwright/core/calendar';
 import { HOUR_MS } from '../../infra/clock';
 import type { Job } from '../../infra/jobs/job';
-import { runInWorker } from '../../infra/jobs/worker-thread';
+import { enqueue } from '../../infra/jobs/queue';
 import type { Services } from '../../infra/services';
 import { visibleDatasets } from '../datasets';
 import { storeDataset } from '../store-dataset';
@@ -22,13 +22,14 @@ export async function ensureSampleMarket(services: Services): Promise<void> {
   await storeDataset(services, { name: 'Sample market', ownerId: null, isSample: true }, records);
 }
 
-export const buildSampleTask = { name: 'build-sample-market', run: ensureSampleMarket };
+export const buildSampleJob: Job<null> = { name: 'build-sample-market', inWorker: true, run: ensureSampleMarket };
 
 /** For a server that stays up longer than a month. */
 export const refreshSampleJob: Job<null> = {
   name: 'refresh-sample-market',
   everyMs: 24 * HOUR_MS,
   async run(services) {
-    if ((await sampleState(services)) === 'old') await runInWorker(services, buildSampleTask, null);
+    if ((await sampleState(services)) !== 'old') return;
+    await services.db.transaction((tx) => enqueue(services, tx, buildSampleJob, { key: 'sample', input: null }));
   },
 };

@@ -1,11 +1,11 @@
-import { hash } from 'node:crypto';
-import { cellOf, hasPoint } from '@flipwright/core/geo';
-import { cityKey, groupBy, isSameAddress, isSameParcel, SAMPLE_ID_PREFIX, type HomeIdentity } from '@flipwright/core/properties';
+import { groupBy, isSameAddress, isSameParcel, type HomeIdentity } from '@flipwright/core/properties';
 import { and, inArray, sql } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { Reader } from '../../infra/database/database';
-import { preparedForKeys } from '../batches';
+import { preparedForKeys, type KeyedQuery } from '../batches';
 import { isOpenTo } from '../datasets';
 import { datasets, homeRecords } from '../schema';
+import { ownId } from './own-id';
 import type { KeyedRecord } from './spool';
 
 interface KnownHome extends HomeIdentity {
@@ -17,6 +17,8 @@ export interface IdentifiedRecord {
   record: KeyedRecord;
   propertyId: string;
   isLinked: boolean;
+  /** An earlier batch of the dataset has a row of this home. */
+  isContinued: boolean;
 }
 
 /** The dataset being written. Its rows are matched to its own, the shared ones and its owner's, and no one else's. */
@@ -24,21 +26,6 @@ export interface Importer {
   id: number;
   ownerId: string | null;
   isSample: boolean;
-}
-
-const digest = (text: string): string => hash('sha1', text);
-
-/**
- * Worked out from the row alone, so that files which never meet, or are removed and come back, agree on it.
- * The homes of a street share a beginning, which keeps them together in the index.
- */
-function ownId(record: KeyedRecord, isSample: boolean, distinction = ''): string {
-  const { addressKey, parcelKey, city, state, zip } = record;
-  const place = city ? `${state} ${cityKey(city)}` : (zip ?? (hasPoint(record) ? cellOf(record) : state));
-  const area = addressKey?.slice(0, addressKey.indexOf('|')) ?? parcelKey?.slice(0, -3);
-  const home = addressKey ?? parcelKey ?? JSON.stringify(record);
-  const id = digest(`${place} ${area}`).slice(0, 6) + digest(`${place} ${home} ${distinction}`).slice(0, 14);
-  return (isSample ? SAMPLE_ID_PREFIX : 'p') + id;
 }
 
 function newId(record: KeyedRecord, isSample: boolean, isAmbiguous: boolean, neighbors: readonly KnownHome[]): string {
@@ -51,7 +38,12 @@ function newId(record: KeyedRecord, isSample: boolean, isAmbiguous: boolean, nei
 
 /** The one property at the record's address that it may be. Different parcel ids never merge. */
 function matchByAddress(record: KeyedRecord, atAddress: readonly KnownHome[]): string | undefined {
-  const homes = [...groupBy(atAddress.filter((home) => isSameAddress(home, record)), (home) => home.propertyId)];
+  const homes = [
+    ...groupBy(
+      atAddress.filter((home) => isSameAddress(home, record)),
+      (home) => home.propertyId,
+    ),
+  ];
   const withoutParcel = homes.filter(([, rows]) => rows.every((row) => row.parcelKey === null));
   if (homes.length === 1) return (record.parcelKey === null ? homes : withoutParcel)[0]?.[0];
   // Rows whose address names several parcels are one property of their own.
@@ -63,15 +55,26 @@ const knownColumns = { propertyId, datasetId, parcelKey, addressKey, city, state
 const isMatchable = sql`${datasetId} + 0 in (select ${datasets.id} from ${datasets} where ${datasets.id} = ${sql.placeholder('id')}
   or (${datasets.status} in ('ready', 'removed', 'retired') and not ${datasets.isSample} and ${sql.placeholder('isReal')} = 1
     and ${isOpenTo(sql.placeholder('ownerId'))}))`;
-const [selectByParcel, selectByAddress] = [parcelKey, addressKey].map((key) =>
-  preparedForKeys(100, (db, keys) => db.select(knownColumns).from(homeRecords).where(and(inArray(key, keys), isMatchable))),
-);
+const selectBy = (key: SQLiteColumn): KeyedQuery<KnownHome> =>
+  preparedForKeys(100, (db, keys) =>
+    db
+      .select(knownColumns)
+      .from(homeRecords)
+      .where(and(inArray(key, keys), isMatchable)),
+  );
+const [selectByParcel, selectByAddress] = [selectBy(parcelKey), selectBy(addressKey)];
 
 class HomesByKey {
   private readonly homes: Map<string | null, KnownHome[]>;
 
-  constructor(private readonly key: 'parcelKey' | 'addressKey', homes: KnownHome[] = []) {
-    this.homes = groupBy(homes.sort((a, b) => a.datasetId - b.datasetId), (home) => home[key]);
+  constructor(
+    private readonly key: 'parcelKey' | 'addressKey',
+    homes: KnownHome[],
+  ) {
+    this.homes = groupBy(
+      homes.sort((a, b) => a.datasetId - b.datasetId),
+      (home) => home[key],
+    );
   }
 
   like(record: HomeIdentity): KnownHome[] {
@@ -79,24 +82,40 @@ class HomesByKey {
   }
 
   add(home: KnownHome): void {
-    const isNew = !this.like(home).some((held) => held.propertyId === home.propertyId && held.parcelKey === home.parcelKey && held.datasetId === home.datasetId);
+    const isNew = !this.like(home).some(
+      (held) =>
+        held.propertyId === home.propertyId && held.parcelKey === home.parcelKey && held.datasetId === home.datasetId,
+    );
     if (home[this.key] !== null && isNew) this.homes.set(home[this.key], [...this.like(home), home]);
   }
 }
 
 /** Gives each record of a batch its property's id: by parcel, else by address, else a new one. */
-export async function identify(db: Reader, { id, ownerId, isSample }: Importer, batch: readonly KeyedRecord[]): Promise<IdentifiedRecord[]> {
+export async function identify(
+  db: Reader,
+  { id, ownerId, isSample }: Importer,
+  batch: readonly KeyedRecord[],
+): Promise<IdentifiedRecord[]> {
   const values = { id, ownerId, isReal: Number(!isSample) };
-  const keysOf = (key: 'parcelKey' | 'addressKey'): Set<string> => new Set(batch.flatMap((record) => record[key] ?? []));
-  const byParcel = new HomesByKey('parcelKey', await selectByParcel?.(db, keysOf('parcelKey'), values));
-  const byAddress = new HomesByKey('addressKey', await selectByAddress?.(db, keysOf('addressKey'), values));
+  const keysOf = (key: 'parcelKey' | 'addressKey'): Set<string> =>
+    new Set(batch.flatMap((record) => record[key] ?? []));
+  const atParcels = await selectByParcel(db, keysOf('parcelKey'), values);
+  const atAddresses = await selectByAddress(db, keysOf('addressKey'), values);
+  const [byParcel, byAddress] = [new HomesByKey('parcelKey', atParcels), new HomesByKey('addressKey', atAddresses)];
+  const written = new Set(
+    [...atParcels, ...atAddresses].filter((home) => home.datasetId === id).map((home) => home.propertyId),
+  );
   const withParcel = batch.filter((record) => record.parcelKey !== null);
   const parcelsAt = groupBy(withParcel, (record) => record.addressKey);
 
   return [...withParcel, ...batch.filter((record) => record.parcelKey === null)].map((record) => {
     const [sameParcel, sameAddress] = [byParcel.like(record), byAddress.like(record)];
-    const isAmbiguous = record.parcelKey !== null && record.addressKey !== null &&
-      !!parcelsAt.get(record.addressKey)?.some((other) => other.parcelKey !== record.parcelKey && isSameAddress(other, record));
+    const isAmbiguous =
+      record.parcelKey !== null &&
+      record.addressKey !== null &&
+      !!parcelsAt
+        .get(record.addressKey)
+        ?.some((other) => other.parcelKey !== record.parcelKey && isSameAddress(other, record));
     const matchedId =
       sameParcel.find((home) => isSameParcel(home, record, home.datasetId === id))?.propertyId ??
       (isAmbiguous ? undefined : matchByAddress(record, sameAddress));
@@ -107,6 +126,6 @@ export async function identify(db: Reader, { id, ownerId, isSample }: Importer, 
     const home = { propertyId, datasetId: id, parcelKey, addressKey, city, state, zip, lat, lng, homeType, sqft };
     byParcel.add(home);
     byAddress.add(home);
-    return { record, propertyId, isLinked };
+    return { record, propertyId, isLinked, isContinued: written.has(propertyId) };
   });
 }

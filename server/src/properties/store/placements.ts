@@ -18,7 +18,7 @@ const selectPoints = preparedForKeys(100, (db, keys) =>
 
 /** The rows of `homes` that lack a point and that `points` has one for. */
 async function* placedRows(db: Reader, homes: DatasetRow, points: DatasetRow): AsyncGenerator<NewHomeRow[]> {
-  for (let after = 0; ; ) {
+  for (let after = 0; ;) {
     const rows = await db
       .select()
       .from(homeRecords)
@@ -54,7 +54,11 @@ async function writePlacement(services: Services, homes: DatasetRow, points: Dat
     touchedAt: clock.now(),
     unplacedCount: 0,
   };
-  const [created] = await db.transaction(async (tx) => tx.insert(datasets).values(placement).returning());
+  const [created] = await db.transaction(async (tx) => {
+    const isLive = and(inArray(datasets.id, [homes.id, points.id]), inArray(datasets.status, ['importing', 'ready']));
+    const isEitherGone = (await tx.$count(datasets, isLive)) < new Set([homes.id, points.id]).size;
+    return isEitherGone ? [] : tx.insert(datasets).values(placement).returning();
+  });
   if (!created) return;
   const writer = new DatasetWriter(services, created.id);
   for await (const placed of placedRows(db.read, homes, points))
@@ -64,14 +68,18 @@ async function writePlacement(services: Services, homes: DatasetRow, points: Dat
   await writer.write(async (tx) => void (await tx.update(datasets).set({ counts }).where(eq(datasets.id, created.id))));
 }
 
-const canPlace = (homes: DatasetRow, points: DatasetRow): boolean => homes.unplacedCount > 0 && points.counts.points > 0;
+const canPlace = (homes: DatasetRow, points: DatasetRow): boolean =>
+  homes.unplacedCount > 0 && points.counts.points > 0;
 
 /** The ready datasets whose rows this one's points might place, or whose points might place its rows. */
 export async function placementPartners(db: Reader, dataset: DatasetRow): Promise<DatasetRow[]> {
   if (dataset.unplacedCount + dataset.counts.points === 0) return [];
   // A shared file serves every member's files; the placement then belongs to that member.
   const mayMeet = dataset.ownerId === null ? isNotNull(datasets.id) : isOpenTo(dataset.ownerId);
-  const ready = await db.select().from(datasets).where(and(eq(datasets.status, 'ready'), mayMeet));
+  const ready = await db
+    .select()
+    .from(datasets)
+    .where(and(eq(datasets.status, 'ready'), mayMeet));
   return ready.filter((other) => canPlace(dataset, other) || canPlace(other, dataset));
 }
 

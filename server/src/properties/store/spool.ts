@@ -5,7 +5,7 @@ import SqliteConnection from 'better-sqlite3';
 export type KeyedRecord = HomeRecord & HomeKeys;
 
 /** Arrays are half the size of objects, and do not depend on the order in which a reader set the fields. */
-function pack(record: HomeRecord, { parcelKey, addressKey }: HomeKeys): string {
+export function pack(record: HomeRecord, { parcelKey, addressKey }: HomeKeys): string {
   const {
     address,
     city,

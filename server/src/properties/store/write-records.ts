@@ -1,7 +1,9 @@
 import { hasPoint } from '@flipwright/core/geo';
+import { groupBy } from '@flipwright/core/properties';
+import { and, inArray, sql } from 'drizzle-orm';
 import type { Services } from '../../infra/services';
 import { bulkInsert } from '../batches';
-import { parcelPoints, type NewHomeRow } from '../schema';
+import { homeRecords, parcelPoints, type NewHomeRow } from '../schema';
 import { identify, type IdentifiedRecord, type Importer } from './identify';
 import type { Spool } from './spool';
 import { isParcelPoint } from './summary';
@@ -9,12 +11,12 @@ import { DatasetWriter, ROWS_PER_BATCH, TermSorter } from './writer';
 
 const insertPoints = bulkInsert(parcelPoints);
 
-function rowOf({ record, propertyId, isLinked }: IdentifiedRecord, datasetId: number): NewHomeRow {
+function rowOf({ record, propertyId, isLinked }: IdentifiedRecord, datasetId: number, hasSibling: boolean): NewHomeRow {
   const { parcelKey, addressKey, address, city, state, zip, lat, lng, source, sale, listing } = record;
   const { beds, baths, sqft, lotSqft, yearBuilt, homeType } = record;
   // prettier-ignore
   return {
-    datasetId, propertyId, isLinked, parcelKey, addressKey, address, city, state, zip, lat, lng,
+    datasetId, propertyId, isLinked, hasSibling, parcelKey, addressKey, address, city, state, zip, lat, lng,
     beds, baths, sqft, lotSqft, yearBuilt, homeType, source,
     salePrice: sale?.price ?? null,
     saleDate: sale?.date ?? null,
@@ -25,6 +27,16 @@ function rowOf({ record, propertyId, isLinked }: IdentifiedRecord, datasetId: nu
     listedOn: listing?.listedOn ?? null,
     originalPrice: listing?.originalPrice ?? null,
   };
+}
+
+async function writeHomes(writer: DatasetWriter, homes: IdentifiedRecord[]): Promise<void> {
+  const { datasetId } = writer;
+  const groups = [...groupBy(homes, (home) => home.propertyId).values()];
+  await writer.addHomes(groups.flatMap((rows) => rows.map((home) => rowOf(home, datasetId, rows.length > 1))));
+  const continued = homes.filter((home) => home.isContinued).map((home) => home.propertyId);
+  if (continued.length === 0) return;
+  const isOfThem = and(inArray(homeRecords.propertyId, continued), sql`${homeRecords.datasetId} + 0 = ${datasetId}`);
+  await writer.write(async (tx) => void (await tx.update(homeRecords).set({ hasSibling: true }).where(isOfThem)));
 }
 
 export async function writeRecords(
@@ -44,8 +56,7 @@ export async function writeRecords(
       if (points.length > 0) await writer.write((tx) => insertPoints(tx, pointRows));
       const homes = batch.filter((record) => !isParcelPoint(record));
       for (const { addressKey } of homes) if (addressKey !== null) terms.addAddress(addressKey);
-      const identified = await identify(services.db.read, importer, homes);
-      if (homes.length > 0) await writer.addHomes(identified.map((home) => rowOf(home, datasetId)));
+      if (homes.length > 0) await writeHomes(writer, await identify(services.db.read, importer, homes));
       await onStored((rowCount += batch.length));
     }
     await writer.addTerms(terms);

@@ -11,8 +11,8 @@ import { bulkInsert, chunksOf } from '../batches';
 import { addressTerms, cellCounts, datasets, homeRecords, zipCenters, type NewHomeRow } from '../schema';
 import { DiskSorter } from './spool';
 
-export const ROWS_PER_BATCH = 1000;
-const NARROW_ROWS_PER_BATCH = 4000;
+export const ROWS_PER_BATCH = 500;
+const NARROW_ROWS_PER_BATCH = 2000;
 /** Other writers poll for the lock, so they get it only if an import lets go for long enough. */
 const YIELD_EVERY_MS = 20;
 
@@ -39,7 +39,10 @@ export class DatasetWriter {
   private readonly zips = new Map<string, { lat: number; lng: number; homeCount: number }>();
   private yieldedAt = performance.now();
 
-  constructor(private readonly services: Services, readonly datasetId: number) {}
+  constructor(
+    private readonly services: Services,
+    readonly datasetId: number,
+  ) {}
 
   async write(work: (tx: Transaction) => Promise<void>): Promise<void> {
     await this.services.db.transaction(async (tx) => {
@@ -84,9 +87,19 @@ export class DatasetWriter {
   async finish(): Promise<void> {
     const { datasetId } = this;
     for (const cells of chunksOf(this.cells, NARROW_ROWS_PER_BATCH))
-      await this.write((tx) => insertCellCounts(tx, cells.map(([cell, saleCount]) => ({ datasetId, cell, saleCount }))));
+      await this.write((tx) =>
+        insertCellCounts(
+          tx,
+          cells.map(([cell, saleCount]) => ({ datasetId, cell, saleCount })),
+        ),
+      );
     for (const zips of chunksOf(this.zips, NARROW_ROWS_PER_BATCH))
-      await this.write((tx) => insertZipCenters(tx, zips.map(([zip, center]) => ({ datasetId, zip, ...center }))));
+      await this.write((tx) =>
+        insertZipCenters(
+          tx,
+          zips.map(([zip, center]) => ({ datasetId, zip, ...center })),
+        ),
+      );
   }
 }
 

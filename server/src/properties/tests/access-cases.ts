@@ -12,6 +12,8 @@ export const accessCases = [
   accessCase(api.findComps, async ({ server, owner }) => {
     await seedMarket(server, neighbors(3), { ownerId: owner.user.id });
     const { lat, lng } = TOWN;
-    return { subject: { propertyId: null, lat, lng, beds: 3, baths: 2, sqft: 1500, homeType: 'single_family' as const } };
+    return {
+      subject: { propertyId: null, lat, lng, beds: 3, baths: 2, sqft: 1500, homeType: 'single_family' as const },
+    };
   }),
 ];

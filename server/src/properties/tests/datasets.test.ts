@@ -7,11 +7,14 @@ import type { TestServer } from '../../testing/server';
 import { startTestServer } from '../../testing/vitest';
 import { propertiesFeature } from '..';
 import { listDatasets } from '../datasets';
-import { sweepDatasetsJob } from '../remove-dataset';
+import { sweepDatasetsJob } from '../sweep';
 import * as schema from '../schema';
 import { findScope } from '../scope';
 import { searchComps } from '../search-comps';
 import { compCount, remove, SUBJECT } from './market-helpers';
+
+/** Other features would answer each change with jobs of their own. */
+const ALONE = { parts: { features: [propertiesFeature] } };
 
 async function storedRowCount({ services }: TestServer) {
   const counts = await Promise.all(Object.values(schema).map((table) => services.db.read.$count(table)));
@@ -45,7 +48,7 @@ test('a dataset is listed with its counts and dates, and announced when it comes
 });
 
 test('the same records change nothing when imported again, or twice at once', async () => {
-  const server = await startTestServer();
+  const server = await startTestServer(ALONE);
   const records = neighbors(5);
   const both = await Promise.all([seedMarket(server, records), seedMarket(server, records)]);
   expect(both.map(({ isUnchanged }) => isUnchanged).sort()).toEqual([false, true]);
@@ -60,7 +63,7 @@ test('the same records change nothing when imported again, or twice at once', as
 });
 
 test('an import is invisible while it runs, and one that fails leaves nothing', async () => {
-  const server = await startTestServer();
+  const server = await startTestServer(ALONE);
   const onProgress = async () => {
     throw new Error(`stopped with ${await compCount(server)} comps`);
   };
@@ -70,7 +73,7 @@ test('an import is invisible while it runs, and one that fails leaves nothing', 
 });
 
 test('an import that stalls is swept away, and cannot finish afterwards', async () => {
-  const server = await startTestServer();
+  const server = await startTestServer(ALONE);
   const onProgress = async () => {
     await sweepDatasetsJob.run(server.services, null);
     expect(await storedRowCount(server)).toBeGreaterThan(5);
@@ -82,7 +85,7 @@ test('an import that stalls is swept away, and cannot finish afterwards', async 
 });
 
 test("a member's dataset reaches nobody else, and goes with their account", async () => {
-  const server = await startTestServer();
+  const server = await startTestServer(ALONE);
   const [owner, other] = [await server.addUser(), await server.addUser()];
   const house = soldHome({ address: '7 Secret Ln' });
   const { dataset, idOf } = await seedMarket(server, [house, ...neighbors(3)], { ownerId: owner.user.id });
@@ -106,7 +109,7 @@ test("a member's dataset reaches nobody else, and goes with their account", asyn
 });
 
 test("a member's later sale of a shared home hides the earlier one from that member alone", async () => {
-  const server = await startTestServer();
+  const server = await startTestServer(ALONE);
   const ownerId = (await server.addUser()).user.id;
   const house = soldHome();
   await seedMarket(server, [house, ...neighbors(3)]);
@@ -119,7 +122,7 @@ test("a member's later sale of a shared home hides the earlier one from that mem
 });
 
 test('old data dates the valuation only where it covers the subject and nothing newer does', async () => {
-  const server = await startTestServer();
+  const server = await startTestServer(ALONE);
   const ownerId = (await server.addUser()).user.id;
   const scopeAt = (miles: number, userId: string | null = null) =>
     findScope(server.services, userId, milesNorth(miles));
@@ -132,4 +135,13 @@ test('old data dates the valuation only where it covers the subject and nothing 
   expect(await scopeAt(0, ownerId)).toEqual(await scopeAt(0));
   expect(await scopeAt(1.5, ownerId)).toMatchObject({ ownerId, isDated: false });
   expect((await scopeAt(1.5, ownerId)).key).not.toBe((await scopeAt(1.5)).key);
+});
+
+test('a large dataset is deleted by a worker', async () => {
+  const server = await startTestServer(ALONE);
+  const { dataset } = await seedMarket(server, neighbors(2100));
+  await seedMarket(server, neighbors(3));
+  await remove(server, dataset);
+  await server.runJobs();
+  expect(await server.services.db.read.$count(schema.homeRecords)).toBe(3);
 });

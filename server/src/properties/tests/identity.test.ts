@@ -7,6 +7,7 @@ import { readProperty } from '../read-property';
 import { readSalesOf } from '../read-sales';
 import { findScope } from '../scope';
 import { searchComps } from '../search-comps';
+import { sweepDatasetsJob } from '../sweep';
 import { compCount, remove, SUBJECT } from './market-helpers';
 
 type Row = Parameters<typeof soldHome>[0];
@@ -95,7 +96,7 @@ test('an id outlasts other sources, removal and a fresh import', async () => {
   const id = await first.idOf(unaddressed);
   const second = await seedMarket(server, [addressed]);
   for (const { dataset } of [first, second]) await remove(server, dataset);
-  await server.runJobs();
+  await sweepDatasetsJob.run(server.services, null);
   expect(await readProperty(server.services, null, { id })).toBeNull();
   const fromMls = soldHome(OAK);
   expect(await (await seedMarket(server, [fromMls])).idOf(fromMls)).toBe(id);
@@ -172,4 +173,17 @@ describe('a file of parcel points', () => {
     await seedMarket(server, pointsOf(Array.from({ length: 40 }, (_, index) => `${39 + index}`)));
     expect(await compCount(server)).toBe(0);
   });
+});
+
+test('a later sale with other facts hides the earlier one, however far apart the file has them', async () => {
+  const server = await startTestServer();
+  const between = Array.from({ length: 600 }, () => home());
+  const resale = { date: daysAgo(2), beds: 8 };
+  const near = [soldHome(OAK), soldHome({ ...OAK, ...resale })];
+  const apart = [
+    soldHome({ parcelId: '42', address: '1 Ash St' }),
+    soldHome({ parcelId: '42', address: '1 Yew St', ...resale }),
+  ];
+  await seedMarket(server, [...near, ...apart, ...between, ...neighbors(3)]);
+  expect(await compCount(server)).toBe(3);
 });

@@ -3,12 +3,13 @@ import { DAY_MS } from '@flipwright/core/calendar';
 import { arvFromComps } from '@flipwright/core/comps';
 import { groupBy, subjectOf } from '@flipwright/core/properties';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { readyJobNames } from '../../infra/jobs/queue';
 import type { TestUser } from '../../testing/client';
 import { listedHome, milesNorth, neighbors, seedMarket } from '../../testing/market';
 import { openTestServer, type TestServer } from '../../testing/server';
 import { listDatasets } from '../datasets';
 import { openListings } from '../open-listings';
-import { ensureSampleMarket, refreshSampleJob } from '../sample/ensure';
+import { buildSampleJob, ensureSampleMarket, refreshSampleJob } from '../sample/ensure';
 import { generateMarket } from '../sample/generate';
 import { MESA } from '../sample/mesa';
 import { searchComps } from '../search-comps';
@@ -84,6 +85,8 @@ test('it is left alone for a month, and then rebuilt with the same ids', async (
 
   server.advanceClock(3 * DAY_MS);
   await refreshSampleJob.run(server.services, null);
+  expect(await readyJobNames(server.services)).toContain(buildSampleJob.name);
+  await buildSampleJob.run(server.services, null);
   member = await server.addUser();
   expect(await listDatasets(server.services, null)).toMatchObject([
     { isSample: true, lastSaleDate: server.services.clock.today() },
