@@ -32,7 +32,7 @@ test('two members and an admin post, reply, report, block and remove', async ({ 
   await see(author, 'No replies yet');
 
   await reader.reload();
-  await see(reader, 'Buy $200K · rehab $40K · ARV $320K');
+  await see(reader, 'Roughly: buy $200K · rehab $40K · ARV $320K');
   await checkScreen(reader, 'community-feed');
   await press(reader, /Is my ARV too hopeful/);
   await press(reader, 'Helpful');

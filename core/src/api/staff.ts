@@ -116,7 +116,7 @@ export const listAuditEntries = defineEndpoint({
   }),
   output: z.object({
     entries: z.array(auditEntrySchema),
-    /** By id, for the accounts on this page that still exist. */
+    /** By id: the names of the accounts on this page and the references of its applications, where they still exist. */
     names: z.record(z.string(), z.string()),
     next: z.int().nullable(),
   }),

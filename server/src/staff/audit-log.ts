@@ -4,6 +4,7 @@ import { and, asc, desc, eq, gt, inArray, lt } from 'drizzle-orm';
 import { users } from '../accounts/schema';
 import { auditLog } from '../infra/schema';
 import type { Services } from '../infra/services';
+import { applications } from '../loans/schema';
 
 const PAGE_SIZE = 50;
 
@@ -24,16 +25,21 @@ export async function listAuditEntries(
     .orderBy(desc(auditLog.id))
     .limit(PAGE_SIZE + 1);
   const entries = rows.slice(0, PAGE_SIZE);
-  const mentioned = entries
+  const values = entries
     .flatMap((entry) => [entry.actorId, entry.subjectId, ...Object.values(entry.details)])
     .filter((value) => typeof value === 'string');
+  const mentioned = [...new Set(values)];
   const people = await db.read
     .select({ id: users.id, name: users.name })
     .from(users)
-    .where(inArray(users.id, [...new Set(mentioned)]));
+    .where(inArray(users.id, mentioned));
+  const files = await db.read
+    .select({ id: applications.id, name: applications.reference })
+    .from(applications)
+    .where(inArray(applications.id, mentioned));
   return {
     entries,
-    names: Object.fromEntries(people.map(({ id, name }) => [id, name])),
+    names: Object.fromEntries([...files, ...people].map(({ id, name }) => [id, name])),
     next: rows.length > PAGE_SIZE ? (entries.at(-1)?.id ?? null) : null,
   };
 }

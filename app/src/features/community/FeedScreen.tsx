@@ -49,7 +49,7 @@ function PostRow({ post }: { post: Post }): ReactNode {
       )}
       {deal && (
         <Row wrap>
-          <Text variant="label">{`Buy ${formatMoneyShort(deal.purchase)} · rehab ${formatMoneyShort(deal.rehab)} · ARV ${formatMoneyShort(deal.arv)}${deal.datedAsOf ? ` as of ${deal.datedAsOf.slice(0, 4)}` : ''}`}</Text>
+          <Text variant="label">{`${deal.isExact ? 'Buy' : 'Roughly: buy'} ${formatMoneyShort(deal.purchase)} · rehab ${formatMoneyShort(deal.rehab)} · ARV ${formatMoneyShort(deal.arv)}${deal.datedAsOf ? ` as of ${deal.datedAsOf.slice(0, 4)}` : ''}`}</Text>
           {deal.isSample && !post.isSample && <SampleBadge />}
         </Row>
       )}

@@ -12,9 +12,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { call } from '@/api/client';
 import { useIsOnline } from '@/api/connection';
-import { newId } from '@/api/new-id';
 import { refresh, useApiQuery } from '@/api/queries';
 import { useUser } from '@/api/session';
+import { useRequestId } from '@/api/use-request-id';
 import { ConfirmEmailNotice } from '@/features/accounts/ConfirmEmailNotice';
 import { Button, Checkbox, Column, Notice, QueryView, Screen, Section, Select, useForm, useLeaveGuard } from '@/ui';
 import { PostFields } from './fields';
@@ -45,10 +45,10 @@ function Preview({ words: { title, body }, deal }: { words: PostForm; deal: Shar
 export function NewPostScreen(): ReactNode {
   const user = useUser();
   const isOnline = useIsOnline();
-  const [id] = useState(newId);
+  const request = useRequestId();
   const [dealId, setDealId] = useState(useLocalSearchParams<{ dealId?: string }>().dealId ?? '');
   const [isExact, setIsExact] = useState(false);
-  const [isPosted, setIsPosted] = useState(false);
+  const [postedId, setPostedId] = useState<string | null>(null);
   const deals = useApiQuery(listDeals, {}).data?.deals ?? [];
   const chosen = useApiQuery(getDeal, { id: dealId }, { enabled: dealId !== '', staleTime: 0 });
   const deal = chosen.data;
@@ -58,14 +58,16 @@ export function NewPostScreen(): ReactNode {
     schema: postFormSchema,
     initialValues: { title: '', body: '', state: user.state } as PostForm,
     async onSubmit(words) {
-      const post = { id, ...words, deal: deal && { id: deal.id, version: deal.version, isExact } };
-      await showThread(await call(createPost, post).finally(() => deal && refresh(getDeal)));
-      setIsPosted(true);
+      const post = { ...words, deal: deal && { id: deal.id, version: deal.version, isExact } };
+      const id = request.idFor(post);
+      await showThread(await call(createPost, { id, ...post }).finally(() => deal && refresh(getDeal)));
+      setPostedId(id);
     },
   });
   const posting = usePosting(form);
-  useLeaveGuard(!isPosted && form.values.title + form.values.body !== '');
-  useEffect(() => void (isPosted && router.replace(`/community/${id}`)), [isPosted, id]);
+  useLeaveGuard(!postedId && form.values.title + form.values.body !== '');
+  // After a render, so that the guard above has let go.
+  useEffect(() => void (postedId && router.replace(`/community/${postedId}`)), [postedId]);
 
   const { setFieldValue } = form;
   const dealState = stateSchema.safeParse(deal?.worksheet.subject.state).data;
@@ -89,7 +91,7 @@ export function NewPostScreen(): ReactNode {
   );
 
   return (
-    <Screen title={dealId ? 'Get a second opinion' : 'Ask a question'} backTo="/community" footer={footer}>
+    <Screen title={dealId ? 'Post a deal' : 'Ask a question'} backTo="/community" footer={footer}>
       <Column gap="lg">
         <PostFields form={form} isDeal={dealId !== ''} />
         {(dealOptions.length > 0 || dealId !== '') && (

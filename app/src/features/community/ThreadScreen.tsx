@@ -3,12 +3,12 @@ import { arvSpread, commentFormSchema, type CommentForm, type Post } from '@flip
 import { formatCount, formatMoney } from '@flipwright/core/money';
 import { router, useLocalSearchParams } from 'expo-router';
 import MessageSquareOff from 'lucide-react-native/icons/message-square-off';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { call, hasErrorCode } from '@/api/client';
 import { useIsOnline } from '@/api/connection';
-import { newId } from '@/api/new-id';
 import { useApiQuery } from '@/api/queries';
 import { useUser } from '@/api/session';
+import { useRequestId } from '@/api/use-request-id';
 import {
   Button,
   Column,
@@ -36,13 +36,13 @@ function ReplyForm({ post }: { post: Post }): ReactNode {
   const isOnline = useIsOnline();
   const isMine = useUser().id === post.author.id;
   const isSuspended = useApiQuery(getMembership, {}).data?.isSuspended;
-  const commentId = useRef<string>(undefined);
+  const request = useRequestId();
   const form = useForm<CommentForm, typeof commentFormSchema>({
     schema: commentFormSchema,
     initialValues: { body: '', arv: null },
     async onSubmit(words) {
-      await showThread(await call(addComment, { id: (commentId.current ??= newId()), postId: post.id, ...words }));
-      commentId.current = undefined;
+      await showThread(await call(addComment, { id: request.idFor(words), postId: post.id, ...words }));
+      request.done();
       form.resetForm();
     },
   });

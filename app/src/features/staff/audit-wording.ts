@@ -1,5 +1,5 @@
 import type { AuditEntry } from '@flipwright/core/api/staff';
-import { DOCUMENT_KIND_LABELS, STATUS_LABELS } from '@flipwright/core/loans';
+import { DOCUMENT_KIND_LABELS, MIN_CREDIT_LABELS, STATUS_LABELS } from '@flipwright/core/loans';
 import { formatMoney } from '@flipwright/core/money';
 import { ROLE_LABELS } from './roles';
 
@@ -19,10 +19,20 @@ const ACTION_LABELS: Record<string, string> = {
 const DETAIL_LABELS: Record<string, string> = {
   ratePct: 'Rate %',
   maxLtcPct: 'Loan to cost %',
+  minCreditBand: 'Credit',
   maxArvPct: 'Loan to ARV %',
 };
 
-const VALUE_LABELS: Record<string, string> = { ...STATUS_LABELS, ...ROLE_LABELS, ...DOCUMENT_KIND_LABELS };
+const VALUE_LABELS = new Map(
+  Object.entries({
+    true: 'yes',
+    false: 'no',
+    ...STATUS_LABELS,
+    ...ROLE_LABELS,
+    ...DOCUMENT_KIND_LABELS,
+    ...MIN_CREDIT_LABELS,
+  }),
+);
 const MONEY_DETAILS = /^(loanAmount|fees|fixedFees|minLoan|maxLoan)$/;
 const UUID = /^[\da-f-]{36}$/;
 
@@ -38,11 +48,11 @@ export function actionLabel(action: string): string {
 
 export function describeDetails({ details: { from, to, ...rest } }: AuditEntry, names: Record<string, string>): string {
   function shown(name: string, value: AuditEntry['details'][string] | undefined): string {
-    if (typeof value === 'boolean') return value ? 'yes' : 'no';
-    if (typeof value === 'number') return MONEY_DETAILS.test(name) ? formatMoney(value) : String(value);
-    if (!value) return 'none';
-    if (name === 'name') return value;
-    return names[value] ?? VALUE_LABELS[value] ?? (UUID.test(value) ? 'a deleted account' : value);
+    const text = String(value ?? 'none');
+    if (name === 'name') return text;
+    if (MONEY_DETAILS.test(name)) return text.replace(/\d+/g, (digits) => formatMoney(Number(digits)));
+    if (UUID.test(text)) return names[text] ?? 'a deleted account';
+    return text.replace(/\w+/g, (word) => VALUE_LABELS.get(word) ?? word);
   }
   const facts = Object.entries(rest)
     .filter(([name]) => !name.endsWith('Id'))

@@ -37,7 +37,7 @@ async function deliver({ db, mailer, settings, clock }: Services, id: string): P
       async (tx) =>
         void (await tx
           .update(outbox)
-          .set({ attempts, failedAt, lastError: String(error) })
+          .set({ attempts, failedAt, lastError: (error as Error).message })
           .where(eq(outbox.id, id))),
     );
     throw error;

@@ -6,16 +6,17 @@ import { proxy, useSnapshot } from 'valtio';
 import { useIsOnline } from '@/api/connection';
 import { useApiMutation } from '@/api/mutations';
 import { newId } from '@/api/new-id';
-import { useUser } from '@/api/session';
+import { onSessionEnd } from '@/api/session';
 import { Button, Column, ListRow, Row, TextField } from '@/ui';
 import { showFile, type FileProps } from './file-changes';
 
-/** By account and application, so moving through the queue loses nothing. */
+/** By application, so moving through the queue loses nothing. */
 const unsaved = proxy<Record<string, { body: string; noteId: string }>>({});
+onSessionEnd(() => Object.keys(unsaved).forEach((id) => delete unsaved[id]));
 
 export function Notes({ file }: FileProps): ReactNode {
   const isOnline = useIsOnline();
-  const key = `${useUser().id} ${file.id}`;
+  const key = file.id;
   const draft = useSnapshot(unsaved, { sync: true })[key];
   const add = useApiMutation(addNote, {
     onSuccess(changed, { noteId }) {

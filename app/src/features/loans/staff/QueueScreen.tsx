@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { useUser } from '@/api/session';
 import { StaffOnly } from '@/features/staff/StaffOnly';
 import { useShortcuts } from '@/platform/shortcuts';
-import { Button, EmptyState, IconButton, makeStyles, Row, Screen, useIsWide } from '@/ui';
+import { Button, EmptyState, IconButton, makeStyles, Row, Screen, space, useIsWide } from '@/ui';
 import { FILE_TABS, LoanFilePane, type FileTab } from './LoanFilePane';
 import { QueueList } from './QueueList';
 import { useQueue } from './use-queue';
@@ -50,31 +50,28 @@ function StaffQueue(): ReactNode {
     </>
   );
 
-  if (!isWide)
-    return (
-      <Screen
-        title={openId ? 'Application' : 'Staff queue'}
-        backTo={openId ? '/staff/queue' : '/profile'}
-        actions={actions}
-        scrolls={false}
-      >
-        {file || list}
-      </Screen>
-    );
+  const nothingOpen = (
+    <EmptyState
+      icon={FolderOpen}
+      title="No application is open"
+      message={KEYS_HINT}
+      action={queue.nextId ? { label: 'Open the next application', onPress: openNext } : undefined}
+    />
+  );
+
+  // One tree for both widths, so that turning a tablet keeps an open form.
+  const showsList = isWide || !openId;
   return (
-    <Screen title="Staff queue" actions={actions} width="wide" scrolls={false}>
-      <Row grow gap="none" align="stretch" style={styles.desk}>
-        <View style={styles.list}>{list}</View>
-        <View style={styles.file}>
-          {file || (
-            <EmptyState
-              icon={FolderOpen}
-              title="No application is open"
-              message={KEYS_HINT}
-              action={queue.nextId ? { label: 'Open the next application', onPress: openNext } : undefined}
-            />
-          )}
-        </View>
+    <Screen
+      title={showsList ? 'Staff queue' : 'Application'}
+      backTo={isWide ? undefined : openId ? '/staff/queue' : '/profile'}
+      actions={actions}
+      width="wide"
+      scrolls={false}
+    >
+      <Row grow gap="none" align="stretch" style={isWide && styles.desk}>
+        {showsList && <View style={isWide ? styles.sideList : styles.pane}>{list}</View>}
+        {(isWide || !showsList) && <View style={[styles.pane, isWide && styles.sideFile]}>{file || nothingOpen}</View>}
       </Row>
     </Screen>
   );
@@ -90,6 +87,7 @@ export function QueueScreen(): ReactNode {
 
 const useStyles = makeStyles((colors) => ({
   desk: { borderTopWidth: 1, borderTopColor: colors.rule },
-  list: { width: 344, paddingTop: 12, borderRightWidth: 1, borderRightColor: colors.rule },
-  file: { flex: 1, minWidth: 0, paddingTop: 12 },
+  pane: { flex: 1, minWidth: 0 },
+  sideList: { width: 344, paddingTop: space.md, borderRightWidth: 1, borderRightColor: colors.rule },
+  sideFile: { paddingTop: space.md },
 }));

@@ -10,11 +10,11 @@ import {
   type TermsInput,
 } from '@flipwright/core/loans';
 import { formatPercent } from '@flipwright/core/money';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { call } from '@/api/client';
-import { newId } from '@/api/new-id';
 import { useApiQuery } from '@/api/queries';
+import { useRequestId } from '@/api/use-request-id';
 import { Choice, Columns, Notice, NumberField, optionsOf, Select, showToast, Text, TextField, useForm } from '@/ui';
 import { FormSheet } from '@/ui/FormSheet';
 import { showFile, type FileSheetProps } from './file-changes';
@@ -50,14 +50,12 @@ function startingValues({ terms: [latest], pricing, loanAmount, status }: LoanFi
 export function TermsSheet({ file, onClose }: FileSheetProps): ReactNode {
   const { id, answers } = file;
   const products = useApiQuery(listAllProducts, {}).data?.products ?? [];
-  // A retry of the same terms reuses their id, so it cannot issue them twice.
-  const termsIds = useRef<Record<string, string>>({});
+  const request = useRequestId();
   const form = useForm({
     schema,
     initialValues: startingValues(file),
     async onSubmit({ outcome, ...terms }) {
-      const termsId = (termsIds.current[JSON.stringify(terms)] ??= newId());
-      const issued = await call(issueTerms, { id, termsId, ...terms });
+      const issued = await call(issueTerms, { id, termsId: request.idFor(terms), ...terms });
       const isDone = outcome === 'unchanged' || outcome === issued.status;
       await showFile(isDone ? issued : await call(changeStatus, { id, status: outcome, from: 'in_review' }));
       onClose();

@@ -4,7 +4,8 @@ import type { LoanValuation } from '@flipwright/core/loans';
 import { formatCount, formatMoney, formatNumber, formatPercent } from '@flipwright/core/money';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
-import { Badge, Button, Column, EmptyState, ListRow, Notice, Section, Text, type Tone } from '@/ui';
+import { EstimateSummary } from '@/features/valuation/EstimateSummary';
+import { Badge, Button, Column, Disclosure, EmptyState, ListRow, Notice, Section, Text, type Tone } from '@/ui';
 import type { FileProps } from './file-changes';
 
 const COMPS_SHOWN_AT_FIRST = 8;
@@ -104,16 +105,19 @@ export function ValueReview({ file }: FileProps): ReactNode {
           basis={
             estimate
               ? `Likely ${formatMoney(estimate.renovated.low)} to ${formatMoney(estimate.renovated.high)}${estimate.isDated ? `, as of ${formatDate(estimate.asOf)}` : ''}`
-              : 'None could be made when this was submitted'
+              : opinion?.reason === 'fitting'
+                ? 'Still being worked out'
+                : 'None could be made when this was submitted'
           }
           value={estimate?.renovated.value ?? null}
         />
-        {estimate && (
-          <ListRow
-            title="Independent estimate, as is"
-            detail={`Purchase price ${formatMoney(answers.purchasePrice ?? 0)}`}
-            trailing={formatMoney(estimate.asIs.value)}
-          />
+        {opinion && estimate && (
+          <Disclosure
+            title="More on the estimate"
+            detail={`As is: ${formatMoney(estimate.asIs.value)}, against a price of ${formatMoney(answers.purchasePrice ?? 0)}`}
+          >
+            <EstimateSummary opinion={opinion} compArv={valuation.arvComputed} />
+          </Disclosure>
         )}
       </Column>
       {subject.propertyId === null && (
