@@ -9,9 +9,10 @@ export interface StreetAddress {
 }
 
 export const UNIT_WORDS = ['unit', 'apt', 'apartment', 'suite', 'ste'];
-const HOUSE_NUMBER = /^\s*0*(\d{1,7})(?:\s*-+\s*(\d{1,7})\b(?!\/)|-*([a-z])\b)?(?:[\s-]+(\d\/\d))?(?=[\s,]|$)/;
+/** Digits, then whatever is joined to them ("-3138", "-A", "/1133"), then a fraction. */
+const HOUSE_NUMBER = /^\s*0*(\d{1,7})([a-z]|[-/][^\s,]*?)??(?:[\s-]+(\d\/\d))?(?=[\s,]|$)/;
 const UNIT =
-  /(?:(?:#|\b(?:unit|apt|apartment|suite|ste(?!\.? [a-z]{3}))\b)[\s.:]*)+([a-z\d-]*(?: (?:[a-z]|\d{1,4})(?=\s*(?:,|$)))?)/;
+  /(?:(?:#|\b(?:unit|apt|apartment|suite|ste(?!\.? [a-z]{3}))\b)[\s.:]*)+([a-z\d-]*(?: (?:[a-z]|\d{1,4})(?=\s*(?:,|$)))?)/g;
 const NUMBERED_ROAD = /\b(?:hwy|rte|county|state|us|farm)\b/;
 
 export const wordsIn = (plain: string): string[] => plain.match(/[a-z\d]+/g) ?? [];
@@ -19,15 +20,17 @@ const standardUnit = (text: string): string => text.replace(/[^a-z\d]/g, '').rep
 
 /** Takes the leading house number and the marked unit out of plain text. */
 export function takeNumberAndUnit(plain: string): { number: string; unit: string; rest: string } {
-  const marked = UNIT.exec(plain);
-  const line = marked ? plain.replace(UNIT, ' ') : plain;
-  const [taken = '', first = '', second, letter = '', fraction] = HOUSE_NUMBER.exec(line) ?? [];
-  const unit = standardUnit(marked?.[1] ?? '');
-  // Some assessors repeat the unit in the number: "2121-107 Main St, Unit 107".
-  const range = second && standardUnit(second) !== unit ? `-${second}` : '';
+  const marked = new Set<string>();
+  const line = plain.replace(UNIT, (_match, name: string) => marked.add(standardUnit(name)) && ' ');
+  const unit = [...marked].join('');
+  const [taken = '', first = '', joined = '', fraction] = HOUSE_NUMBER.exec(line) ?? [];
+  // Some assessors repeat the unit in the number: "2121-107 Main St, Unit 107" or "771-U22 Main St, Unit 22".
+  const isRepeat = unit !== '' && [unit, `u${unit}`].includes(standardUnit(joined));
+  const extra = isRepeat || joined.startsWith('/') ? '' : standardUnit(joined);
+  const isRange = /^\d+$/.test(extra);
   return {
-    number: first + range + (fraction ? ` ${fraction}` : ''),
-    unit: unit === letter ? unit : letter + unit,
+    number: first + (isRange ? `-${extra}` : '') + (fraction ? ` ${fraction}` : ''),
+    unit: isRange ? unit : extra + unit,
     rest: line.slice(taken.length),
   };
 }

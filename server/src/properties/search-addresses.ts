@@ -24,7 +24,7 @@ export const MAX_SUGGESTIONS = 8;
 /** These bound the work of a search, however many homes there are. */
 const LIMITS = { termsPerPrefix: 100, termsBeforeAName: 12, buildings: 12, rows: 16, rowsToPickFrom: 600 };
 
-type HomeEntry = Pick<HomeRow, 'propertyId' | 'address' | 'city' | 'state' | 'lat' | 'lng'>;
+type HomeEntry = Pick<HomeRow, 'propertyId' | 'address' | 'city' | 'state' | 'lat' | 'lng' | 'sqft'>;
 
 export interface FoundAddress extends AddressMatch {
   home: HomeEntry;
@@ -45,10 +45,10 @@ const selectBuildings = prepared((db) =>
     .limit(sql.placeholder('limit')),
 );
 
-const { propertyId, addressKey, address, city, state, zip, lat, lng } = homeRecords;
+const { propertyId, addressKey, address, city, state, zip, lat, lng, sqft } = homeRecords;
 const selectHomes = prepared((db) =>
   db
-    .selectDistinct({ propertyId, addressKey, address, city, state, zip, lat, lng })
+    .selectDistinct({ propertyId, addressKey, address, city, state, zip, lat, lng, sqft })
     .from(homeRecords)
     .where(and(startsWithPrefix(addressKey), inVisibleDataset(homeRecords.datasetId)))
     .orderBy(asc(addressKey))
@@ -130,11 +130,13 @@ export async function suggestAddresses(
   typed: string,
 ): Promise<Suggestion[]> {
   const best = (await searchAddresses(services, userId, typed)).slice(0, MAX_SUGGESTIONS);
-  return best.map(({ home, isSample }) => ({
-    id: home.propertyId,
-    label: addressLabel(home),
-    lat: home.lat,
-    lng: home.lng,
-    isSample,
-  }));
+  return best.map(({ home, isSample }) => {
+    const label = addressLabel(home);
+    // Condos are often on record without their units.
+    const isRepeated = best.some(
+      (other) => other.home !== home && other.isSample === isSample && addressLabel(other.home) === label,
+    );
+    const size = isRepeated && home.sqft ? ` (${home.sqft.toLocaleString('en-US')} sqft)` : '';
+    return { id: home.propertyId, label: label + size, lat: home.lat, lng: home.lng, isSample };
+  });
 }

@@ -18,7 +18,8 @@ beforeAll(async () => {
   server = await openTestServer();
   member = await server.addUser();
   const salem = home({ address: '1 Main St', city: 'Salem', state: 'OR', zip: '97301', ...milesNorth(90) });
-  await seedMarket(server, [...ADDRESSES.map((address) => home({ address })), salem]);
+  const unnumbered = [900, 1100].map((sqft) => home({ address: '3 Tower Pl', parcelId: `${sqft}`, sqft }));
+  await seedMarket(server, [...unnumbered, ...ADDRESSES.map((address) => home({ address })), salem]);
 });
 afterAll(() => server.close());
 
@@ -54,6 +55,7 @@ test.each([
   ['208 1/2 Oak St', ['208 1/2 Oak St']],
   ['4417 south 55th', ['4417 S 55TH ST']],
   ['209 Oak St', []],
+
   ['208 Oak St, Tulsa OK', []],
 ])('"%s" suggests only %j', async (typed, addresses) => expect(await suggested(typed)).toEqual(addresses));
 
@@ -76,4 +78,8 @@ test.each([
 ])('the full address "%s" opens %s', async (address, opened) => {
   const { status, output } = await member.attempt(getProperty, { address });
   expect([status, output?.address]).toEqual([opened ? 200 : 404, opened]);
+});
+
+test('two homes at one address are told apart by size', async () => {
+  expect((await suggested('3 tower')).sort()).toEqual(['3 Tower Pl (1,100 sqft)', '3 Tower Pl (900 sqft)']);
 });
