@@ -3,6 +3,7 @@ import {
   authenticatorCodeSchema,
   codeSchema,
   contactDetailsSchema,
+  deviceKeySchema,
   deviceSchema,
   emailSchema,
   newPasswordSchema,
@@ -50,7 +51,7 @@ export const changePassword = defineEndpoint({
   path: '/me/password',
   summary: 'Change the password and end every other session',
   access: 'signedIn',
-  input: withPassword.extend({ newPassword: newPasswordSchema }),
+  input: withPassword.extend({ newPassword: newPasswordSchema, deviceKey: deviceKeySchema.optional() }),
   output: noOutput,
 });
 

@@ -73,7 +73,10 @@ export async function resetPassword(
     const userId = account.user.id;
     if (account.code.sentTo) await updateUser(tx, userId, { emailConfirmed: true });
     await forgive(tx, RESET_MAILS, userId);
-    return { id: admitted.id, user: await replacePassword(context, tx, userId, passwordHash, admitted.id) };
+    return {
+      id: admitted.id,
+      user: await replacePassword(context, tx, userId, passwordHash, { ...claim, sessionId: admitted.id }),
+    };
   });
   return withToken(context, session);
 }

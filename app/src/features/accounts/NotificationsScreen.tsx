@@ -11,7 +11,7 @@ import { ConfirmEmailNotice } from './ConfirmEmailNotice';
 const TOPICS: Record<NotificationTopic, { label: string; hint: string }> = {
   leads: { label: 'New leads', hint: 'A digest, when your buy box has alerts on' },
   loanStatus: { label: 'Loan status', hint: 'Each time an application moves on' },
-  messages: { label: 'Loan messages', hint: 'That one is waiting, never its text' },
+  messages: { label: 'Loan messages', hint: 'When a new message is waiting' },
   replies: { label: 'Community replies', hint: 'When someone answers your post' },
 };
 
@@ -19,7 +19,14 @@ function Topic({ topic }: { topic: NotificationTopic }): ReactNode {
   const isSaved = !useUser().mutedTopics.includes(topic);
   const change = useApiMutation(setNotification, { onSuccess: rememberUser });
   const isOn = change.isPending ? change.variables.isOn : isSaved;
-  return <Checkbox {...TOPICS[topic]} value={isOn} disabled={!useIsOnline()} onChange={(next) => change.isPending || change.mutate({ topic, isOn: next })} />;
+  return (
+    <Checkbox
+      {...TOPICS[topic]}
+      value={isOn}
+      disabled={!useIsOnline()}
+      onChange={(next) => change.isPending || change.mutate({ topic, isOn: next })}
+    />
+  );
 }
 
 export function NotificationsScreen(): ReactNode {
@@ -27,9 +34,13 @@ export function NotificationsScreen(): ReactNode {
     <AccountScreen title="Notifications">
       <ConfirmEmailNotice />
       <Section title="Email me about">
-        {NOTIFICATION_TOPICS.map((topic) => <Topic key={topic} topic={topic} />)}
+        {NOTIFICATION_TOPICS.map((topic) => (
+          <Topic key={topic} topic={topic} />
+        ))}
       </Section>
-      <Text variant="note">Changes are saved as you make them. Notices about the security of your account cannot be turned off.</Text>
+      <Text variant="note">
+        Changes are saved as you make them. Notices about the security of your account cannot be turned off.
+      </Text>
     </AccountScreen>
   );
 }

@@ -4,6 +4,7 @@ import { call } from '@/api/client';
 import { refresh } from '@/api/queries';
 import { goBack, showToast, Text, useForm } from '@/ui';
 import { AccountScreen } from './AccountScreen';
+import { thisDeviceKey } from './device-key';
 import { FormFields, PasswordField } from './fields';
 import { SubmitButton } from './SubmitButton';
 
@@ -12,7 +13,7 @@ export function PasswordScreen(): ReactNode {
     schema: changePassword.input,
     initialValues: { password: '', newPassword: '' },
     async onSubmit(passwords) {
-      await call(changePassword, passwords);
+      await call(changePassword, { ...passwords, deviceKey: await thisDeviceKey() });
       void refresh(listDevices, getSecurity);
       showToast('Password changed.');
       goBack('/profile');

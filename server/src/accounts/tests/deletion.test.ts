@@ -1,10 +1,12 @@
 import { readdir } from 'node:fs/promises';
+import { extname } from 'node:path';
 import * as account from '@flipwright/core/api/account';
 import * as auth from '@flipwright/core/api/auth';
 import type { Endpoint } from '@flipwright/core/api/endpoint';
 import { listApplications } from '@flipwright/core/api/loans';
 import { acceptInvitation } from '@flipwright/core/api/staff';
 import { isNull, ne, or } from 'drizzle-orm';
+import { unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { HOUR_MS } from '../../infra/clock';
 import { applicationDocuments, applications } from '../../loans/schema';
@@ -125,6 +127,8 @@ test(
     );
     const submitted = (await owner.call(listApplications, {})).applications.filter(({ status }) => status !== 'draft');
     const filesBefore = await files.keys();
+    const archive = unzipSync((await owner.call(account.downloadMyData, {})).bytes);
+    expect(new Set(Object.keys(archive).map((path) => extname(path)))).toEqual(new Set(['.json', '.jpg', '.pdf']));
 
     await owner.call(account.deleteAccount, { password });
     expect((await owner.attempt(auth.getMe, {})).error?.code).toBe('account_deleted');

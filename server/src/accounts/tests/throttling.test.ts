@@ -1,4 +1,4 @@
-import { deleteAccount } from '@flipwright/core/api/account';
+import { changePassword, deleteAccount } from '@flipwright/core/api/account';
 import { getMe, requestPasswordReset, resetPassword, signIn, signUp } from '@flipwright/core/api/auth';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -69,6 +69,17 @@ test("a stranger on the member's own network does not lock out the member's devi
   await server.stranger.call(signIn, { ...right, deviceKey });
   // The member's success gives the stranger no fresh tries.
   expect((await server.stranger.attempt(signIn, wrong)).status).toBe(429);
+});
+
+test('devices that knew the old password get no tries of their own at the new one', async () => {
+  const server = await startTestServer();
+  const member = await server.addUser({ email });
+  const thief = { ...right, deviceKey: 'the-laptop-of-a-thief-01' };
+  await server.stranger.call(signIn, thief);
+  await member.call(changePassword, { password, newPassword: 'a brand new password', deviceKey });
+  await atOnce(MISSES_AT_ACCOUNT.max, () => server.stranger.attempt(signIn, wrong));
+  expect((await server.stranger.attempt(signIn, thief)).status).toBe(429);
+  await server.stranger.call(signIn, { email, password: 'a brand new password', deviceKey });
 });
 
 test('one network cannot try a password on account after account', async () => {

@@ -2,9 +2,8 @@ import type { resetPassword, signIn, signUp } from '@flipwright/core/api/auth';
 import type { InputOf } from '@flipwright/core/api/endpoint';
 import Toast from 'react-native-toast-message';
 import { call } from '@/api/client';
-import { newId } from '@/api/new-id';
 import { beginSession } from '@/api/session';
-import { deviceKeyStore } from '@/platform/device-key-store';
+import { thisDeviceKey } from '../device-key';
 
 type Entrance = typeof signIn | typeof signUp | typeof resetPassword;
 
@@ -17,9 +16,7 @@ export interface Credentials {
 export type FinishWithCode = (secondFactorCode: string) => Promise<void>;
 
 export async function enter<E extends Entrance>(endpoint: E, input: InputOf<E>): Promise<void> {
-  const deviceKey = (await deviceKeyStore.read()) ?? newId();
-  await deviceKeyStore.write(deviceKey);
-  const session = await call(endpoint, { ...input, deviceKey });
+  const session = await call(endpoint, { ...input, deviceKey: await thisDeviceKey() });
   // It may still say that the session has ended.
   Toast.hide();
   await beginSession(session);
