@@ -1,7 +1,14 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { onSessionEnd } from '@/api/session';
 import type { Files } from './contracts';
+
+const downloads = (): Directory => new Directory(Paths.cache, 'downloads');
+
+onSessionEnd(() => {
+  if (downloads().exists) downloads().delete();
+});
 
 export const { pickFile, saveFile, fileAt }: Files = {
   async pickFile(type) {
@@ -9,8 +16,8 @@ export const { pickFile, saveFile, fileAt }: Files = {
     return asset ? fileAt(asset.uri, asset.name) : null;
   },
   async saveFile({ fileName, contentType, bytes }) {
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
+    const file = new File(downloads(), fileName);
+    file.create({ overwrite: true, intermediates: true });
     file.write(bytes);
     await shareAsync(file.uri, { mimeType: contentType, dialogTitle: fileName });
   },

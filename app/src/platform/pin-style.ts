@@ -18,7 +18,7 @@ export function pinStyle({ kind }: MapPin, isSelected: boolean, colors: Colors):
     subject: { fill: colors.ink, text: colors.paper, border: colors.paper, layer: 4, showsText: true },
     strong: { fill: colors.accent, text: colors.onAccent, border: colors.surface, layer: 3, showsText: true },
     plain: { fill: colors.surface, text: colors.ink, border: colors.outline, layer: 2, showsText: true },
-    muted: { fill: colors.wash, text: colors.inkMuted, border: colors.outline, layer: 0, showsText: false },
-    dot: { fill: colors.accent, text: colors.onAccent, border: colors.surface, layer: 1, showsText: false },
+    muted: { fill: colors.paper, text: colors.inkMuted, border: colors.outline, layer: 0, showsText: false },
+    dot: { fill: colors.outline, text: colors.onAccent, border: colors.surface, layer: 1, showsText: false },
   }[kind];
 }

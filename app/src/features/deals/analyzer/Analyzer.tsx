@@ -7,6 +7,7 @@ import { Column, Row, Screen, space, useIsWide } from '@/ui';
 import { AnalyzerMenu } from './AnalyzerMenu';
 import { AllComps } from './comps/AllComps';
 import { SearchFailure } from './comps/CompNotices';
+import { CompSheets } from './comps/CompSheets';
 import { CompsPreview } from './comps/CompsPreview';
 import { Costs } from './Costs';
 import { DealInputs } from './DealInputs';
@@ -74,6 +75,7 @@ function AnalyzerPage({ showsMap }: { showsMap: boolean }): ReactNode {
       footer={<SaveButtons />}
     >
       <Panes showsMap={showsMap && CAN_SHOW_MAP} />
+      <CompSheets />
     </Screen>
   );
 }

@@ -17,6 +17,7 @@ interface Progress {
   saved: Pick<Deal, 'id' | 'version'> | null;
   search: { request: CompSearch; hasFailed: boolean } | null;
   selectedCompId: string | null;
+  openSheet: 'filters' | 'addComp' | null;
 }
 
 export interface AnalyzerStore {
@@ -36,7 +37,14 @@ function unproxied<Parts extends object>(parts: Parts): Parts {
 export function createAnalyzerStore(initial: Worksheet, start: Partial<Progress> = {}): AnalyzerStore {
   const worksheet = proxy(unproxied(initial));
   const progress = proxy(
-    unproxied<Progress>({ baseline: initial, saved: null, search: null, selectedCompId: null, ...start }),
+    unproxied<Progress>({
+      baseline: initial,
+      saved: null,
+      search: null,
+      selectedCompId: null,
+      openSheet: null,
+      ...start,
+    }),
   );
   return {
     worksheet,

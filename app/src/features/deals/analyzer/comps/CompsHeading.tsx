@@ -1,16 +1,14 @@
 import { formatCount } from '@flipwright/core/money';
 import Plus from 'lucide-react-native/icons/plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
 import { Button, Section } from '@/ui';
-import { FilterSheet } from './FilterSheet';
-import { TypedCompSheet } from './TypedCompSheet';
+import { useAnalyzer } from '../store';
 
 export function CompsHeading({ count, children }: { count: number; children?: ReactNode }): ReactNode {
   const isOnline = useIsOnline();
-  const [sheet, setSheet] = useState<'filters' | 'add' | null>(null);
-  const close = (): void => setSheet(null);
+  const { update } = useAnalyzer();
   const buttons = (
     <>
       <Button
@@ -19,24 +17,20 @@ export function CompsHeading({ count, children }: { count: number; children?: Re
         label="Add"
         spokenLabel="Add a comp"
         disabled={!isOnline}
-        onPress={() => setSheet('add')}
+        onPress={() => update({ openSheet: 'addComp' })}
       />
       <Button
         kind="quiet"
         icon={SlidersHorizontal}
         label="Filters"
         disabled={!isOnline}
-        onPress={() => setSheet('filters')}
+        onPress={() => update({ openSheet: 'filters' })}
       />
     </>
   );
   return (
-    <>
-      <Section title={count === 0 ? 'Comps' : formatCount(count, 'comp')} action={buttons}>
-        {children}
-      </Section>
-      {sheet === 'filters' && <FilterSheet onClose={close} />}
-      {sheet === 'add' && <TypedCompSheet onClose={close} />}
-    </>
+    <Section title={count === 0 ? 'Comps' : formatCount(count, 'comp')} action={buttons}>
+      {children}
+    </Section>
   );
 }
