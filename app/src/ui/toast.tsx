@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -12,7 +12,11 @@ interface ToastChoices {
   action?: { label: string; onPress(): void };
 }
 
+const JUST_SHOWN_MS = 1000;
+let latest: { message: string; choices: ToastChoices; shownAt: number } | undefined;
+
 export function showToast(message: string, choices: ToastChoices = {}): void {
+  latest = { message, choices, shownAt: Date.now() };
   AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     type: 'ledger',
@@ -25,6 +29,7 @@ export function showToast(message: string, choices: ToastChoices = {}): void {
 function ToastBody({ message, tone = 'ink', action }: ToastChoices & { message?: string }): ReactNode {
   const { colors } = useTheme();
   const act = (): void => {
+    latest = undefined;
     Toast.hide();
     action?.onPress();
   };
@@ -56,8 +61,16 @@ const CONFIG: ToastConfig = {
 };
 const ABOVE_BARS = 76;
 
+/** A sheet often closes just as it reports success. Its toast then moves to the host beneath. */
+function handOver(): void {
+  const toast = latest;
+  if (toast && Date.now() - toast.shownAt < JUST_SHOWN_MS)
+    setTimeout(() => latest === toast && showToast(toast.message, toast.choices));
+}
+
 /** One at the root, and one in each sheet, which would cover the root's. */
 export function ToastHost(): ReactNode {
+  useEffect(() => handOver, []);
   return (
     <Toast config={CONFIG} type="ledger" position="bottom" bottomOffset={ABOVE_BARS + useSafeAreaInsets().bottom} />
   );

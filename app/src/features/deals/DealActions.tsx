@@ -32,8 +32,7 @@ export function DealActions({ deal: { id, label, status }, onDone, onDeleted }: 
   const isArchived = status === 'archived';
   const finish = (message: string): void => {
     onDone();
-    // After the sheet has closed, as its own toast goes with it.
-    setTimeout(() => showToast(message), 50);
+    showToast(message);
   };
   const duplicate = useApiMutation(duplicateDeal, {
     refreshes: [listDeals],
