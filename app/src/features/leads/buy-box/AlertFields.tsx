@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useApiMutation } from '@/api/mutations';
 import { reloadUser, useUser } from '@/api/session';
 import { Checkbox, Notice, Section, type Form } from '@/ui';
+import { ConfirmEmailNotice } from '../../accounts/ConfirmEmailNotice';
 
 export function AlertFields({ form }: { form: Form<BuyBox> }): ReactNode {
   const isMuted = useUser().mutedTopics.includes('leads');
@@ -20,6 +21,7 @@ export function AlertFields({ form }: { form: Form<BuyBox> }): ReactNode {
         hint="One digest for each scan that finds something"
         {...form.field('alertsOn')}
       />
+      {form.values.alertsOn && <ConfirmEmailNotice />}
       {form.values.alertsOn && isMuted && (
         <Notice mood="caution" message="Emails about leads are off in your profile." actions={[turnOn]} />
       )}

@@ -3,9 +3,9 @@ import { previewBuyBox } from '@flipwright/core/api/leads';
 import { buyBoxSchema, LIMIT_LABELS, STARTING_BUY_BOX, type BuyBox } from '@flipwright/core/leads';
 import { formatCount, formatNumber } from '@flipwright/core/money';
 import { useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { apiQuery } from '@/api/queries';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, type ReactNode } from 'react';
+import { apiQuery, refresh } from '@/api/queries';
 import {
   Column,
   makeStyles,
@@ -30,6 +30,8 @@ export function usePreview(values: BuyBox): LivePreview {
     ...apiQuery(previewBuyBox, box ?? STARTING_BUY_BOX, { enabled: !!box, keepPrevious: true, staleTime: 0 }),
     refetchInterval: ({ state }) => (state.data?.isScanning ? 1000 : false),
   });
+  // The editor stays mounted beneath the assumptions and the import, both of which change the count.
+  useFocusEffect(useCallback(() => void refresh(previewBuyBox), []));
   if (!box) {
     const hasArea = settled.zips.length > 0 || settled.centerLat !== null;
     return hasArea ? 'Complete the fields to see what matches.' : 'Choose an area to see what matches.';

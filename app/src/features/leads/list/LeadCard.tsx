@@ -1,4 +1,4 @@
-import { calendarDateOf, formatDate, type CalendarDate } from '@flipwright/core/calendar';
+import { addDays, formatDate, type CalendarDate } from '@flipwright/core/calendar';
 import {
   analyzerPath,
   describeBasis,
@@ -30,7 +30,7 @@ const joined = (...parts: (string | null | false)[]): string => parts.filter(Boo
 
 function Badges({ lead, today }: Omit<LeadCardProps, 'box'>): ReactNode {
   const { earlierPrice } = lead.home.listing;
-  const isNew = lead.foundAt !== null && calendarDateOf(new Date(lead.foundAt)) >= today;
+  const isNew = lead.foundAt !== null && lead.foundAt >= addDays(today, -1);
   return (
     <Row gap="xs" wrap>
       {lead.secondOpinion.verdict === 'confirmed' && <Badge label="Confirmed" mood="gain" />}
