@@ -12,6 +12,7 @@ import {
 } from '../comps';
 import { priceSchema } from '../money';
 import { propertyIdSchema, subjectSchema, type Subject } from '../properties';
+import { planSchema } from '../valuation/estimate';
 import { financingSchema, NO_FINANCING } from './financing';
 import {
   assumptionsSchema,
@@ -40,6 +41,8 @@ export const worksheetSchema = z.object({
   holdMonths: holdMonthsSchema,
   financing: financingSchema,
   assumptions: assumptionsSchema,
+  /** The beds, baths and size after the work, for the renovated estimate. The ARV does not use them. */
+  plan: planSchema.nullish(),
 });
 export type Worksheet = z.infer<typeof worksheetSchema>;
 

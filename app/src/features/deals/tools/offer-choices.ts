@@ -1,6 +1,6 @@
 import type { Target } from '@flipwright/core/deals';
 import { useState } from 'react';
-import { useUser } from '@/api/session';
+import { onSessionEnd } from '@/api/session';
 
 export interface OfferChoices {
   goal: 'roiPct' | 'profit';
@@ -17,18 +17,18 @@ const STARTING_CHOICES: OfferChoices = {
   productId: null,
   cashOnHand: null,
 };
-const lastChoicesByUser = new Map<string, OfferChoices>();
+let lastChoices = STARTING_CHOICES;
+onSessionEnd(() => (lastChoices = STARTING_CHOICES));
+
+function remember(choices: OfferChoices): OfferChoices {
+  lastChoices = choices;
+  return choices;
+}
 
 /** An investor's target and cash are the same from one address to the next, so they are kept while the app runs. */
 export function useOfferChoices(): [OfferChoices, (patch: Partial<OfferChoices>) => void] {
-  const { id } = useUser();
-  const [choices, setChoices] = useState(lastChoicesByUser.get(id) ?? STARTING_CHOICES);
-  const change = (patch: Partial<OfferChoices>): void => {
-    const next = { ...choices, ...patch };
-    lastChoicesByUser.set(id, next);
-    setChoices(next);
-  };
-  return [choices, change];
+  const [choices, setChoices] = useState(lastChoices);
+  return [choices, (patch) => setChoices(remember({ ...choices, ...patch }))];
 }
 
 export function targetOf(choices: OfferChoices): Target {
