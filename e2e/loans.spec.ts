@@ -31,7 +31,7 @@ test('acceptance check 8: Eligibility', async ({ server, openAs }) => {
   await checkScreen(page, 'eligibility-blank');
   await page.getByRole('button', { name: /Start from a saved deal/ }).click();
   await page.getByRole('button', { name: deal.label }).click();
-  await expect(page.getByText('From your deal')).toBeVisible();
+  await expect(page.getByText('Deal and loan amount')).toBeVisible();
   await page.getByRole('radio', { name: '720+' }).click();
 
   const [starter, seasoned] = [
@@ -39,11 +39,13 @@ test('acceptance check 8: Eligibility', async ({ server, openAs }) => {
     page.getByRole('group', { name: 'Seasoned' }),
   ];
   await expect(seasoned).toContainText(/Not eligible.*Needs experience of at least 2.*Complete 2 more flips/);
-  await expect(starter).toContainText(/Eligible.*11% · 2 points · \$1,500 fees.*\$216,000.*\$13,740.*\$33,820/);
+  await expect(starter).toContainText(
+    /Eligible.*11% · 2 points · \$1,500 fees.*\$216,000.*\$13,740.*\$33,820.*profit of \$28,660/,
+  );
   await starter.getByRole('button', { name: 'How it adds up' }).click();
   await checkScreen(page, 'eligibility');
 
-  await page.getByRole('button', { name: /From your deal/ }).click();
+  await page.getByRole('button', { name: /Deal and loan amount/ }).click();
   await page.getByLabel('Loan amount').fill('220,000');
   await expect(starter).toContainText('Borrow $4,000 less.');
   await starter.getByRole('button', { name: 'Ask for $216,000' }).click();
@@ -110,6 +112,10 @@ test('a draft saves itself through a lost connection, and resumes with what anot
   await page.reload();
   await expect(page.getByText('Step 2 of 6')).toBeVisible();
   expect((await member.call(getApplication, { id })).answers.phone).toBe('480-555-0199');
+  await page.getByRole('radio', { name: 'LLC' }).click();
+  await button(page, 'Back').click();
+  await expect.poll(async () => (await member.call(getApplication, { id })).answers.borrowerType).toBe('llc');
+  await page.getByRole('button', { name: /48 Larkspur Way/ }).click();
   await button(page, 'Delete draft').click();
   await button(page, 'Delete').click();
   await expect(page.getByText('Finance your next flip')).toBeVisible();

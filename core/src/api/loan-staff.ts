@@ -131,7 +131,7 @@ export const listAssignees = defineEndpoint({
 export const assignApplication = defineEndpoint({
   method: 'put',
   path: '/staff/applications/{id}/expert',
-  summary: 'Assign an open application to an active expert or admin',
+  summary: 'Assign an application to an active expert or admin',
   access: 'admin',
   input: byId.extend({ expertId: idSchema }),
   output: loanFileSchema,

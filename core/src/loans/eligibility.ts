@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Financing } from '../deals';
+import { calculateFlip, type Assumptions, type Financing } from '../deals';
 import { CHECK_NAMES, findShortfalls, loanLimit } from './checks';
 import { loanCosts, loanCostsSchema } from './costs';
 import type { LoanProduct } from './product';
@@ -54,4 +54,10 @@ export function quoteProducts(products: readonly LoanProduct[], scenario: Scenar
       (a, b) =>
         Number(b.eligibility.eligible) - Number(a.eligibility.eligible) || a.product.ratePct - b.product.ratePct,
     );
+}
+
+/** What the flip would make with a quoted loan. */
+export function profitWith({ product, eligibility }: Quote, scenario: Scenario, assumptions: Assumptions): number {
+  const financing = financingOf(product, eligibility.loanAmount);
+  return calculateFlip({ ...scenario, holdMonths: eligibility.months, financing, assumptions }).profit;
 }

@@ -1,15 +1,15 @@
 import { isStaff } from '@flipwright/core/accounts';
 import type { ParsedInputOf } from '@flipwright/core/api/endpoint';
 import type * as api from '@flipwright/core/api/loan-staff';
-import { isOpen, OPEN_STATUSES } from '@flipwright/core/loans';
+import { OPEN_STATUSES } from '@flipwright/core/loans';
 import { and, eq, inArray, isNull, max } from 'drizzle-orm';
 import { users } from '../accounts/schema';
 import { audit } from '../infra/audit';
 import type { Reader, Transaction } from '../infra/database/database';
-import { AppError, invalidField } from '../infra/errors';
+import { invalidField } from '../infra/errors';
 import type { UserContext } from '../infra/http/route';
 import type { Services } from '../infra/services';
-import { asStaff } from './access';
+import { asStaff, refuseIfClosed } from './access';
 import { NOTICES, statusNotice, tell } from './mail';
 import { readLoanFile } from './read';
 import { addEvent, recordMove, updateApplication } from './record';
@@ -95,12 +95,12 @@ function openApplicationsOf(tx: Transaction, expertId: string | null): Promise<A
   return tx.select().from(applications).where(and(isTheirs, hasOpenStatus)).orderBy(applications.submittedAt);
 }
 
-/** Shares out the open applications of someone who is leaving. Those that nobody can take wait. */
+/** Shares out the open applications of someone who is leaving. Those that nobody can take wait; ended ones fall to the admins. */
 export async function releaseApplications(services: Services, tx: Transaction, leaverId: string): Promise<void> {
   const rows = await openApplicationsOf(tx, leaverId);
-  if (rows.length === 0) return;
   const others = (await readWorkloads(tx)).filter(({ id }) => id !== leaverId);
   for (const row of rows) await reassign(services, tx, row, nextExpert(others, row), null);
+  await tx.update(applications).set({ expertId: null }).where(eq(applications.expertId, leaverId));
 }
 
 export async function followStaffChange(
@@ -124,7 +124,7 @@ export function assignApplication(
   return context.db.transaction(async (tx) => {
     const row = await asStaff(tx, context.user, id);
     if (row.expertId === expertId) return readLoanFile(context, tx, row);
-    if (!isOpen(row.status)) throw new AppError('conflict', 'Only an open application can be assigned.');
+    refuseIfClosed(row);
     if (expertId === row.userId) throw invalidField('expertId', 'Nobody can handle their own application.');
     const expert = (await readWorkloads(tx)).find((person) => person.id === expertId);
     if (!expert) throw invalidField('expertId', 'Choose an active expert or admin.');

@@ -1,5 +1,5 @@
 import { assignApplication, changeStatus, getLoanFile, getQueue, listAssignees } from '@flipwright/core/api/loan-staff';
-import { getApplication, submitApplication, withdrawApplication } from '@flipwright/core/api/loans';
+import { getApplication, sendMessage, submitApplication, withdrawApplication } from '@flipwright/core/api/loans';
 import { setStaffActive, setStaffRole } from '@flipwright/core/api/staff';
 import { expect, test } from 'vitest';
 import { preApprove, startDraft, submitInvented } from '../../testing/loans';
@@ -76,4 +76,16 @@ test('nobody handles their own file', async () => {
   expect((await admin.attempt(changeStatus, { id, status: 'funded' })).status).toBe(403);
   expect((await admin.attempt(assignApplication, { id, expertId: admin.user.id })).status).toBe(403);
   expect((await admin.call(getQueue, {})).applications).toMatchObject([{ id: experts.id }]);
+});
+
+test("a message on a departed expert's funded loan reaches the admins", async () => {
+  const { server, owner, expert, admin, id } = await startReview();
+  await preApprove(expert, id);
+  await expert.call(changeStatus, { id, status: 'funded' });
+  await admin.call(setStaffActive, { id: expert.user.id, isActive: false });
+  await owner.call(sendMessage, { id, body: 'The first draw is due' });
+  await server.runJobs();
+  expect((await owner.call(getApplication, { id })).expert).toBeNull();
+  expect(server.sentMail.find(({ to }) => to === admin.user.email)?.subject).toContain('new message');
+  expect((await admin.call(assignApplication, { id, expertId: admin.user.id })).status).toBe('funded');
 });

@@ -1,3 +1,4 @@
+import { listProducts } from '@flipwright/core/api/loan-products';
 import {
   APPLICATION_STEPS,
   firstUnfinishedStep,
@@ -8,6 +9,7 @@ import {
 } from '@flipwright/core/loans';
 import { useState, type ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
+import { useApiQuery } from '@/api/queries';
 import { Button, Column, LedgerRow, Notice, Section, showToast, Text } from '@/ui';
 import { AnswerRows } from '../file/AnswerRows';
 import { DocumentList } from '../file/DocumentList';
@@ -16,7 +18,6 @@ import { useUploads } from '../file/uploads';
 import { ApplicantFields, ConsentFields, EntityFields, PropertyFields, StrategyFields } from './answer-fields';
 import { DraftScreen } from './DraftScreen';
 import { LoanAtAGlance } from './LoanAtAGlance';
-import { useDraftQuotes } from './ProductChoice';
 import { StepTrack } from './StepTrack';
 import { useDraft, type Draft } from './use-draft';
 
@@ -44,8 +45,10 @@ function DocumentsStep({ draft: { application, form } }: StepProps): ReactNode {
 
 function ReviewStep({ draft, onOpen }: StepProps): ReactNode {
   const { application, form } = draft;
-  const productName = useDraftQuotes(draft).quotes.find(({ product }) => product.id === form.values.productId)?.product
-    .name;
+  const { productId } = form.values;
+  const products = useApiQuery(listProducts, {}, { offline: true }).data?.products;
+  const productName =
+    productId === null ? undefined : (products?.find(({ id }) => id === productId)?.name ?? 'Not on offer now');
   const hasUploads = useUploads(application.id).length > 0;
   return (
     <>
@@ -114,13 +117,9 @@ export function ApplicationSteps({ application }: { application: Application }):
   const Step = STEP_VIEWS[APPLICATION_STEPS[current]?.name ?? 'review'];
   return (
     // The key starts each step at its top.
-    <DraftScreen
-      key={current}
-      draft={draft}
-      pinned={<StepTrack current={current} onOpen={setCurrent} />}
-      footer={footer}
-    >
+    <DraftScreen key={current} draft={draft} footer={footer}>
       <Column gap="lg">
+        <StepTrack current={current} onOpen={setCurrent} />
         <Step draft={draft} onOpen={setCurrent} />
       </Column>
     </DraftScreen>

@@ -1,4 +1,4 @@
-import { formatMoney } from '@flipwright/core/money';
+import { formatCount, formatMoney } from '@flipwright/core/money';
 import type { ReactNode } from 'react';
 import { Column, Figure, Notice, Row, Text } from '@/ui';
 import { priceLine } from '../wording';
@@ -18,7 +18,7 @@ export function LoanAtAGlance({ draft }: { draft: Draft }): ReactNode {
         <Figure label={product.name} value={formatMoney(eligibility.loanAmount)} />
         <Figure label="Cash to close" value={formatMoney(eligibility.cashToClose)} align="right" />
       </Row>
-      <Text variant="note">{`${priceLine(product)}. About ${formatMoney(eligibility.estCost)} in all over ${eligibility.months} months.`}</Text>
+      <Text variant="note">{`${priceLine(product)}. About ${formatMoney(eligibility.estCost)} in all over ${formatCount(eligibility.months, 'month')}.`}</Text>
       {eligibility.reason && (
         <Notice
           mood="caution"

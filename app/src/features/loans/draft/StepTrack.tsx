@@ -7,7 +7,7 @@ export function StepTrack({ current, onOpen }: { current: number; onOpen(index: 
   const { colors } = useTheme();
   const isWide = useIsWide();
   return (
-    <Column gap="none" style={{ paddingBottom: space.sm }}>
+    <Column gap="none" style={{ marginTop: -space.md }}>
       <Row gap="xs">
         {APPLICATION_STEPS.map(({ name, title }, index) => (
           <Tappable

@@ -15,10 +15,11 @@ const RETRY_MS = 3000;
 export type SaveState = 'saved' | 'saving' | 'failed';
 
 /** Sends the answers that were changed, one request at a time, whenever typing pauses. */
-export class DraftSaver {
+class DraftSaver {
   readonly status = proxy<{ state: SaveState }>({ state: 'saved' });
   /** Typed here, and not yet on the server. */
   unsaved: Partial<Answers> = {};
+  private isOpen = false;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private sending: Promise<unknown> = Promise.resolve();
 
@@ -38,11 +39,14 @@ export class DraftSaver {
     this.status.state = 'saved';
   }
 
-  /** For leaving the screen. What a failed save holds has been given up by then. */
-  leave(): void {
-    clearTimeout(this.timer);
-    const save = (): void => void this.save().catch((error: unknown) => showFailure(error, save));
-    if (this.status.state === 'saving') save();
+  /** Gives the function for leaving the screen, which sends the last changes. Failed ones were given up by then. */
+  open(): () => void {
+    this.isOpen = true;
+    return () => {
+      this.isOpen = false;
+      if (this.status.state === 'saving') this.saveAfter(0);
+      else clearTimeout(this.timer);
+    };
   }
 
   private saveAfter(delayMs: number): void {
@@ -52,6 +56,7 @@ export class DraftSaver {
 
   private recover(error: unknown): void {
     this.status.state = 'failed';
+    if (!this.isOpen) return showFailure(error, () => this.saveAfter(0));
     // It was submitted or deleted on another device.
     if (error instanceof ApiError && ['conflict', 'not_found'].includes(error.code)) void refresh(getApplication);
     else this.saveAfter(RETRY_MS);
@@ -78,7 +83,7 @@ export class DraftSaver {
 export function useAutosave(id: string): { saver: DraftSaver; saveState: SaveState } {
   const [saver] = useState(() => new DraftSaver(id));
   const saveState = useSnapshot(saver.status).state;
-  useEffect(() => () => saver.leave(), [saver]);
+  useEffect(() => saver.open(), [saver]);
   useEffect(() => (saveState === 'saving' ? warnBeforeClosing() : undefined), [saveState]);
   useLeaveGuard(saveState === 'failed');
   return { saver, saveState };

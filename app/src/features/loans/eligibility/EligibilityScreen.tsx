@@ -1,6 +1,6 @@
 import { getDeal, type Deal } from '@flipwright/core/api/deals';
 import { listProducts } from '@flipwright/core/api/loan-products';
-import { isOpen, type LoanProduct } from '@flipwright/core/loans';
+import { isOpen, profitWith, type LoanProduct } from '@flipwright/core/loans';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -68,6 +68,7 @@ function Quotes({ products, deal, questionnaire }: EligibilityProps & { question
           key={quote.product.id}
           quote={quote}
           scenario={scenario}
+          profit={deal && profitWith(quote, scenario, deal.worksheet.assumptions)}
           isChosen={quote.product.id === productId}
           onChoose={() => chooseProduct(quote.product.id)}
           onChangeAmount={form.field('loanAmount').onChange}

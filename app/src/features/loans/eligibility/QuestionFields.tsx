@@ -3,7 +3,7 @@ import { formatMoney } from '@flipwright/core/money';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useApiQuery } from '@/api/queries';
-import { Column, Disclosure, Select, STATE_OPTIONS, type Form } from '@/ui';
+import { Column, Disclosure, Select, STATE_OPTIONS, useIsWide, type Form } from '@/ui';
 import { ExperienceFields, LoanFields, ProjectFields } from '../fields';
 import type { Questions } from './use-questionnaire';
 
@@ -30,6 +30,7 @@ function summaryOf({ purchasePrice, rehabTotal, arv, loanAmount }: Questions): s
 
 export function QuestionFields({ form, deal }: { form: Form<Questions>; deal: Deal | undefined }): ReactNode {
   const { field } = form;
+  const isWide = useIsWide();
   const [isDealComplete] = useState(!!deal?.purchasePrice && !!deal.arv);
   const figures = (
     <>
@@ -43,7 +44,7 @@ export function QuestionFields({ form, deal }: { form: Form<Questions>; deal: De
       {!deal && <SavedDealPicker />}
       <ExperienceFields field={field} />
       {isDealComplete ? (
-        <Disclosure title="From your deal" detail={summaryOf(form.values)}>
+        <Disclosure startsOpen={isWide} title="Deal and loan amount" detail={summaryOf(form.values)}>
           {figures}
         </Disclosure>
       ) : (

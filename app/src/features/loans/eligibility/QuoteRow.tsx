@@ -4,7 +4,21 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Badge, Button, Column, Figure, Icon, Notice, Row, Rule, space, Tappable, Text, type ButtonProps } from '@/ui';
+import {
+  Badge,
+  Button,
+  Column,
+  Figure,
+  Icon,
+  Notice,
+  Row,
+  Rule,
+  space,
+  Tappable,
+  Text,
+  toneOfAmount,
+  type ButtonProps,
+} from '@/ui';
 import { CostLedger } from '../CostLedger';
 import { priceLine } from '../wording';
 
@@ -14,6 +28,8 @@ interface QuoteRowProps {
   isChosen: boolean;
   onChoose(): void;
   onChangeAmount(loanAmount: number): void;
+  /** What the flip would make with this loan, where a deal is attached. */
+  profit?: number;
   /** One more thing to do with this loan. */
   action?: ButtonProps;
 }
@@ -29,7 +45,15 @@ function Shortfalls({ quote, onChangeAmount }: Pick<QuoteRowProps, 'quote' | 'on
   return <Notice title={reason ?? undefined} message={`To qualify: ${changes}`} actions={actions} />;
 }
 
-export function QuoteRow({ quote, scenario, isChosen, onChoose, onChangeAmount, action }: QuoteRowProps): ReactNode {
+export function QuoteRow({
+  quote,
+  scenario,
+  isChosen,
+  onChoose,
+  onChangeAmount,
+  profit,
+  action,
+}: QuoteRowProps): ReactNode {
   const [showsLines, setShowsLines] = useState(false);
   const { product, eligibility } = quote;
   const { eligible, maxLoan, loanAmount, estCost, cashToClose, months, monthsFrom } = eligibility;
@@ -58,6 +82,12 @@ export function QuoteRow({ quote, scenario, isChosen, onChoose, onChangeAmount, 
         <Figure isSmall tone={tone} label="Cash to close" value={formatMoney(cashToClose)} align="right" />
       </Row>
       <Text variant="note">{`Costs are on ${formatMoney(loanAmount)} over ${period}. The maximum is ${eligibility.maxLoanBasis}.`}</Text>
+      {profit !== undefined && eligible && (
+        <Text
+          variant="label"
+          tone={toneOfAmount(profit)}
+        >{`Leaves a ${profit < 0 ? 'loss' : 'profit'} of ${formatMoney(Math.abs(profit))}`}</Text>
+      )}
       {months > product.termMonths && (
         <Text
           variant="note"

@@ -17,14 +17,16 @@ import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useApiMutation } from '@/api/mutations';
 import { newId } from '@/api/new-id';
-import { useUser } from '@/api/session';
+import { onSessionEnd, useUser } from '@/api/session';
 import { showToast, useForm, type Form } from '@/ui';
 import { showApplication } from '../use-applications';
 
 export type Questions = Pick<Answers, Exclude<keyof Scenario, 'buyClosingPct'>>;
 
-/** By account, for as long as the app is open: nobody wants to be asked again for every deal. */
-const lastCreditBands = new Map<string, CreditBand | null>();
+/** Kept while the app is open, as nobody wants to be asked again for every deal. */
+let lastCreditBand: CreditBand | null = null;
+const keepCreditBand = (band: CreditBand | null): void => void (lastCreditBand = band);
+onSessionEnd(() => keepCreditBand(null));
 
 const NO_DEAL = { purchasePrice: null, rehabTotal: null, arv: null, holdMonths: null, loanAmount: null };
 
@@ -44,13 +46,13 @@ export function useQuestionnaire(products: LoanProduct[], deal: Deal | undefined
   const worksheet = deal?.worksheet;
   const [initialValues] = useState<Questions>(() => ({
     flipsCompleted: user.flipsCompleted,
-    creditBand: lastCreditBands.get(user.id) ?? null,
+    creditBand: lastCreditBand,
     ...(worksheet ? figuresOfDeal(worksheet) : NO_DEAL),
     state: worksheet ? (homeOfDeal(worksheet).state ?? null) : (user.state as Questions['state']),
   }));
   const form = useForm({ schema: scenarioSchema, initialValues, onSubmit: () => undefined });
   const { values } = form;
-  useEffect(() => void lastCreditBands.set(user.id, values.creditBand), [user.id, values.creditBand]);
+  useEffect(() => keepCreditBand(values.creditBand), [values.creditBand]);
 
   const scenario = scenarioOf({ ...values, buyClosingPct: worksheet?.assumptions.buyClosingPct });
   const quotes = scenario ? quoteProducts(products, scenario) : [];

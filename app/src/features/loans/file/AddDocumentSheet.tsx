@@ -3,7 +3,6 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Image from 'lucide-react-native/icons/image';
 import { useState, type ReactNode } from 'react';
 import { useAction } from '@/api/mutations';
-import { useUser } from '@/api/session';
 import { pickFile } from '@/platform/files';
 import { pickPhoto } from '@/platform/pick-photo';
 import { Button, Choice, optionsOf, Sheet, Text } from '@/ui';
@@ -21,13 +20,12 @@ interface AddDocumentSheetProps {
 }
 
 export function AddDocumentSheet({ applicationId, kind: given, onClose }: AddDocumentSheetProps): ReactNode {
-  const userId = useUser().id;
   const [kind, setKind] = useState(given ?? 'other');
   // The sheet stays open behind the picker, as iOS would close the two together.
   const pick = useAction((source: keyof typeof PICKERS) => PICKERS[source](), {
     onSuccess(file) {
       if (!file || file === 'denied') return;
-      startUpload({ userId, applicationId, kind, file });
+      startUpload({ applicationId, kind, file });
       onClose();
     },
   });

@@ -2,26 +2,28 @@ import { listMessages, sendMessage } from '@flipwright/core/api/loans';
 import { MAX_MESSAGE_LENGTH } from '@flipwright/core/loans';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import type { ReactNode } from 'react';
-import { proxy, useSnapshot } from 'valtio';
+import { useSnapshot } from 'valtio';
+import { proxyMap } from 'valtio/utils';
 import { useIsOnline } from '@/api/connection';
 import { useApiMutation } from '@/api/mutations';
 import { newId } from '@/api/new-id';
-import { useUser } from '@/api/session';
+import { onSessionEnd } from '@/api/session';
 import { Button, Column, Row, TextField } from '@/ui';
 
-/** By account and application, so leaving the screen loses nothing. The id lets the same text be retried safely. */
-const unsent = proxy<Record<string, { body: string; messageId: string }>>({});
+/** By application, so leaving the screen loses nothing. The id lets the same text be retried safely. */
+const unsent = proxyMap<string, { body: string; messageId: string }>();
+onSessionEnd(() => unsent.clear());
 
 export function MessageComposer({ applicationId }: { applicationId: string }): ReactNode {
   const isOnline = useIsOnline();
-  const key = `${useUser().id} ${applicationId}`;
-  const draft = useSnapshot(unsent, { sync: true })[key];
+  const draft = useSnapshot(unsent, { sync: true }).get(applicationId);
+  const write = (body: string): void => void unsent.set(applicationId, { body, messageId: newId() });
   const send = useApiMutation(sendMessage, {
     refreshes: [listMessages],
     onSuccess(_message, { body }) {
       // Whatever was typed while the message travelled stays.
-      const typed = unsent[key]?.body ?? '';
-      if (typed.startsWith(body)) unsent[key] = { body: typed.slice(body.length).trimStart(), messageId: newId() };
+      const typed = unsent.get(applicationId)?.body ?? '';
+      if (typed.startsWith(body)) write(typed.slice(body.length).trimStart());
     },
   });
   return (
@@ -35,7 +37,7 @@ export function MessageComposer({ applicationId }: { applicationId: string }): R
           maxLength={MAX_MESSAGE_LENGTH}
           disabled={!isOnline}
           value={draft?.body ?? ''}
-          onChange={(body) => void (unsent[key] = { body, messageId: newId() })}
+          onChange={write}
         />
       </Column>
       <Button

@@ -5,14 +5,13 @@ import { proxy, ref, useSnapshot } from 'valtio';
 import { ApiError, call, errorMessage } from '@/api/client';
 import { newId } from '@/api/new-id';
 import { refresh } from '@/api/queries';
-import { useUser } from '@/api/session';
+import { onSessionEnd } from '@/api/session';
 import type { PickedFile } from '@/platform/contracts';
 import { showToast } from '@/ui';
 import { APPLICATION_VIEWS } from './use-messages';
 
 export interface Upload {
   documentId: string;
-  userId: string;
   applicationId: string;
   kind: DocumentKind;
   file: PickedFile;
@@ -25,14 +24,15 @@ export interface Upload {
 const uploads = proxy<Record<string, Upload>>({});
 
 export function useUploads(applicationId: string): Upload[] {
-  const userId = useUser().id;
   const all = Object.values(useSnapshot(uploads)) as Upload[];
-  return all.filter((upload) => upload.applicationId === applicationId && upload.userId === userId);
+  return all.filter((upload) => upload.applicationId === applicationId);
 }
 
 export function dropUpload(documentId: string): void {
   delete uploads[documentId];
 }
+
+onSessionEnd(() => Object.keys(uploads).forEach(dropUpload));
 
 export async function sendUpload(documentId: string): Promise<void> {
   const upload = uploads[documentId];
@@ -53,7 +53,7 @@ export async function sendUpload(documentId: string): Promise<void> {
   }
 }
 
-export function startUpload({ file, ...target }: Pick<Upload, 'userId' | 'applicationId' | 'kind' | 'file'>): void {
+export function startUpload({ file, ...target }: Pick<Upload, 'applicationId' | 'kind' | 'file'>): void {
   const documentId = newId();
   uploads[documentId] = { ...target, documentId, file: ref(file), share: 0, failure: null };
   void sendUpload(documentId);

@@ -1,11 +1,12 @@
 import { getDeclineNotice, getLetter, getValuationCopy } from '@flipwright/core/api/loans';
 import { formatDate } from '@flipwright/core/calendar';
 import { hasLetter, isApproved, STATUS_LABELS, type Application, type ApplicationStatus } from '@flipwright/core/loans';
+import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
 import { useDownload } from '@/api/mutations';
-import { Button, Column, Notice, Row, SampleBadge, Text, type ButtonProps } from '@/ui';
+import { Button, Column, Notice, Row, SampleBadge, space, Text, type ButtonProps } from '@/ui';
 import { letterName } from '../file/PaperList';
 
 const MEANINGS: Record<Exclude<ApplicationStatus, 'draft'>, string> = {
@@ -26,7 +27,7 @@ export function Standing({ application }: { application: Application }): ReactNo
     useDownload(getDeclineNotice),
     useDownload(getValuationCopy),
   ];
-  const { id, status, decline, isSample } = application;
+  const { id, kind, dealId, status, decline, isSample } = application;
   const [terms] = application.terms;
   const expiredOn = isApproved(status) && terms?.isExpired && formatDate(terms.validThrough);
   const download = ({ isPending, mutate }: typeof letter): Omit<ButtonProps, 'label'> => ({
@@ -35,8 +36,9 @@ export function Standing({ application }: { application: Application }): ReactNo
     busy: isPending,
     onPress: () => mutate({ id }),
   });
+  const checkLoans = (): void => router.push(dealId ? `/eligibility?dealId=${dealId}` : '/eligibility');
   return (
-    <Column>
+    <Column style={{ paddingTop: space.sm }}>
       <Column gap="xs">
         <Row wrap>
           <Text variant="title" aria-level={2} testID="application-status">
@@ -50,9 +52,13 @@ export function Standing({ application }: { application: Application }): ReactNo
         <Notice mood="caution" message={`Your terms ran out after ${expiredOn}. Message your expert for new ones.`} />
       )}
       {hasLetter(application) && <Button kind="primary" label={letterName(application)} {...download(letter)} />}
+      {kind === 'pre_approval' && isApproved(status) && (
+        <Button label="Offer accepted? Apply in full" onPress={checkLoans} />
+      )}
+      {status === 'withdrawn' && <Button label="Check eligibility again" onPress={checkLoans} />}
       {decline && (
         <>
-          <Notice title="Why it was declined" message={decline.reasons.join('\n')} />
+          <Notice title="Why it was declined" message={decline.reasons.map((reason) => `• ${reason}`).join('\n')} />
           <Row wrap>
             <Button grow kind="primary" label="Decline notice" {...download(notice)} />
             <Button grow label="Valuation" {...download(valuation)} />

@@ -17,7 +17,8 @@ const NEAR_END = 120;
 /** Follows new messages, unless the reader has scrolled back. */
 function Conversation({ application }: { application: Application }): ReactNode {
   const scroller = useRef<ScrollView>(null);
-  const [isAtEnd, lastOffset] = [useRef(true), useRef(0)];
+  const isAtEnd = useRef(true);
+  const lastOffset = useRef(0);
   const follow = (): void => void (isAtEnd.current && scroller.current?.scrollToEnd({ animated: false }));
   return (
     <ScrollView

@@ -52,7 +52,7 @@ export function TermsSection({ application }: { application: Application }): Rea
       {costs && answers.purchasePrice !== null && (
         <Disclosure
           title="Cash to close"
-          detail={`and about ${formatMoney(costs.estCost)} in loan costs`}
+          detail={`The loan costs ${formatMoney(costs.estCost)} over ${formatCount(costs.months, 'month')}`}
           trailing={<Text>{formatMoney(costs.cashToClose)}</Text>}
         >
           <CostLedger costs={costs} purchasePrice={answers.purchasePrice} />
