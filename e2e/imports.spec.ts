@@ -1,17 +1,9 @@
-import { fileURLToPath } from 'node:url';
 import type { Page } from '@playwright/test';
+import { button } from './support/analyzer';
 import { checkScreen, expect, test } from './support/fixtures';
+import { chooseFile, FIXTURES } from './support/imports';
 
-const fixturePath = (name: string) =>
-  fileURLToPath(new URL(`../server/src/imports/tests/fixtures/${name}`, import.meta.url));
-const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
-
-async function chooseFile(page: Page, file: string | { name: string; mimeType: string; buffer: Buffer }) {
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, 'Choose a file');
-  await (await chooser).setFiles(file);
-}
-
+const press = (page: Page, name: string | RegExp) => button(page, name).click();
 const csv = (name: string, text: string) => ({ name, mimeType: 'text/csv', buffer: Buffer.from(text) });
 
 test('a member previews, imports and removes a Redfin download', async ({ server, openAs }) => {
@@ -22,7 +14,7 @@ test('a member previews, imports and removes a Redfin download', async ({ server
   await expect(page.getByText('Where to get one')).toBeVisible();
   await checkScreen(page, 'import-choose');
 
-  await chooseFile(page, fixturePath('redfin-sold.csv'));
+  await chooseFile(page, `${FIXTURES}/redfin-sold.csv`);
   await press(page, /^Why rows are skipped/);
   await expect(page.getByText('Not a home: 5 or more units')).toBeVisible();
   await expect(page.getByText('Feb 9, 2026 – May 21, 2026')).toBeVisible();
