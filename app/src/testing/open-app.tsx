@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import type { Session } from '@flipwright/core/api/auth';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { connection } from '@/api/connection';
@@ -42,6 +42,16 @@ export async function layOutLists() {
     expect(found).not.toHaveLength(0);
     return found;
   });
-  for (const list of lists)
-    fireEvent(list, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 4000 } } });
+  const layOut = (node: (typeof lists)[number], height: number) =>
+    act(() => node.props.onLayout({ nativeEvent: { layout: { x: 0, y: 0, width: 390, height } } }));
+  for (const list of lists) layOut(list, 4000);
+  // Its rows take no taps until they have been measured too.
+  await waitFor(() => {
+    for (const list of lists)
+      for (const row of list.findAll((node) => String(node.type) === 'View' && node.props.onLayout)) layOut(row, 90);
+    expect(
+      lists.flatMap((list) => list.findAll(({ props }) => props.pointerEvents === 'none' && props.style?.opacity === 0))
+        .length,
+    ).toBe(0);
+  });
 }
