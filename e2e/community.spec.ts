@@ -56,7 +56,7 @@ test('two members and an admin post, reply, report, block and remove', async ({ 
   await press(author, 'Report');
   await author.getByRole('radio', { name: 'A scam or false claims' }).click();
   await press(author, 'Send report');
-  await see(author, 'Reported.');
+  await expect(author.getByRole('dialog')).toHaveCount(0);
   await press(author, 'Block');
   await press(author, 'Block');
   await see(author, 'No replies yet');

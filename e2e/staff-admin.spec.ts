@@ -79,8 +79,8 @@ test.describe('with a relay that is down', () => {
       Name: 'Bridge 12',
       Rate: '10.5',
       Points: '2',
-      'Most of cost': '85',
-      'Most of ARV': '70',
+      'Max loan to cost': '85',
+      'Max loan to ARV': '70',
       'Minimum loan': '100k',
       'Maximum loan': '50k',
     };

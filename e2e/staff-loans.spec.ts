@@ -21,7 +21,9 @@ test('a loan goes from a saved deal to funded, with the member and the expert in
   const expert = await server.addUser({ role: 'expert', name: 'Dana Whitlock' });
   await addProduct(await server.addUser({ role: 'admin' }));
   const deal = await saveInventedDeal(member, { excludedCompIds: ['invented-comp-0'], arvOverride: 345_000 });
-  const phone = await openAs(member, `/eligibility?dealId=${deal.id}`);
+  const phone = await openAs(member);
+  await phone.getByText(deal.label).click();
+  await press(phone, 'Finance this deal');
   const status = phone.getByTestId('application-status');
   await applyThroughScreens(phone);
 
@@ -84,6 +86,7 @@ test('a loan goes from a saved deal to funded, with the member and the expert in
   await checkScreen(desk, 'staff-overview');
   await press(desk, 'Mark funded');
   await expect(desk.getByText('Still outstanding')).toBeVisible();
+  await desk.getByRole('checkbox', { name: 'The money has gone out' }).click();
   await press(desk, 'Mark funded');
   await expect(heading(desk)).toContainText('Funded');
   await expect(desk.getByText('The queue is clear')).toBeVisible();
@@ -128,6 +131,7 @@ test('an expert works through a long queue by keyboard, and declines with specif
   await expectOpen('R2');
   for (let step = 0; step < 58; step++) {
     const before = page.url();
+    await expect(page.getByLabel('Next application', { exact: true })).toBeEnabled();
     await page.keyboard.press('j');
     await expect.poll(() => page.url(), { intervals: [10] }).not.toBe(before);
   }
@@ -157,7 +161,7 @@ test('on a phone, an admin finds an unread file, reassigns it and sees that in t
   await press(page, /Ana Reyes/);
   await press(page, 'Reassign');
   await press(page, /Lee Marsh/);
-  await expect(page.getByText('Assigned to Lee Marsh.')).toBeVisible();
+  await expect(page.getByRole('list', { name: 'Timeline' })).toContainText('Lee Marsh');
   expect((await member.call(getApplication, { id })).expertName).toBe('Lee Marsh');
 
   await press(page, 'Audit log');

@@ -79,8 +79,8 @@ export function ProductSheet({ product, onClose }: { product?: LoanProduct; onCl
       </Section>
       <Section title="Loan size">
         <Columns>
-          <NumberField label="Most of cost" suffix="%" hint="Purchase plus rehab" {...form.field('maxLtcPct')} />
-          <NumberField label="Most of ARV" suffix="%" {...form.field('maxArvPct')} />
+          <NumberField label="Max loan to cost" suffix="%" hint="Purchase plus rehab" {...form.field('maxLtcPct')} />
+          <NumberField label="Max loan to ARV" suffix="%" {...form.field('maxArvPct')} />
         </Columns>
         <Columns>
           <NumberField label="Minimum loan" kind="money" blankMeans={0} {...form.field('minLoan')} />

@@ -60,7 +60,7 @@ export function QueueFilters({ queue, onSearch }: { queue: Queue; onSearch(): vo
             ref={search}
             label="Search applications"
             hidesLabel
-            placeholder="Name, address or reference"
+            placeholder="Name, address or ref."
             icon={Search}
             maxLength={200}
             autoCorrect={false}

@@ -24,7 +24,7 @@ const MOVES: Partial<Record<ApplicationStatus, { verb: string; effect: string }>
   in_review: { verb: 'Return to review', effect: 'The borrower is told, and can no longer download the letter.' },
   pre_approved: { verb: 'Pre-approve', effect: APPROVAL_EFFECT },
   conditionally_approved: { verb: 'Approve with conditions', effect: APPROVAL_EFFECT },
-  funded: { verb: 'Mark funded', effect: 'This is final. Do it once the money has gone out.' },
+  funded: { verb: 'Mark funded', effect: 'This is final, and the borrower is told.' },
   declined: { verb: 'Decline', effect: 'This is final. The borrower gets a notice with these reasons, word for word.' },
 };
 
@@ -74,6 +74,8 @@ export function StatusSheet({
 }: FileSheetProps & { suggested: ApplicationStatus | null }): ReactNode {
   // The status that the choice was made from, so that the server refuses it if the file has since moved on.
   const [from] = useState(file.status);
+  // Funding cannot be undone, so a double tap must not be enough for it.
+  const [isPaidOut, setIsPaidOut] = useState(false);
   const hasNoLender = useApiQuery(getLender, {}).data?.lender === null;
   const form = useForm({
     schema: moveSchema,
@@ -98,11 +100,11 @@ export function StatusSheet({
       form={{ ...form, dirty: ticked.length > 0 || ownReason !== '' }}
       submitLabel={move?.verb ?? 'Change status'}
       isDestructive={status === 'declined'}
-      cannotSubmit={!!obstacle}
+      cannotSubmit={!!obstacle || (status === 'funded' && !isPaidOut)}
       onClose={onClose}
     >
       <Choice
-        label={`From ${STATUS_LABELS[from].toLowerCase()} to`}
+        label="New status"
         options={staffMovesFrom(from).map((value) => ({ value, label: STATUS_LABELS[value] }))}
         hint={move?.effect}
         {...form.field('status')}
@@ -113,6 +115,9 @@ export function StatusSheet({
         status === 'declined' && <DeclineReasons form={form} />
       )}
       {outstanding.length > 0 && <Notice mood="caution" title="Still outstanding" message={outstanding.join('\n')} />}
+      {status === 'funded' && !obstacle && (
+        <Checkbox label="The money has gone out" value={isPaidOut} onChange={setIsPaidOut} />
+      )}
     </FormSheet>
   );
 }

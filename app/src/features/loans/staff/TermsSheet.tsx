@@ -25,10 +25,12 @@ const OUTCOMES = {
   unchanged: 'Keep in review',
 };
 type Outcome = keyof typeof OUTCOMES;
-const schema = termsInputSchema.extend({ outcome: z.enum(Object.keys(OUTCOMES) as Outcome[]) });
+const schema = termsInputSchema.extend({
+  outcome: z.enum(Object.keys(OUTCOMES) as Outcome[], 'Choose what happens next.'),
+});
 
 type Figures = Record<Exclude<keyof TermsInput, 'productId' | 'note'>, number | null>;
-type Values = Figures & Pick<TermsInput, 'productId' | 'note'> & { outcome: Outcome };
+type Values = Figures & Pick<TermsInput, 'productId' | 'note'> & { outcome: Outcome | null };
 
 function pricingOf({
   id,
@@ -43,7 +45,7 @@ function pricingOf({
 /** The latest terms, or else the pricing that the borrower saw on the day of submitting. */
 function startingValues({ terms: [latest], pricing, loanAmount, status }: LoanFile): Values {
   const blank = { productId: null, ratePct: null, points: 0, fees: 0, termMonths: null, loanAmount, note: '' };
-  const outcome = status === 'in_review' ? 'pre_approved' : 'unchanged';
+  const outcome = status === 'in_review' ? null : 'unchanged';
   return { ...blank, ...(latest ?? (pricing && pricingOf(pricing.product))), outcome };
 }
 
@@ -80,6 +82,9 @@ export function TermsSheet({ file, onClose }: FileSheetProps): ReactNode {
 
   return (
     <FormSheet title={`Terms for ${file.borrowerName}`} form={form} submitLabel="Issue terms" onClose={onClose}>
+      {form.initialValues.outcome === null && (
+        <Choice label="Decision" options={optionsOf(OUTCOMES)} {...form.field('outcome')} />
+      )}
       <Select
         label="Product"
         options={[...options, { value: '', label: 'Custom terms' }]}
@@ -114,7 +119,6 @@ export function TermsSheet({ file, onClose }: FileSheetProps): ReactNode {
         hint="It is not printed on the letter."
         {...form.field('note')}
       />
-      {file.status === 'in_review' && <Choice label="Then" options={optionsOf(OUTCOMES)} {...form.field('outcome')} />}
       <Text variant="note">{`Terms are valid for ${TERMS_VALID_DAYS} days. They are never edited: a change is a new version.`}</Text>
     </FormSheet>
   );

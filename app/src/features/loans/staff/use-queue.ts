@@ -9,6 +9,7 @@ import { useDebounced } from '@/ui';
 import { useLiveInterval } from '../polling';
 
 const POLL_MS = 10_000;
+const READ_AHEAD = 10;
 const SEARCH_DELAY_MS = 150;
 export const DEFAULT_FILTER = queueFilterSchema.parse({});
 
@@ -40,11 +41,10 @@ export function useQueue(startingFilter: unknown, openId: string | undefined): Q
   const next = index >= 0 ? applications[index + 1] : (applications[place] ?? applications.at(-1));
   const nextId = next?.id;
 
-  const { hasNextPage, fetchNextPage } = query;
-  useEffect(() => {
-    if (nextId) void queryClient.prefetchQuery(apiQuery(getLoanFile, { id: nextId }));
-    else if (hasNextPage) void fetchNextPage();
-  }, [nextId, hasNextPage, fetchNextPage]);
+  useEffect(() => void (nextId && queryClient.prefetchQuery(apiQuery(getLoanFile, { id: nextId }))), [nextId]);
+  const { fetchNextPage } = query;
+  const needsPage = query.hasNextPage && place + READ_AHEAD >= applications.length;
+  useEffect(() => void (needsPage && fetchNextPage()), [needsPage, fetchNextPage]);
 
   function changeFilter(changes: Partial<QueueFilter>): void {
     setFilter({ ...filter, ...changes });

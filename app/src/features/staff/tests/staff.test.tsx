@@ -1,6 +1,6 @@
 import { createPost, getThread, saveMembership } from '@flipwright/core/api/community';
 import { getApplication, startApplication, submitApplication } from '@flipwright/core/api/loans';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { backend } from '@/testing/backend';
 import { layOutLists, openAs, tap, type } from '@/testing/open-app';
 
@@ -23,9 +23,10 @@ test('an expert opens a file from the queue and pre-approves it', async () => {
   await tap(/Ana Reyes/);
   expect(await screen.findByTestId('Loan to ARV')).toHaveTextContent('67.5%');
   await tap('Issue terms');
+  await tap('Pre-approve', 'radio');
   await type('Rate', '11');
   await type('Term', '12');
-  await tap('Issue terms');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Issue terms' }).at(-1)!);
 
   expect(await screen.findByText('11% for 12 months')).toBeOnTheScreen();
   expect((await backend.callAs(member, getApplication, { id: 'file' })).status).toBe('pre_approved');
