@@ -3,9 +3,9 @@ import { getBuyBox, listLeads } from '@flipwright/core/api/leads';
 import { runLeadsHere, saveTownBox, seedTown } from '@flipwright/server/testing/leads';
 import { daysAgo, listedHome, milesNorth, neighbors, seedMarket, TOWN } from '@flipwright/server/testing/market';
 import type { Page } from '@playwright/test';
+import { button, expectFigures, field } from './support/analyzer';
 import { checkScreen, expect, test } from './support/fixtures';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 const cards = (page: Page) => page.getByRole('article');
 
 test('acceptance check 1: Empty app', async ({ server, openAs }) => {
@@ -24,8 +24,8 @@ test('acceptance check 7: Lead job', async ({ server, openAs }) => {
   await button(page, 'Save buy box').click();
   await expect(page.getByText('Enter a ZIP code, or pick a point and a radius.')).toBeVisible();
   await page.getByLabel('ZIP codes').fill(TOWN.zip);
-  await page.getByRole('textbox', { name: 'Minimum ROI' }).fill('15');
-  await page.getByRole('textbox', { name: 'Maximum rehab' }).fill('40k');
+  await field(page, 'Minimum ROI').fill('15');
+  await field(page, 'Maximum rehab').fill('40k');
   await expect(page.getByText('leaves out homes over 1,600 sqft')).toBeVisible();
   await expect(page.getByText('2 leads · 1 worth an offer')).toBeVisible();
   await expect(page.getByText('Minimum ROI removes the most: 2 of 4')).toBeVisible();
@@ -87,7 +87,7 @@ test('a member sorts, maps, saves and exports leads, opens an offer in the analy
   await expect(cards(page)).toHaveText([/3 Near Miss St.*\$188,869.*\+\$34,522/]);
   await checkScreen(page, 'leads-offers');
   await button(page, /^Open Analyzer, 3 Near/).click();
-  await expect(page.getByTestId('profit').filter({ visible: true })).toContainText('$34,522');
+  await expectFigures(page, { arv: '$300,000', profit: '$34,522', roi: '15.0%' });
 
   await page.route('**/api/**', (request) => request.abort());
   await page.goto('/leads');
@@ -102,7 +102,7 @@ test('a radius is placed by a search and moved by a tap on the map', async ({ se
   const member = await server.addUser();
   const page = await openAs(member, '/buy-box');
   await page.getByRole('checkbox', { name: 'Search within a radius' }).click();
-  await page.getByRole('textbox', { name: 'Center' }).fill('1 bargain');
+  await field(page, 'Center').fill('1 bargain');
   await button(page, /^1 Bargain St/).click();
   await expect(page.getByText('of 4 listings')).toBeVisible();
   await checkScreen(page, 'buy-box-radius');

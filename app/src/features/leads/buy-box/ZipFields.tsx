@@ -34,7 +34,10 @@ export function ZipFields({ form, suggestions }: { form: Form<BuyBox>; suggestio
       {suggestions.length > 0 && (
         <MultiChoice
           label={`With open listings: ${places.filter(Boolean).slice(0, 3).join(', ')}`.replace(/: $/, '')}
-          options={suggestions.map(({ zip }) => ({ value: zip, label: zip }))}
+          options={suggestions
+            .map(({ zip }) => zip)
+            .sort()
+            .map((zip) => ({ value: zip, label: zip }))}
           value={zips}
           onChange={(chosen) => {
             setTyped(null);

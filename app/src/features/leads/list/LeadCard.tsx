@@ -123,7 +123,7 @@ export const LeadCard = memo(function LeadCard({ lead, box, today }: LeadCardPro
           {describeSecondOpinion(lead)}
         </Text>
         <Text variant="note">
-          {describeBasis(lead.kind, box)}. {formatCount(home.compCount, 'comp')}. Last seen{' '}
+          {describeBasis(lead.kind, box)}. {formatCount(home.compCount, 'comp').replace(' ', '\u00a0')}. Last seen{' '}
           {formatDate(home.listing.lastSeenOn)}.
         </Text>
       </Column>

@@ -12,6 +12,8 @@ import { LeadCard } from './LeadCard';
 /** More labels than this cover each other, so the rest are dots. */
 const LABELED_PINS = 20;
 const MAX_PINS = 300;
+/** The bars and one card, which stays in view under the map. */
+const HEIGHT_OF_THE_REST = 560;
 
 function pinOf(lead: Lead, rank: number): MapPin[] {
   const { home, secondOpinion } = lead;
@@ -42,7 +44,7 @@ export function LeadMap({ leads, total, box, today }: LeadMapProps): ReactNode {
   const [focus] = useState(() => focusOn(pins));
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selected = leads.find((lead) => lead.propertyId === selectedId) ?? leads[0];
-  const height = Math.max(220, Math.round(useWindowDimensions().height * 0.42));
+  const height = Math.max(220, useWindowDimensions().height - HEIGHT_OF_THE_REST);
   return (
     <ScrollView contentContainerStyle={{ paddingHorizontal: space.lg, paddingBottom: space.xl }}>
       <PinMap
