@@ -40,10 +40,10 @@ test('an investor weighs the second opinion, plans a bath, and uses it as the AR
     .first()
     .click();
   await expect(page.getByText(/^Bought for \$[\d,]+ on .*, resold for \$[\d,]+$/).first()).toBeVisible();
-  await expect(page.getByText('Adjusted to this home')).toBeVisible();
+  await expect(page.getByText('Adjusted to this home', { exact: true })).toBeVisible();
   await button(/How wrong it has been here/).click();
   await expect(page.getByText('Comp ARV, median error').first()).toBeVisible();
-  await page.getByText('Adjusted to this home').scrollIntoViewIfNeeded();
+  await page.getByText('Adjusted to this home', { exact: true }).scrollIntoViewIfNeeded();
   await checkScreen(page, 'second-opinion-detail');
 });
 

@@ -1,4 +1,4 @@
-import { cellBounds, cellOf, hasPoint } from '@flipwright/core/geo';
+import { hasPoint, type Bounds, type MaybePoint, type Point } from '@flipwright/core/geo';
 import type { HomeValues, ValuedHome } from '@flipwright/core/valuation';
 import { marketAt, valueHome } from '@flipwright/core/valuation/model';
 import { LRUCache } from 'lru-cache';
@@ -10,13 +10,30 @@ import { findOrFitModel } from './models';
 import type { StoredModel } from './schema';
 import { loadAppraiser, nearestAppraiser, type MarketAppraiser } from './surroundings';
 
-const MOST_SALES_HELD = 150_000;
+const MOST_SALES_HELD = 200_000;
+
+/** About 8 miles a side. Each block's margin is loaded again by its neighbors, so small ones would cost more. */
+const BLOCKS_PER_DEGREE = 8;
+
+function blockAround({ lat, lng }: Point): Bounds {
+  const [south = 0, west = 0] = [lat, lng].map(
+    (degrees) => Math.floor(degrees * BLOCKS_PER_DEGREE) / BLOCKS_PER_DEGREE,
+  );
+  return { south, west, north: south + 1 / BLOCKS_PER_DEGREE, east: west + 1 / BLOCKS_PER_DEGREE };
+}
+
+/** A number that the homes of one block share. */
+export function blockOf(home: MaybePoint): number {
+  if (!hasPoint(home)) return 0;
+  const { south, west } = blockAround(home);
+  return south * 360 * BLOCKS_PER_DEGREE + west;
+}
 
 export type Valuer = (home: ValuedHome) => Promise<HomeValues | null>;
 
 /**
- * The values of `estimateHome`, for many homes. It keeps the sales around each grid cell, so homes go fastest in
- * order of `cellOf`. It fits a missing model, so it is for worker threads and commands.
+ * The values of `estimateHome`, for many homes. It keeps the sales around each block, so homes go fastest in
+ * order of `blockOf`. It fits a missing model, so it is for worker threads and commands.
  */
 export function openValuer(services: Services, userId: string | null): Valuer {
   let visible: VisibleDataset[] | undefined;
@@ -36,10 +53,9 @@ export function openValuer(services: Services, userId: string | null): Valuer {
     const model = models.get(market.key)?.model;
     if (!model) return null;
 
-    const cell = cellOf(home);
-    const appraiser = await nearestAppraiser(home, async (miles) => {
-      const key = [scope.key, scope.asOf, market.key, cell, miles].join();
-      const loaded = appraisers.get(key) ?? (await loadAppraiser(services, scope, model, cellBounds(cell), miles));
+    const appraiser = await nearestAppraiser(home, blockAround(home), async (bounds) => {
+      const key = JSON.stringify([scope.key, scope.asOf, market.key, bounds]);
+      const loaded = appraisers.get(key) ?? (await loadAppraiser(services, scope, model, bounds));
       appraisers.set(key, loaded);
       return loaded;
     });

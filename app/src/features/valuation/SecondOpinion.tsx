@@ -1,15 +1,9 @@
 import { allComps, type Worksheet } from '@flipwright/core/deals';
 import { arvFromComps, includedComps } from '@flipwright/core/comps';
 import { MAX_PRICE } from '@flipwright/core/money';
-import {
-  comparisonLine,
-  NO_ESTIMATE_MESSAGES,
-  placeInRange,
-  type Estimate,
-  type Plan,
-} from '@flipwright/core/valuation';
+import { comparisonLine, NO_ESTIMATE_MESSAGES, placeInRange, type Estimate } from '@flipwright/core/valuation';
 import Check from 'lucide-react-native/icons/check';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { errorMessage } from '@/api/client';
 import { useIsOnline } from '@/api/connection';
 import type { WorksheetProps } from '@/features/deals/tools/worksheet-props';
@@ -73,7 +67,7 @@ function Verdict({
 
 function Opinion({ worksheet, onChange }: WorksheetProps): ReactNode {
   const { subject } = worksheet;
-  const [plan, setPlan] = useState<Plan | null>(null);
+  const plan = worksheet.plan ?? null;
   const settledPlan = useDebounced(plan, TYPING_PAUSE_MS);
   const { data, error, isPlaceholderData, refetch } = useOpinion(subject, settledPlan ?? undefined);
   const isOnline = useIsOnline();
@@ -91,7 +85,9 @@ function Opinion({ worksheet, onChange }: WorksheetProps): ReactNode {
         />
       )}
       <Column gap="none">
-        {(estimate || plan) && <PlanFields present={subject} plan={plan} estimate={estimate} onChange={setPlan} />}
+        {(estimate || plan) && (
+          <PlanFields present={subject} plan={plan} estimate={estimate} onChange={(next) => onChange({ plan: next })} />
+        )}
         {estimate && <EstimateDetails subject={subject} estimate={estimate} />}
       </Column>
     </>

@@ -9,7 +9,6 @@ import { expectedLogPrice, levelAt, setResidual, type Regression } from './regre
 import { observe, traitsOf, type Observation, type PlacedHome, type Traits } from './traits';
 
 const NEIGHBORS = 50;
-const DOUBT_ROUNDS = 2;
 const FEWEST_SIMILAR_SALES = 3;
 
 /** What was learned of a market's prices. It is plain JSON, and holds no sale. */
@@ -92,7 +91,7 @@ export class Appraiser<Model extends PriceModel = PriceModel> {
   private krigingFor(home: Traits, candidates: readonly Observation[]): Kriging {
     const sales = mostAlike(this.kernel, home, candidates, NEIGHBORS);
     for (const sale of sales) setResidual(this.model.regression, sale);
-    return new Kriging(this.kernel, sales, DOUBT_ROUNDS);
+    return new Kriging(this.kernel, sales);
   }
 
   private guess(kriging: Kriging, home: Traits): Guess {

@@ -6,8 +6,9 @@ import { compareSales, type Observation, type Traits } from './traits';
 /** How many sales' worth of belief the market's usual scatter has, against that of the sales at hand. */
 const USUAL_SCATTER_SALES = 20;
 
+const DOUBT_ROUNDS = 2;
 /** In standard deviations. */
-const WILD_MISS = 2;
+const WILD_MISS = 3.5;
 
 export function mostAlike(kernel: Kernel, home: Traits, sales: readonly Observation[], count: number): Observation[] {
   const likeness = new Float64Array(sales.length);
@@ -36,7 +37,7 @@ export class Kriging {
   constructor(
     private readonly kernel: Kernel,
     readonly sales: readonly Observation[],
-    doubtRounds: number,
+    doubtRounds = DOUBT_ROUNDS,
   ) {
     const matrix = new Float64Array(rowStart(sales.length));
     sales.forEach((sale, i) => {

@@ -8,7 +8,7 @@ import type { Observation } from './traits';
 const MOST_LESSONS = 1200;
 const LESSONS_PER_STEP = 30;
 const NEIGHBORS = 25;
-const FIRST_STEP = 0.2;
+const FIRST_STEP = 0.08;
 const TAIL_DEGREES = 3;
 
 /** Student's t loss, with its slopes. */
@@ -22,13 +22,12 @@ export function lossOf(miss: number, variance: number): { loss: number; byMiss: 
   };
 }
 
-/** Adds the slopes of one sale's loss, when it is predicted from the sales before it. */
-export function addLossSlopes(slopes: Float64Array, kernel: Kernel, sale: Observation, earlier: Observation[]): void {
-  const kriging = new Kriging(kernel, earlier, 0);
+/** Adds the slopes of one sale's loss, when it is predicted from the sales before it. Doubts are held fixed. */
+export function addLossSlopes(slopes: Float64Array, kernel: Kernel, sale: Observation, kriging: Kriging): void {
   const { residual, variance, weights } = kriging.predict(sale);
   const { byMiss, byVariance } = lossOf(sale.residual - residual, variance);
   // The miss is contrast·residuals and its variance is contrast·C·contrast, with C the covariance of all these homes.
-  const homes = [...earlier, sale];
+  const homes = [...kriging.sales, sale];
   const contrast = [...weights.map((weight) => -weight), 1];
   const pulls = [...kriging.pulls, 0];
   homes.forEach((home, i) => {
@@ -55,7 +54,7 @@ export function learnKernel(sales: readonly Observation[], regression: Regressio
       const earlier = salesAround(sale).sales.filter((other) => other.day < sale.day);
       const neighbors = mostAlike(kernel, sale, earlier, NEIGHBORS);
       for (const each of [sale, ...neighbors]) setResidual(regression, each);
-      addLossSlopes(slopes, kernel, sale, neighbors);
+      addLossSlopes(slopes, kernel, sale, new Kriging(kernel, neighbors));
     }
     means = means.map((mean, i) => 0.8 * mean + 0.2 * slopes[i]!);
     squares = squares.map((square, i) => 0.98 * square + 0.02 * slopes[i]! ** 2);

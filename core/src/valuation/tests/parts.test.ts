@@ -32,7 +32,7 @@ test('the slopes that the kernel learns by agree with finite differences', () =>
   const [sale, earlier] = [sales.at(-1)!, sales.slice(0, -1)];
   const kernel = startingKernel(0.01);
   const slopes = kernel.map(() => 0);
-  addLossSlopes(slopes, kernel, sale, earlier);
+  addLossSlopes(slopes, kernel, sale, new Kriging(kernel, earlier, 0));
   kernel.forEach((_, index) => {
     const [less, more] = [-1e-5, 1e-5].map((step) => {
       const nudged = kernel.map((value, i) => (i === index ? value * Math.exp(step) : value));
