@@ -2,6 +2,7 @@ import * as api from '@flipwright/core/api/properties';
 import { found } from '../infra/errors';
 import type { Feature } from '../infra/feature';
 import { route } from '../infra/http/route';
+import { listDatasets } from './datasets';
 import { readProperty } from './read-property';
 import { discardDatasetsOf } from './remove-dataset';
 import { buildSampleJob, ensureSampleMarket, refreshSampleJob } from './sample/ensure';
@@ -24,4 +25,7 @@ export const propertiesFeature: Feature = {
   jobs: [sweepDatasetsJob, emptyDatasetsJob, refreshSampleJob, buildSampleJob],
   on: { accountDeleting: (services, tx, { userId }) => discardDatasetsOf(services, tx, userId) },
   prepare: ensureSampleMarket,
+  exportData: async (services, userId) => ({
+    datasets: (await listDatasets(services, userId)).filter((dataset) => dataset.isPrivate),
+  }),
 };

@@ -145,3 +145,11 @@ test('a large dataset is deleted by a worker', async () => {
   await server.runJobs();
   expect(await server.services.db.read.$count(schema.homeRecords)).toBe(3);
 });
+
+test("a member's data download lists their own datasets only", async () => {
+  const server = await startTestServer(ALONE);
+  const ownerId = (await server.addUser()).user.id;
+  await seedMarket(server, neighbors(1));
+  const { dataset } = await seedMarket(server, neighbors(1), { ownerId });
+  expect(await propertiesFeature.exportData?.(server.services, ownerId)).toEqual({ datasets: [dataset] });
+});
