@@ -22,6 +22,7 @@ import { asOwner } from './access';
 import { assignNew } from './assign';
 import { answerColumns } from './drafts';
 import { requestEstimate } from './estimate-job';
+import { transactInTurn } from './in-turn';
 import { receiptNotice, tell } from './mail';
 import { findProduct } from './products';
 import { readApplication } from './read';
@@ -88,7 +89,7 @@ export function submitApplication(
   context: UserContext,
   { id, answers }: ParsedInputOf<typeof api.submitApplication>,
 ): Promise<Application> {
-  return context.db.transaction(async (tx) => {
+  return transactInTurn(context.db, async (tx) => {
     const row = await asOwner(tx, context.user, id);
     const submitted = row.status === 'draft' ? await submitDraft(context, tx, row, answers) : row;
     return readApplication(context, tx, submitted, 'borrower');
