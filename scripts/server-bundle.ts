@@ -1,5 +1,7 @@
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
 import { build, type BuildOptions } from 'esbuild';
-import serverPackage from '../server/package.json';
+import { dependencies } from '../package.json';
 import { buildIfStale, ROOT } from './stale';
 
 export const SERVER_BUNDLE: BuildOptions = {
@@ -11,13 +13,20 @@ export const SERVER_BUNDLE: BuildOptions = {
   platform: 'node',
   format: 'esm',
   target: 'node20',
-  external: Object.keys(serverPackage.dependencies).filter((name) => name !== '@flipwright/core'),
+  // What the installed package depends on has native code or data files. The rest starts faster bundled.
+  external: Object.keys(dependencies),
+  banner: {
+    js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+  },
   logLevel: 'warning',
 };
 
 export function buildServer(): Promise<void> {
   const sources = ['core/src', 'server/src', 'scripts/server-bundle.ts', 'package-lock.json'];
-  return buildIfStale('server/dist', sources, async () => void (await build(SERVER_BUNDLE)));
+  return buildIfStale('server/dist', sources, async () => {
+    await rm(join(ROOT, 'server/dist'), { recursive: true, force: true });
+    await build(SERVER_BUNDLE);
+  });
 }
 
 // Vitest calls this before the tests, whose worker threads run the bundle.

@@ -13,6 +13,7 @@ const SOURCES = [
   'app/assets',
   'app/app.config.ts',
   'app/metro.config.js',
+  'app/babel.config.js',
   'scripts/web-build.ts',
   'package-lock.json',
 ];

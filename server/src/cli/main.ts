@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { Command, Option } from 'commander';
 import { FEATURES } from '../features';
 import { asAppError, rootCause } from '../infra/errors';
