@@ -2,10 +2,10 @@ import type { ExpoConfig } from 'expo/config';
 import { withDangerousMod, type ConfigPlugin } from 'expo/config-plugins';
 import firebaseFiles from './firebase-files';
 
-const { APP_VARIANT, PHONE_APP_ID, ANDROID_MAPS_KEY, EAS_PROJECT_ID, EXPO_PUBLIC_SERVER_URL = '' } = process.env;
-const isDevelopment = APP_VARIANT === 'development';
-const appId = (PHONE_APP_ID || 'com.flipwright.app') + (isDevelopment ? '.dev' : '');
-const serverHost = /^https:\/\/([^/:]+)/.exec(EXPO_PUBLIC_SERVER_URL)?.[1];
+const isDevelopment = process.env.APP_VARIANT === 'development';
+const appId = (process.env.PHONE_APP_ID || 'com.flipwright.app') + (isDevelopment ? '.dev' : '');
+const serverHost = /^https:\/\/([^/:]+)/.exec(process.env.EXPO_PUBLIC_SERVER_URL ?? '')?.[1];
+const mapsKey = process.env.ANDROID_MAPS_KEY;
 const hasFirebase = { android: Boolean(firebaseFiles.android), ios: Boolean(firebaseFiles.ios) };
 const [NAVY, PAPER, DARK_PAPER] = ['#1F3A78', '#FAF7F0', '#12161F'];
 
@@ -17,7 +17,9 @@ const withHttpsOnly: ConfigPlugin = (config) =>
         platform,
         (mod) => {
           if (serverHost) return mod;
-          throw new Error('A release build needs an https:// address in EXPO_PUBLIC_SERVER_URL. For plain http, set APP_VARIANT=development.');
+          throw new Error(
+            'A release build needs an https:// address in EXPO_PUBLIC_SERVER_URL. For plain http, set APP_VARIANT=development.',
+          );
         },
       ]),
     config,
@@ -43,11 +45,24 @@ const config: ExpoConfig = {
   android: {
     package: appId,
     googleServicesFile: firebaseFiles.android,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', monochromeImage: './assets/adaptive-icon.png', backgroundColor: NAVY },
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: NAVY,
+    },
     // The offline copies of deals stay on the phone.
     allowBackup: false,
     blockedPermissions: isDevelopment ? [] : ['android.permission.SYSTEM_ALERT_WINDOW'],
-    intentFilters: serverHost ? [{ action: 'VIEW', autoVerify: true, data: [{ scheme: 'https', host: serverHost }], category: ['BROWSABLE', 'DEFAULT'] }] : undefined,
+    intentFilters: serverHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            data: [{ scheme: 'https', host: serverHost }],
+            category: ['BROWSABLE', 'DEFAULT'],
+          },
+        ]
+      : undefined,
   },
   plugins: [
     ['expo-router', { asyncRoutes: { web: true }, sitemap: false }],
@@ -57,14 +72,31 @@ const config: ExpoConfig = {
     ['expo-dev-client', { addGeneratedScheme: isDevelopment }],
     [
       'expo-image-picker',
-      { photosPermission: 'Flipwright uses the photos that you choose for loan documents and for your deals.', cameraPermission: false, microphonePermission: false },
+      {
+        photosPermission: 'Flipwright uses the photos that you choose for loan documents and for your deals.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
     ],
-    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 160, backgroundColor: PAPER, dark: { image: './assets/splash-dark.png', backgroundColor: DARK_PAPER } }],
-    ['react-native-maps', { androidGoogleMapsApiKey: ANDROID_MAPS_KEY }],
-    ['expo-build-properties', { android: { usesCleartextTraffic: isDevelopment }, ios: hasFirebase.ios ? { useFrameworks: 'dynamic' } : {} }],
-    ...(hasFirebase.android || hasFirebase.ios ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics'] : []),
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 160,
+        backgroundColor: PAPER,
+        dark: { image: './assets/splash-dark.png', backgroundColor: DARK_PAPER },
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
+    [
+      'expo-build-properties',
+      { android: { usesCleartextTraffic: isDevelopment }, ios: hasFirebase.ios ? { useFrameworks: 'dynamic' } : {} },
+    ],
+    ...(hasFirebase.android || hasFirebase.ios
+      ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
+      : []),
   ],
-  extra: { hasAndroidMapsKey: Boolean(ANDROID_MAPS_KEY), hasFirebase, eas: { projectId: EAS_PROJECT_ID } },
+  extra: { hasAndroidMapsKey: Boolean(mapsKey), hasFirebase, eas: { projectId: process.env.EAS_PROJECT_ID } },
 };
 
 export default isDevelopment ? config : withHttpsOnly(config);

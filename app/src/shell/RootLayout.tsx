@@ -11,6 +11,7 @@ import { session } from '@/api/session-state';
 import { startCrashReports } from '@/platform/crashes';
 import { useStartup } from '@/platform/startup';
 import { ConfirmHost, ToastHost, useTheme } from '@/ui';
+import { ErrorBoundary } from './ErrorBoundary';
 
 // Before the first render, so that a crash in it is reported too.
 startCrashReports();
@@ -48,7 +49,7 @@ export function RootLayout(): ReactNode {
     <QueryClientProvider client={queryClient}>
       <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colors.paper } }}>
         <StatusBar style="auto" />
-        <Stack screenOptions={{ headerShown: false }} />
+        <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={ErrorBoundary} />
         <ConfirmHost />
         <ToastHost />
       </ThemeProvider>
