@@ -1,10 +1,7 @@
 import { INVENTED_LOAN, saveInventedDeal } from '@flipwright/server/testing/worksheets';
 import type { Page } from '@playwright/test';
+import { press, see, type } from './support/actions';
 import { checkScreen, expect, test } from './support/fixtures';
-
-const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).last().click();
-const type = (page: Page, label: string, text: string) => page.getByLabel(label).last().fill(text);
-const see = (page: Page, text: string) => expect(page.getByText(text).last()).toBeVisible();
 
 async function acceptTerms(page: Page) {
   await page.getByRole('checkbox', { name: 'I accept the posting terms' }).click();
@@ -20,14 +17,14 @@ test('two members and an admin post, reply, report, block and remove', async ({ 
 
   const author = await openAs(ana, `/community/new?dealId=${deal.id}`);
   await type(author, 'Your question', 'Is my ARV too hopeful?');
-  await type(author, 'Details', 'It is 48 Larkspur, by the park.');
+  await type(author, 'Details (optional)', 'It is 48 Larkspur, by the park.');
   await see(author, 'about 1,500 sqft · built in the 1970s');
   await checkScreen(author, 'community-new');
   await press(author, 'Post');
   await checkScreen(author, 'community-terms');
   await acceptTerms(author);
   await see(author, 'This gives away the address');
-  await type(author, 'Details', 'Kitchen, baths and floors.');
+  await type(author, 'Details (optional)', 'Kitchen, baths and floors.');
   await press(author, 'Post');
   await see(author, 'No replies yet');
 
@@ -37,7 +34,7 @@ test('two members and an admin post, reply, report, block and remove', async ({ 
   await press(reader, /Is my ARV too hopeful/);
   await press(reader, 'Helpful');
   await type(reader, 'Your reply', 'Sell it to me instead.');
-  await type(reader, 'My ARV would be', '295k');
+  await type(reader, 'My ARV would be (optional)', '295k');
   await press(reader, 'Reply');
   await acceptTerms(reader);
   await expect(reader.getByTestId('arv-median')).toHaveText('$295,000');

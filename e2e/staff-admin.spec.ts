@@ -1,13 +1,9 @@
 import { getLender, listProducts } from '@flipwright/core/api/loan-products';
 import { inviteStaff } from '@flipwright/core/api/staff';
 import { TEST_PASSWORD } from '@flipwright/server/testing/server';
-import type { Page } from '@playwright/test';
 import { firstAdminLink } from '../server/src/staff/first-admin';
+import { press, see, type } from './support/actions';
 import { checkScreen, expect, test } from './support/fixtures';
-
-const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).last().click();
-const type = (page: Page, label: string, text: string) => page.getByLabel(label, { exact: true }).last().fill(text);
-const see = (page: Page, text: string) => expect(page.getByText(text).last()).toBeVisible();
 
 test('the first admin signs up by the printed link, invites a member to the staff and deactivates them', async ({
   server,

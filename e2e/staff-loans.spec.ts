@@ -5,11 +5,11 @@ import { addProduct, INVENTED_LENDER, submitInvented, TINY_PDF } from '@flipwrig
 import { addManyApplications } from '@flipwright/server/testing/many-applications';
 import { saveInventedDeal } from '@flipwright/server/testing/worksheets';
 import type { Page } from '@playwright/test';
+import { press } from './support/actions';
 import { checkScreen, expect, test } from './support/fixtures';
 import { applyThroughScreens } from './support/loans';
 
 const DESK = { width: 1280, height: 860 };
-const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).last().click();
 const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).last().click();
 const heading = (page: Page) => page.getByTestId('file-heading').last();
 

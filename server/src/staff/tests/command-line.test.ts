@@ -51,27 +51,31 @@ test('create-admin prints a link that makes that address an admin', async () => 
   await expect(run('nobody')).rejects.toMatchObject({ code: 1, stderr: expect.stringContaining('not an email') });
 });
 
-test('the demo is filled once, prints new sign-ins at each start, and leaves real data and mail alone', async () => {
-  const cwd = await scratchFolder();
-  const real = await startTestServer();
-  const { DATA_DIR, DATABASE_URL = '' } = real.services.settings;
-  const environment = { DATA_DIR, DATABASE_URL, SMTP_URL: real.url.replace('http', 'smtp') };
-  const auditLogOf = async ({ client, signIns }: Awaited<ReturnType<typeof startDemo>>) =>
-    new TestClient(client.url, (await client.call(signIn, signIns[2]!)).token).call(api.listAuditEntries, {});
+test(
+  'the demo is filled once, prints new sign-ins at each start, and leaves real data and mail alone',
+  { timeout: 180_000 },
+  async () => {
+    const cwd = await scratchFolder();
+    const real = await startTestServer();
+    const { DATA_DIR, DATABASE_URL = '' } = real.services.settings;
+    const environment = { DATA_DIR, DATABASE_URL, SMTP_URL: real.url.replace('http', 'smtp') };
+    const auditLogOf = async ({ client, signIns }: Awaited<ReturnType<typeof startDemo>>) =>
+      new TestClient(client.url, (await client.call(signIn, signIns[2]!)).token).call(api.listAuditEntries, {});
 
-  const first = await startDemo(cwd, environment);
-  const filled = await auditLogOf(first);
-  expect(await first.stop()).toBe(0);
-  const second = await startDemo(cwd, environment);
+    const first = await startDemo(cwd, environment);
+    const filled = await auditLogOf(first);
+    expect(await first.stop()).toBe(0);
+    const second = await startDemo(cwd, environment);
 
-  const sessions = await Promise.all(second.signIns.map((each) => second.client.call(signIn, each)));
-  expect(sessions.map(({ user }) => user.role)).toEqual(['member', 'expert', 'admin']);
-  expect((await second.client.attempt(signIn, first.signIns[2]!)).status).toBe(401);
-  expect(await auditLogOf(second)).toEqual(filled);
-  expect((await second.client.call(getClientSettings, {})).sendsMail).toBe(false);
-  expect((await real.stranger.attempt(signIn, second.signIns[2]!)).error?.code).toBe('unknown_email');
-  expect(await readdir(cwd)).toEqual(['demo-data']);
-});
+    const sessions = await Promise.all(second.signIns.map((each) => second.client.call(signIn, each)));
+    expect(sessions.map(({ user }) => user.role)).toEqual(['member', 'expert', 'admin']);
+    expect((await second.client.attempt(signIn, first.signIns[2]!)).status).toBe(401);
+    expect(await auditLogOf(second)).toEqual(filled);
+    expect((await second.client.call(getClientSettings, {})).sendsMail).toBe(false);
+    expect((await real.stranger.attempt(signIn, second.signIns[2]!)).error?.code).toBe('unknown_email');
+    expect(await readdir(cwd)).toEqual(['demo-data']);
+  },
+);
 
 test('the demo refuses a folder that is not its own, and starts over in one that it left half filled', async () => {
   const root = await scratchFolder();

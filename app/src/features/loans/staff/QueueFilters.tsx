@@ -12,8 +12,8 @@ import { Checkbox, Choice, Column, IconButton, optionsOf, Row, Select, space, Te
 import type { Queue } from './use-queue';
 
 const SORTS = optionsOf<QueueFilter['sort']>({
-  oldest: 'Oldest first',
-  newest: 'Newest first',
+  oldest: 'Oldest',
+  newest: 'Newest',
   closing: 'Closing soonest',
 });
 
