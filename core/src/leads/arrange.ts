@@ -37,7 +37,7 @@ export function discountPct({ listPrice, purchasePrice }: Lead): number {
 }
 
 const VERDICT_ORDER: SecondOpinion['verdict'][] = ['confirmed', 'pending', 'unavailable', 'disagrees'];
-const GRADE_ORDER: MatchGrade[] = ['strong', 'good', 'narrow', 'few_comps'];
+const GRADE_ORDER: MatchGrade[] = ['strong', 'good', 'narrow', 'few_comps', 'odd_price'];
 
 const SORT_KEYS: Record<LeadSort, (lead: Lead) => [group: number, value: number]> = {
   best: (lead) => [

@@ -25,6 +25,7 @@ export const MATCH_LABELS = {
   good: 'Good match',
   narrow: 'Narrow match',
   few_comps: 'Few comps',
+  odd_price: 'Check the price',
 } as const;
 export type MatchGrade = keyof typeof MATCH_LABELS;
 

@@ -55,7 +55,9 @@ function marginPctOf({ minProfit, minRoiPct }: BuyBox, { profit, cashInvested, a
   return Math.max(0, ((profit - Math.max(minProfit, (cashInvested * minRoiPct) / 100)) * 100) / arv);
 }
 
-function gradeOf(marginPct: number, compCount: number): MatchGrade {
+function gradeOf(marginPct: number, { compCount, arv, listing }: ListingWithArv): MatchGrade {
+  // Under a third of its value, what is for sale is often a share, a lease or an auction's opening bid.
+  if (listing.price * 3 < arv) return 'odd_price';
   if (compCount < ENOUGH_COMPS) return 'few_comps';
   if (marginPct >= STRONG_MATCH.marginPct && compCount >= STRONG_MATCH.compCount) return 'strong';
   return marginPct >= GOOD_MATCH_MARGIN_PCT ? 'good' : 'narrow';
@@ -101,7 +103,7 @@ export function leadOf(search: Search, { home, renovated, foundAt, dealId }: Mat
     estProfit: result.profit,
     estRoiPct: result.roiPct ?? 0,
     marginPct,
-    match: gradeOf(marginPct, home.compCount),
+    match: gradeOf(marginPct, home),
     secondOpinion: secondOpinionOn(search.box, flip, renovated),
   };
 }

@@ -101,6 +101,7 @@ describe('matching', () => {
     const homes = [listed(180_000), listed(180_000, { compCount: 4 }), listed(194_000), listed(200_000)];
     expect(homes.map((home) => cardFor(home)!.match)).toEqual(['strong', 'good', 'good', 'narrow']);
     expect(cardFor(listed(150_000, { compCount: 2 }))!.match).toBe('few_comps');
+    expect([106_666, 106_667].map((price) => cardFor(listed(price))!.match)).toEqual(['odd_price', 'strong']);
   });
 
   test('a lead is confirmed only when it meets the minimums at the renovated value too', () => {

@@ -24,7 +24,13 @@ interface LeadCardProps {
   today: CalendarDate;
 }
 
-const MATCH_MOODS = { strong: 'accent', good: 'accent', narrow: 'neutral', few_comps: 'caution' } as const;
+const MATCH_MOODS = {
+  strong: 'accent',
+  good: 'accent',
+  narrow: 'neutral',
+  few_comps: 'caution',
+  odd_price: 'caution',
+} as const;
 const OPINION_TONES = { confirmed: 'ink', disagrees: 'caution', pending: 'inkMuted', unavailable: 'inkMuted' } as const;
 const joined = (...parts: (string | null | false)[]): string => parts.filter(Boolean).join(' · ');
 
@@ -34,8 +40,8 @@ function Badges({ lead, today }: Omit<LeadCardProps, 'box'>): ReactNode {
   return (
     <Row gap="xs" wrap>
       {lead.secondOpinion.verdict === 'confirmed' && <Badge label="Confirmed" mood="gain" />}
-      {/* An offer's price leaves no margin, so of the grades only the warning applies. */}
-      {(lead.kind === 'lead' || lead.match === 'few_comps') && (
+      {/* An offer's price leaves no margin, so of the grades only the warnings apply. */}
+      {(lead.kind === 'lead' || MATCH_MOODS[lead.match] === 'caution') && (
         <Badge label={MATCH_LABELS[lead.match]} mood={MATCH_MOODS[lead.match]} />
       )}
       {lead.kind === 'offer' && (
