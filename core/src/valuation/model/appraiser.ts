@@ -8,7 +8,7 @@ import { indexByPlace, isSimilar, type SalesAround } from './nearby';
 import { expectedLogPrice, levelAt, setResidual, type Regression } from './regression';
 import { observe, traitsOf, type Observation, type PlacedHome, type Traits } from './traits';
 
-const NEIGHBORS = 50;
+export const NEIGHBORS = 50;
 const FEWEST_SIMILAR_SALES = 3;
 
 /** What was learned of a market's prices. It is plain JSON, and holds no sale. */
@@ -97,6 +97,6 @@ export class Appraiser<Model extends PriceModel = PriceModel> {
   private guess(kriging: Kriging, home: Traits): Guess {
     const { residual, variance, weights } = kriging.predict(home);
     const logPrice = expectedLogPrice(this.model.regression, home) + residual;
-    return { home, logPrice, spread: Math.sqrt(variance * kriging.scatter()), sales: kriging.sales, weights };
+    return { home, logPrice, spread: kriging.spreadOf(variance), sales: kriging.sales, weights };
   }
 }

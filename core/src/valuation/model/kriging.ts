@@ -65,9 +65,10 @@ export class Kriging {
     return { residual: dot(shared, this.pulls), variance, weights };
   }
 
-  /** Above 1 where these sales disagree with each other more than the market's usually do. */
-  scatter(): number {
+  /** A prediction's standard deviation, wider where these sales disagree more than the market's usually do. */
+  spreadOf(variance: number): number {
     const residuals = this.sales.map((sale) => sale.residual);
-    return (USUAL_SCATTER_SALES + dot(this.pulls, residuals)) / (USUAL_SCATTER_SALES + residuals.length);
+    const scatter = (USUAL_SCATTER_SALES + dot(this.pulls, residuals)) / (USUAL_SCATTER_SALES + residuals.length);
+    return Math.sqrt(variance * scatter);
   }
 }

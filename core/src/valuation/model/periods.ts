@@ -3,7 +3,7 @@ import type { UsableSale } from '../../properties';
 
 /** Fewer sales than this teach too little to value a home. */
 export const FEWEST_MARKET_SALES = 40;
-const PERIOD_DAYS = 91;
+export const PERIOD_DAYS = 91;
 
 export interface HeldOutPeriod {
   /** The day before the period's first. */

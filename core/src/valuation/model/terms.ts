@@ -54,7 +54,7 @@ export const MAIN_TERMS: readonly Term[] = [
   curve('beds', 20, undefined, 20),
   curve('baths', 20, undefined, 20),
   { along: 'age', cuts: { at: [0, 1, 2, 4, 8] }, stiffness: 5 },
-  { along: 'day', cuts: { width: 30 }, stiffness: 0.3, straightness: 1000 },
+  { along: 'day', cuts: { width: 30 }, stiffness: 0.3, straightness: 500 },
   ...[Math.sin, Math.cos].flatMap((wave) =>
     [1, 2].map((cycles) => ({ times: season(wave, cycles), stiffness: 30, needsDays: 2 * DAYS_PER_YEAR })),
   ),

@@ -1,6 +1,7 @@
 import type { HomeValues, ValueRange } from '../estimate';
 import type { Appraiser, Guess } from './appraiser';
 import type { MarketModel } from './fit';
+import type { Reach } from './ranges';
 import type { PlacedHome } from './traits';
 
 /** How far the true uplift may be from the default, in log price. Each quick resale lessens it. */
@@ -10,19 +11,23 @@ const RESALES_THAT_HALVE_DOUBT = 20;
 /** To the nearest $100, since more digits would claim more than is known. */
 export const roundValue = (dollars: number): number => Math.round(dollars / 100) * 100;
 
-function rangeOf({ range }: MarketModel, logPrice: number, spread: number): ValueRange {
+function rangeOf(reach: Reach, logPrice: number, spread: number): ValueRange {
   return {
     value: roundValue(Math.exp(logPrice)),
-    low: roundValue(Math.exp(logPrice - range.below * spread)),
-    high: roundValue(Math.exp(logPrice + range.above * spread)),
+    low: roundValue(Math.exp(logPrice - reach.below * spread)),
+    high: roundValue(Math.exp(logPrice + reach.above * spread)),
   };
 }
 
 export function valuesOf(model: MarketModel, asIs: Guess, renovated: Guess): HomeValues {
   const doubt = UPLIFT_DOUBT / (1 + model.resaleCount / RESALES_THAT_HALVE_DOUBT);
   return {
-    asIs: rangeOf(model, asIs.logPrice, asIs.spread),
-    renovated: rangeOf(model, Math.max(asIs.logPrice, renovated.logPrice), Math.hypot(renovated.spread, doubt)),
+    asIs: rangeOf(model.ranges.asIs, asIs.logPrice, asIs.spread),
+    renovated: rangeOf(
+      model.ranges.renovated,
+      Math.max(asIs.logPrice, renovated.logPrice),
+      Math.hypot(renovated.spread, doubt),
+    ),
   };
 }
 
