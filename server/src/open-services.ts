@@ -1,10 +1,9 @@
 import { mkdir } from 'node:fs/promises';
-import { join } from 'node:path';
 import { FEATURES } from './features';
 import { Clock } from './infra/clock';
 import type { Database } from './infra/database/database';
 import { openSqlite } from './infra/database/sqlite';
-import { folderStore } from './infra/files/folder-store';
+import { openFileStore } from './infra/files/open-file-store';
 import { createLogger, type Logger } from './infra/logger';
 import { smtpMailer } from './infra/mail/mailer';
 import type { Services } from './infra/services';
@@ -24,7 +23,7 @@ export async function openServices(settings: Settings, parts: Partial<Services> 
     log,
     db: await openDatabase(settings, log),
     clock: new Clock(),
-    files: folderStore(join(settings.DATA_DIR, 'files')),
+    files: openFileStore(settings),
     mailer: settings.SMTP_URL ? await smtpMailer(settings.SMTP_URL) : null,
     features: FEATURES,
     ...parts,

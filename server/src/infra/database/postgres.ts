@@ -1,19 +1,16 @@
-import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { drizzle } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import { MIGRATIONS_FOLDER } from '../../paths';
 import { systemCode } from '../errors';
 import type { Logger } from '../logger';
 import type { Database, Reader, Transaction } from './database';
+import { migrate } from './migrations';
 
 const CONFLICT_CODES = new Set(['40001', '40P01']);
 // A lost race to insert can be reported as a duplicate key, which a second reading then sees coming.
 const DUPLICATE_KEY = '23505';
 const DUPLICATE_KEY_TRIES = 3;
 const CONFLICT_WAIT_MS = 15_000;
-const MIGRATION_LOCK = 7_411_001;
 
 export function openPostgres(connectionString: string, log: Logger): Database {
   const pool = new pg.Pool({ connectionString, max: 10, connectionTimeoutMillis: 10_000 });
@@ -45,16 +42,7 @@ export function openPostgres(connectionString: string, log: Logger): Database {
         }
       }
     },
-    async migrate() {
-      const client = await pool.connect();
-      try {
-        await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-        await migrate(drizzle(client), { migrationsFolder: join(MIGRATIONS_FOLDER, 'postgresql') });
-      } finally {
-        // Closing the connection frees the lock.
-        client.release(true);
-      }
-    },
+    migrate: () => migrate({ DATA_DIR: '', DATABASE_URL: connectionString }),
     close: () => pool.end(),
   };
 }

@@ -1,17 +1,16 @@
-import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import SqliteConnection from 'better-sqlite3';
 import { drizzle } from 'drizzle-orm/better-sqlite3';
-import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
-import { MIGRATIONS_FOLDER } from '../../paths';
 import { systemCode } from '../errors';
 import type { Database, Reader, Transaction } from './database';
+import { migrate } from './migrations';
+import { sqliteFile } from './sqlite-file';
 
-export const SQLITE_FILE_NAME = 'flipwright.db';
+export { SQLITE_FILE_NAME } from './sqlite-file';
 const LOCK_WAIT_MS = 3000;
 
 export function openSqlite(dataFolder: string): Database {
-  const file = join(dataFolder, SQLITE_FILE_NAME);
+  const file = sqliteFile(dataFolder);
   const writer = new SqliteConnection(file, { timeout: LOCK_WAIT_MS });
   writer.pragma('journal_mode = WAL');
   // An acknowledged write must survive a power cut, and deleted data must not linger in free pages.
@@ -56,9 +55,7 @@ export function openSqlite(dataFolder: string): Database {
       queue = result.catch(() => undefined);
       return result;
     },
-    async migrate() {
-      migrate(writes, { migrationsFolder: join(MIGRATIONS_FOLDER, 'sqlite') });
-    },
+    migrate: () => migrate({ DATA_DIR: dataFolder }),
     async close() {
       await queue;
       reader.close();

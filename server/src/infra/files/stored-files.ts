@@ -1,11 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { HOUR_MS } from '../clock';
+import { HOUR_MS, MINUTE_MS } from '../clock';
 import type { Transaction } from '../database/database';
+import { tryLock } from '../database/locks';
 import type { Job } from '../jobs/job';
 import { cancel, enqueue } from '../jobs/queue';
 import type { Services } from '../services';
 
-export const deleteFileJob: Job<string> = { name: 'delete-file', run: ({ files }, key) => files.delete(key) };
+/** A backup that is under way may still have a row that points at the file. */
+async function deleteAfterBackup(services: Services, key: string): Promise<void> {
+  const noBackup = await tryLock(services.settings, 'backup', 'shared');
+  if (!noBackup) return services.db.transaction((tx) => discardFile(services, tx, key, MINUTE_MS));
+  await noBackup.release();
+  await services.files.delete(key);
+}
+
+export const deleteFileJob: Job<string> = { name: 'delete-file', run: deleteAfterBackup };
 
 /** The file goes once the transaction has committed. */
 export function discardFile(services: Services, tx: Transaction, key: string, delayMs = 0): Promise<void> {
