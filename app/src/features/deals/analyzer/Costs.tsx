@@ -1,9 +1,9 @@
 import { analyzeWorksheet, costLines, type Flip, type FlipResult } from '@flipwright/core/deals';
 import { formatMoney, formatPercent } from '@flipwright/core/money';
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Column, LedgerRow, Section, toneOfAmount } from '@/ui';
 import { CostBar } from './CostBar';
-import { useWorksheet } from './store';
+import { useFollowingWorksheet } from './use-following-worksheet';
 
 function Ledger({ flip, result }: { flip: Flip; result: FlipResult }): ReactNode {
   const { arv, totalCosts, profit, cashInvested, roiPct } = result;
@@ -26,13 +26,8 @@ function Ledger({ flip, result }: { flip: Flip; result: FlipResult }): ReactNode
   );
 }
 
-const CostSection = memo(function CostSection({
-  flip,
-  result,
-}: {
-  flip: Flip | null;
-  result: FlipResult | null;
-}): ReactNode {
+export function Costs(): ReactNode {
+  const { flip, result } = analyzeWorksheet(useFollowingWorksheet());
   if (!flip || !result) return null;
   return (
     <Section title="Where the money goes">
@@ -40,10 +35,4 @@ const CostSection = memo(function CostSection({
       <Ledger flip={flip} result={result} />
     </Section>
   );
-});
-
-/** Drawn just after the result bar, so that typing never waits for it. */
-export function Costs(): ReactNode {
-  const { flip, result } = useDeferredValue(analyzeWorksheet(useWorksheet()));
-  return <CostSection flip={flip} result={result} />;
 }
