@@ -9,12 +9,24 @@ import { useTheme } from '@/ui/theme';
 import type { MapPin, PinMapProps } from './contracts';
 import { METERS_PER_MILE, pinStyle, type PinStyle } from './pin-style';
 
+const DOT_REACH = 12;
+
 // Leaflet takes strings as HTML, so text reaches it inside an element.
 const textElement = (textContent: string): HTMLElement =>
   Object.assign(document.createElement('span'), { textContent });
 
-function markerFor(pin: MapPin, style: PinStyle): L.Marker {
-  const html = textElement(style.showsText ? pin.text : '');
+function markerFor(pin: MapPin, style: PinStyle): L.Layer {
+  // Dots share one canvas. As markers, each would be a layer that the browser sorts again on every frame.
+  if (!style.showsText)
+    return L.circleMarker(pin, {
+      radius: 5,
+      weight: 1.5,
+      color: style.border,
+      fillColor: style.fill,
+      fillOpacity: 1,
+      bubblingMouseEvents: false,
+    });
+  const html = textElement(pin.text);
   Object.assign(html.style, { background: style.fill, color: style.text, borderColor: style.border });
   const icon = L.divIcon({ html, className: 'pin-map-pin', iconSize: [24, 24] });
   // The list beside a map offers every pin by keyboard.
@@ -42,6 +54,7 @@ export default function LeafletMap(props: PinMapProps): ReactNode {
 
   const mount = useCallback((element: HTMLDivElement) => {
     const created = L.map(element, {
+      renderer: L.canvas({ tolerance: DOT_REACH }),
       scrollWheelZoom: false,
       zoomSnap: 0.25,
       zoomAnimation: false,

@@ -27,7 +27,3 @@
   font-variant-numeric: tabular-nums;
   white-space: nowrap;
 }
-.pin-map-pin > span:empty {
-  padding: 4px;
-  border-radius: 50%;
-}
