@@ -8,7 +8,7 @@ import type { Settings } from '../infra/settings';
 import type { Tally } from './pieces';
 import { readInstall } from './read-install';
 
-const UNWRITABLE_CODES = /^E(ACCES|PERM|ROFS|ISDIR|NOTDIR|EXIST|NOSPC|DQUOT|FBIG)$/;
+const UNWRITABLE_CODES = /^E(ACCES|PERM|ROFS|ISDIR|NOTDIR|EXIST|NOSPC|DQUOT|FBIG|NAMETOOLONG)$/;
 
 /** The file appears under its name only once it is whole and on disk. */
 export function writeBackup(settings: Settings, path: string, { force = false } = {}): Promise<Tally> {

@@ -11,6 +11,7 @@ const PAGES = optionsOf<string>({
   '/staff/mail': 'Mail',
   '/staff/moderation': 'Moderation',
   '/staff/lead-runs': 'Lead runs',
+  '/staff/health': 'Health',
 });
 
 /** On a desktop, tabs lead from each admin screen to the others. */

@@ -1,5 +1,4 @@
 import SqliteConnection from 'better-sqlite3';
-import { AppError } from '../errors';
 import type { DirectConnection, Row } from './direct';
 import { quoted, quotedList } from './identifiers';
 import { sqliteFile } from './sqlite-file';
@@ -26,7 +25,7 @@ export function directSqlite(dataFolder: string): DirectConnection {
         PRAGMA foreign_keys = OFF; BEGIN IMMEDIATE`),
     async commit() {
       const [table] = names('select "table" from pragma_foreign_key_check limit 1');
-      if (table) throw new AppError('conflict', `Rows of ${table} point at missing rows, so nothing was changed.`);
+      if (table) throw new SqliteConnection.SqliteError(`rows of ${table} point at missing rows`, 'SQLITE_CONSTRAINT');
       await run('COMMIT');
     },
     version: async () => db.pragma('user_version', { simple: true }) as number,

@@ -9,6 +9,9 @@ import {
 import type { Bucket } from '../settings';
 import { FILE_KEY, missingFile, type FileStore } from './file-store';
 
+// The library is bundled at a version that runs on Node 20, so its notice about later ones would only litter the log.
+process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
+
 export function bucketStore({ name: Bucket, prefix: Prefix, endpoint, region, credentials }: Bucket): FileStore {
   const client = new S3Client({
     endpoint,

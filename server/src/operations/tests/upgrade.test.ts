@@ -1,0 +1,62 @@
+import { readdir, writeFile } from 'node:fs/promises';
+import { expect, test } from 'vitest';
+import { readMigrations } from '../../infra/database/migrations';
+import type { Settings } from '../../infra/settings';
+import { restoreBackup } from '../restore';
+import { openForUse } from '../upgrade';
+import { flipwright } from './command';
+import { blankInstall, contentsOf, pathIn, smallInstall } from './installs';
+
+const PRESENT = readMigrations({ DATABASE_URL: process.env.DATABASE_URL });
+const NEXT = [...PRESENT, ['alter table secrets add column note text', "update secrets set note = 'upgraded'"]];
+const backupsOf = (settings: Settings) => readdir(pathIn(settings, 'backups'));
+
+test('both databases have the same number of migrations', () => {
+  expect(readMigrations({ DATABASE_URL: 'postgres://unused' })).toHaveLength(readMigrations({}).length);
+});
+
+test('of several that upgrade at once, one does, after a backup that both versions restore', async () => {
+  const settings = await smallInstall('kept');
+  const before = await contentsOf(settings);
+  for (const lock of await Promise.all([1, 2, 3].map(() => openForUse(settings, NEXT)))) await lock.release();
+  const after = await contentsOf(settings);
+  expect(after.rows.secrets).toEqual([expect.stringContaining('"note":"upgraded"')]);
+
+  const names = await backupsOf(settings);
+  expect(names).toEqual([expect.stringMatching(/^before-upgrade-/)]);
+  const copy = await blankInstall();
+  await restoreBackup(copy, pathIn(settings, `backups/${names[0]}`));
+  expect(await contentsOf(copy)).toEqual(before);
+  await restoreBackup(copy, pathIn(settings, `backups/${names[0]}`), { force: true, migrations: NEXT });
+  expect(await contentsOf(copy)).toEqual(after);
+});
+
+test('nothing is upgraded if a step fails, the backup fails or the older version is running', async () => {
+  const settings = await smallInstall('kept');
+  const before = await contentsOf(settings);
+  const older = await openForUse(settings);
+  await expect(openForUse(settings, NEXT)).rejects.toThrow('an older version is using it');
+  await older.release();
+  await expect(openForUse(settings, [...NEXT, ['drop table no_such_table']])).rejects.toThrow('no_such_table');
+  expect(await contentsOf(settings)).toEqual(before);
+
+  const blocked = await smallInstall('kept');
+  await writeFile(pathIn(blocked, 'backups'), '');
+  await expect(openForUse(blocked, NEXT)).rejects.toThrow('No backup was written');
+  expect(await contentsOf(blocked)).toEqual(before);
+});
+
+test('a database from a newer version is refused', async () => {
+  const settings = await smallInstall('kept', NEXT);
+  const before = await contentsOf(settings);
+  const { code, stderr } = await flipwright(settings, 'serve');
+  expect([code, stderr]).toEqual([1, expect.stringContaining('from a newer version of Flipwright')]);
+  expect(await contentsOf(settings)).toEqual(before);
+});
+
+test('two commands that start at once on a new database both work', async () => {
+  const settings = await blankInstall();
+  const results = await Promise.all([1, 2].map(() => flipwright(settings, 'datasets')));
+  expect(results).toMatchObject([{ code: 0 }, { code: 0 }]);
+  await expect(backupsOf(settings)).rejects.toThrow('ENOENT');
+});
