@@ -37,7 +37,10 @@ async function takeShots(page: Page): Promise<Buffer[]> {
     shots.push(await page.screenshot());
   };
   const scrollTo = (heading: string | RegExp): Promise<void> =>
-    page.getByRole('heading', { name: heading }).evaluate((element) => element.scrollIntoView());
+    page.getByRole('heading', { name: heading }).evaluate((element) => {
+      element.style.scrollMarginTop = '16px';
+      element.scrollIntoView();
+    });
 
   await page.getByRole('textbox', { name: 'Address' }).fill('12 elm ct');
   await page
@@ -53,10 +56,8 @@ async function takeShots(page: Page): Promise<Buffer[]> {
   await scrollTo('Second opinion');
   await shoot();
   await page.getByRole('button', { name: 'Finance this deal' }).click();
-  await page
-    .getByRole('button', { name: /pre-approved/ })
-    .first()
-    .waitFor();
+  await page.getByRole('radio', { name: '720+' }).click();
+  await scrollTo('Your loans');
   await shoot();
   await page.goto('/leads');
   await page.getByRole('article').first().waitFor();
