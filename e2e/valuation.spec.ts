@@ -36,7 +36,7 @@ test('an investor weighs the second opinion, plans a bath, and uses it as the AR
   await expect(page.getByTestId('arv')).toHaveText(await renovated.innerText());
 
   await button(/Sales behind it/).click();
-  await button(/of the weight · Flip/)
+  await button(/% weight · Flip/)
     .first()
     .click();
   await expect(page.getByText(/^Bought for \$[\d,]+ on .*, resold for \$[\d,]+$/).first()).toBeVisible();

@@ -2,14 +2,19 @@ import { formatDate } from '@flipwright/core/calendar';
 import { formatMoney, formatNumber, formatPercent, formatSignedMoney } from '@flipwright/core/money';
 import { ADJUSTMENT_LABELS, type Evidence, type QuickResale } from '@flipwright/core/valuation';
 import type { ReactNode } from 'react';
-import { Column, Disclosure, LedgerRow, Text } from '@/ui';
+import { Column, Disclosure, LedgerRow, space, Text } from '@/ui';
 import { FlipMark } from './resales';
 
 function EvidenceRow({ sale, isOwn, resale }: { sale: Evidence; isOwn: boolean; resale?: QuickResale }): ReactNode {
   const title = isOwn ? "This home's own sale" : sale.address || 'No address on record';
   const facts = `${sale.beds} bd · ${sale.baths} ba · ${formatNumber(sale.sqft)} sqft`;
-  const weight = `${formatPercent(sale.weightPct, 0)} of the weight`;
-  const detail = [`${sale.distanceMi.toFixed(2)} mi`, weight, ...(resale ? ['Flip'] : [])].join(' · ');
+  const weight = `${formatPercent(sale.weightPct, 0)} weight`;
+  const detail = [
+    formatDate(sale.saleDate),
+    `${sale.distanceMi.toFixed(2)} mi`,
+    weight,
+    ...(resale ? ['Flip'] : []),
+  ].join(' · ');
   return (
     <Disclosure
       title={title}
@@ -41,10 +46,6 @@ interface EvidenceListProps {
 export function EvidenceList({ evidence, subjectId, resales }: EvidenceListProps): ReactNode {
   return (
     <Column gap="none">
-      <Text variant="note">
-        The {evidence.length} sales that weigh most in the as-is value, each adjusted to this home. Other sales make up
-        the rest of the weight.
-      </Text>
       {evidence.map((sale) => {
         const resale = resales?.get(sale.propertyId);
         return (
@@ -56,6 +57,10 @@ export function EvidenceList({ evidence, subjectId, resales }: EvidenceListProps
           />
         );
       })}
+      <Text variant="note" style={{ paddingTop: space.md }}>
+        The {evidence.length} sales that weigh most in the as-is value, each adjusted to this home. Other sales make up
+        the rest of the weight.
+      </Text>
     </Column>
   );
 }
