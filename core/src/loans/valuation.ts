@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { calendarDateSchema } from '../calendar';
-import { arvFromComps, compSchema, rankComps } from '../comps';
-import { allComps, analyzeWorksheet, type Worksheet } from '../deals';
-import { subjectSchema } from '../properties';
+import { compSchema, rankComps, type Comp } from '../comps';
+import { allComps, analyzeWorksheet, factsLine, usesSampleData, type Worksheet } from '../deals';
+import { formatNumber } from '../money';
+import { groupBy, subjectSchema } from '../properties';
 import { opinionSchema, type Opinion } from '../valuation';
 
 export const VALUATION_RIGHT =
@@ -19,38 +20,72 @@ export const loanValuationSchema = z.object({
   isSample: z.boolean(),
   /** From the comps that the borrower kept, typed ones included. */
   arvComputed: z.int().nullable(),
-  /** From every recorded comp that the borrower's filters found: none excluded, none typed. */
-  arvUnedited: z.int().nullable(),
+  /** The home as the shared records have it. Null when they do not. */
+  recordedHome: subjectSchema.nullable(),
+  /** From the shared records and the default filters, so no choice or file of the borrower's affects it. */
+  arvOnRecord: z.int().nullable(),
   includedCount: z.int(),
   excludedCount: z.int(),
   typedCount: z.int(),
+  /** Included comps that were not typed in, yet are in no shared record. */
+  unrecordedCount: z.int(),
   /** Best first, up to MAX_LISTED_COMPS included and as many excluded. */
-  comps: z.array(compSchema.extend({ included: z.boolean(), isBest: z.boolean() })),
+  comps: z.array(compSchema.extend({ included: z.boolean(), isBest: z.boolean(), isOnRecord: z.boolean() })),
   /** The independent estimate, from shared data alone: nothing that the borrower chose or imported affects it. */
   opinion: opinionSchema.nullable(),
 });
 export type LoanValuation = z.infer<typeof loanValuationSchema>;
 
-export function restsOnSample({ subject, compSet }: Worksheet): boolean {
-  return subject.isSample || compSet.isSample;
+/** What the server itself finds in the shared records. A worksheet holds only what the borrower's device sent. */
+export interface RecordEvidence extends Pick<LoanValuation, 'recordedHome' | 'arvOnRecord'> {
+  /** Found with the borrower's filters and date. */
+  comps: Comp[];
 }
 
-export function summarizeValuation(worksheet: Worksheet, opinion: Opinion | null): LoanValuation {
+type CheckedComp = LoanValuation['comps'][number];
+
+const saleKey = ({ saleDate, salePrice, sqft }: Comp): string => `${saleDate} ${salePrice} ${sqft}`;
+
+/** Best first. A recorded sale vouches for one comp only, which is then shown as it is on record. */
+function checkComps(worksheet: Worksheet, recorded: readonly Comp[]): CheckedComp[] {
+  const unclaimed = groupBy(recorded, saleKey);
+  return rankComps(allComps(worksheet), worksheet.excludedCompIds).map((comp) => {
+    const record = comp.isTyped ? undefined : unclaimed.get(saleKey(comp))?.shift();
+    return { ...comp, ...record, propertyId: comp.propertyId, isOnRecord: record !== undefined };
+  });
+}
+
+export function summarizeValuation(worksheet: Worksheet, evidence: RecordEvidence, opinion: Opinion): LoanValuation {
   const { subject, compSet, typedComps } = worksheet;
-  const ranked = rankComps(allComps(worksheet), worksheet.excludedCompIds);
-  const included = ranked.filter((comp) => comp.included);
-  const excluded = ranked.filter((comp) => !comp.included);
+  const checked = checkComps(worksheet, evidence.comps);
+  const included = checked.filter((comp) => comp.included);
+  const excluded = checked.filter((comp) => !comp.included);
   return {
     subject,
     asOf: compSet.asOf,
     isDated: compSet.isDated,
-    isSample: restsOnSample(worksheet),
+    isSample: usesSampleData(worksheet),
     arvComputed: analyzeWorksheet(worksheet).arvComputed,
-    arvUnedited: arvFromComps(compSet.comps, subject.sqft),
+    recordedHome: evidence.recordedHome,
+    arvOnRecord: evidence.arvOnRecord,
     includedCount: included.length,
     excludedCount: excluded.length,
     typedCount: typedComps.length,
+    unrecordedCount: included.filter((comp) => !comp.isTyped && !comp.isOnRecord).length,
     comps: [...included.slice(0, MAX_LISTED_COMPS), ...excluded.slice(0, MAX_LISTED_COMPS)],
     opinion,
   };
+}
+
+/** Where the deal departs from the shared records. */
+export function recordCautions({ subject, recordedHome, unrecordedCount }: LoanValuation): string[] {
+  const differs =
+    recordedHome &&
+    (['homeType', 'beds', 'baths', 'sqft'] as const).some((fact) => subject[fact] !== recordedHome[fact]);
+  return [
+    !recordedHome && 'The shared records do not give this home’s facts. They are the borrower’s own.',
+    differs && `The deal’s facts differ from the record: ${factsLine(recordedHome)}.`,
+    unrecordedCount > 0 &&
+      `The shared records do not confirm ${formatNumber(unrecordedCount)} of the comps used, which may come from the borrower’s own files.`,
+  ].filter((caution) => typeof caution === 'string');
 }

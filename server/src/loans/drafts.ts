@@ -2,14 +2,8 @@ import { randomInt } from 'node:crypto';
 import type { ParsedInputOf } from '@flipwright/core/api/endpoint';
 import type * as api from '@flipwright/core/api/loans';
 import { calendarDateSchema } from '@flipwright/core/calendar';
-import {
-  BLANK_ANSWERS,
-  figuresOfDeal,
-  homeOfDeal,
-  restsOnSample,
-  type Answers,
-  type Application,
-} from '@flipwright/core/loans';
+import { usesSampleData } from '@flipwright/core/deals';
+import { BLANK_ANSWERS, figuresOfDeal, homeOfDeal, type Answers, type Application } from '@flipwright/core/loans';
 import { priceSchema } from '@flipwright/core/money';
 import { and, eq } from 'drizzle-orm';
 import { readDeal } from '../deals/read';
@@ -69,7 +63,7 @@ export function startApplication(
       kind,
       status: 'draft',
       buyClosingPct: worksheet?.assumptions.buyClosingPct,
-      isSampleHome: worksheet !== null && restsOnSample(worksheet),
+      isSampleHome: worksheet !== null && usesSampleData(worksheet),
       createdAt: clock.now(),
       updatedAt: clock.now(),
     });

@@ -20,7 +20,7 @@ export const estimateApplicationJob: Job<string> = {
       .where(isThisOne);
     if (valuation?.opinion?.reason !== 'fitting') return;
     // Without the borrower's own files, which they could have made up.
-    const opinion = await estimateHome(services, null, { subject: valuation.subject });
+    const opinion = await estimateHome(services, null, { subject: valuation.recordedHome ?? valuation.subject });
     await services.db.transaction(async (tx) => {
       if (opinion.reason === 'fitting') await requestEstimate(services, tx, id, WHILE_FITTING_MS);
       else

@@ -1,19 +1,20 @@
 import type { ParsedInputOf } from '@flipwright/core/api/endpoint';
 import type * as api from '@flipwright/core/api/loans';
 import { DAY_MS } from '@flipwright/core/calendar';
+import { usesSampleData, type Worksheet } from '@flipwright/core/deals';
 import {
   answerErrors,
   borrowsAsEntity,
   checkProduct,
   CONSENT_TEXT,
   homeOfDeal,
-  restsOnSample,
   scenarioSchema,
   summarizeValuation,
   type Answers,
   type Application,
+  type LoanValuation,
 } from '@flipwright/core/loans';
-import { findDeal } from '../deals/read';
+import { findDeal, readDealSummary } from '../deals/read';
 import type { Transaction } from '../infra/database/database';
 import { AppError, invalidField } from '../infra/errors';
 import type { UserContext } from '../infra/http/route';
@@ -22,7 +23,7 @@ import { asOwner } from './access';
 import { assignNew } from './assign';
 import { answerColumns } from './drafts';
 import { requestEstimate } from './estimate-job';
-import { transactInTurn } from './in-turn';
+import { gatherEvidence } from './evidence';
 import { receiptNotice, tell } from './mail';
 import { findProduct } from './products';
 import { readApplication } from './read';
@@ -50,14 +51,32 @@ async function priceChoice(tx: Transaction, answers: Answers, buyClosingPct: num
   return { product, eligibility: checkProduct(product, scenario) };
 }
 
+interface CheckedDeal {
+  id: string;
+  version: number;
+  worksheet: Worksheet;
+  valuation: LoanValuation;
+}
+
+/** Done before the transaction, as it searches the records twice. */
+async function checkDeal(context: UserContext, { status, dealId }: ApplicationRow): Promise<CheckedDeal | undefined> {
+  const deal = status === 'draft' && dealId !== null && (await findDeal(context.db.read, context.user.id, dealId));
+  if (!deal) return undefined;
+  const evidence = await gatherEvidence(context, deal.worksheet);
+  return { ...deal, valuation: summarizeValuation(deal.worksheet, evidence, { estimate: null, reason: 'fitting' }) };
+}
+
 async function submitDraft(
   context: UserContext,
   tx: Transaction,
   draft: ApplicationRow,
   given: Partial<Answers>,
+  checked: CheckedDeal | undefined,
 ): Promise<ApplicationRow> {
   const { user, clock } = context;
-  const deal = draft.dealId === null ? undefined : (await findDeal(tx, user.id, draft.dealId))?.worksheet;
+  if (checked && (await readDealSummary(tx, user.id, checked.id)).version !== checked.version)
+    throw new AppError('conflict', 'The deal has just changed. Check the application and submit it again.');
+  const deal = checked?.worksheet;
   const answers = finalAnswers(context, draft, { ...draft.answers, ...given, ...(deal && homeOfDeal(deal)) });
   const { buyClosingPct } = deal?.assumptions ?? draft;
   const pricing = await priceChoice(tx, answers, buyClosingPct);
@@ -67,16 +86,16 @@ async function submitDraft(
     status: 'submitted',
     actorId: user.id,
     loanAmount: answers.loanAmount ?? pricing?.eligibility.maxLoan ?? null,
-    isSampleHome: deal ? restsOnSample(deal) : draft.isSampleHome,
+    isSampleHome: deal ? usesSampleData(deal) : draft.isSampleHome,
     isSampleProduct: pricing?.product.isSample ?? false,
     buyClosingPct,
     pricing,
     consent: { text: CONSENT_TEXT, at: clock.now() },
     submittedAt: clock.now(),
   });
-  if (deal) {
-    const valuation = summarizeValuation(deal, { estimate: null, reason: 'fitting' });
-    await tx.insert(applicationSnapshots).values({ applicationId: draft.id, worksheet: deal, valuation });
+  if (checked) {
+    const { worksheet, valuation } = checked;
+    await tx.insert(applicationSnapshots).values({ applicationId: draft.id, worksheet, valuation });
     await requestEstimate(context, tx, draft.id);
   }
   await indexWords(tx, submitted);
@@ -85,13 +104,14 @@ async function submitDraft(
   return assigned;
 }
 
-export function submitApplication(
+export async function submitApplication(
   context: UserContext,
   { id, answers }: ParsedInputOf<typeof api.submitApplication>,
 ): Promise<Application> {
-  return transactInTurn(context.db, async (tx) => {
+  const checked = await checkDeal(context, await asOwner(context.db.read, context.user, id));
+  return context.db.transaction(async (tx) => {
     const row = await asOwner(tx, context.user, id);
-    const submitted = row.status === 'draft' ? await submitDraft(context, tx, row, answers) : row;
+    const submitted = row.status === 'draft' ? await submitDraft(context, tx, row, answers, checked) : row;
     return readApplication(context, tx, submitted, 'borrower');
   });
 }

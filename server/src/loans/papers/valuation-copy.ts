@@ -2,7 +2,13 @@ import type { FileDownload } from '@flipwright/core/api/endpoint';
 import { calendarDateOf, formatDate } from '@flipwright/core/calendar';
 import { rankComps, type RankedComp } from '@flipwright/core/comps';
 import { allComps, type Worksheet } from '@flipwright/core/deals';
-import { VALUATION_RIGHT, type Application, type Lender, type LoanValuation } from '@flipwright/core/loans';
+import {
+  recordCautions,
+  VALUATION_RIGHT,
+  type Application,
+  type Lender,
+  type LoanValuation,
+} from '@flipwright/core/loans';
 import { formatCount, formatMoney, formatNumber } from '@flipwright/core/money';
 import { HOME_TYPE_LABELS } from '@flipwright/core/properties';
 import { AppError } from '../../infra/errors';
@@ -46,7 +52,7 @@ function writeComps(pdf: PdfWriter, title: string, comps: RankedComp[]): void {
 }
 
 function writeEvidence(pdf: PdfWriter, statedArv: number | null, { valuation, worksheet }: Snapshot): void {
-  const { subject, arvComputed, arvUnedited, includedCount } = valuation;
+  const { subject, arvComputed, arvOnRecord, includedCount } = valuation;
   const estimate = valuation.opinion?.estimate;
   pdf.figures([
     { label: "The applicant's ARV", value: moneyOrNone(statedArv) },
@@ -58,8 +64,9 @@ function writeEvidence(pdf: PdfWriter, statedArv: number | null, { valuation, wo
       `The ARV (after-repair value) from the comps is the median price per square foot of ${formatCount(includedCount, 'sale')} ` +
       `times the home's size, as of ${formatDate(valuation.asOf)}.`,
   );
-  if (arvUnedited !== arvComputed)
-    pdf.rows([{ label: 'ARV from every recorded comp, with none excluded or added', value: moneyOrNone(arvUnedited) }]);
+  if (arvOnRecord !== arvComputed)
+    pdf.rows([{ label: 'ARV from the shared records, with the default filters', value: moneyOrNone(arvOnRecord) }]);
+  for (const caution of recordCautions(valuation)) pdf.paragraph(caution, { color: 'caution' });
   if (estimate) {
     pdf.heading(`Independent estimate, as of ${formatDate(estimate.asOf)}`);
     const ranges = [['As is', estimate.asIs] as const, ['Renovated', estimate.renovated] as const];

@@ -78,7 +78,7 @@ test('submitting freezes the answers, the deal and the pricing', async () => {
     loanAmount: 216_000,
     consent: { text: CONSENT_TEXT },
     ratios: { loanToCostPct: 90, loanToArvPct: 60 },
-    valuation: { arvComputed: 328_000, arvUnedited: 320_000, includedCount: 4, excludedCount: 1 },
+    valuation: { arvComputed: 328_000, arvOnRecord: null, includedCount: 4, excludedCount: 1 },
   });
 
   await admin.call(saveProduct, { id: product.id, baseVersion: 1, product: { ...product, ratePct: 14 } });

@@ -1,6 +1,6 @@
 import { formatDate } from '@flipwright/core/calendar';
 import { factsLine } from '@flipwright/core/deals';
-import type { LoanValuation } from '@flipwright/core/loans';
+import { recordCautions, type LoanValuation } from '@flipwright/core/loans';
 import { formatCount, formatMoney, formatNumber, formatPercent } from '@flipwright/core/money';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
@@ -61,6 +61,7 @@ function CompList({ title, comps, count }: { title: string; comps: LoanValuation
             <Column gap="xs" align="flex-end">
               <Amount value={formatMoney(comp.salePrice)} note={`${formatMoney(comp.pricePerSqft)}/sqft`} />
               {comp.isTyped && <Badge label="Typed in" mood="caution" />}
+              {!comp.isTyped && !comp.isOnRecord && <Badge label="Not on record" mood="caution" />}
             </Column>
           }
         />
@@ -91,14 +92,12 @@ export function ValueReview({ file }: FileProps): ReactNode {
         <Text variant="note">{`${factsLine(subject)} · valued as of ${formatDate(asOf)}`}</Text>
         <ValueRow file={file} title="The borrower’s ARV" basis="As entered on the application" value={answers.arv} />
         <ValueRow file={file} title="From the comps they kept" basis={kept} value={valuation.arvComputed} />
-        {excludedCount + typedCount > 0 && (
-          <ValueRow
-            file={file}
-            title="From every comp found"
-            basis="None excluded, none typed in"
-            value={valuation.arvUnedited}
-          />
-        )}
+        <ValueRow
+          file={file}
+          title="From the shared records"
+          basis="The default filters, with none of the borrower’s changes"
+          value={valuation.arvOnRecord}
+        />
         <ValueRow
           file={file}
           title="Independent estimate, renovated"
@@ -120,9 +119,9 @@ export function ValueReview({ file }: FileProps): ReactNode {
           </Disclosure>
         )}
       </Column>
-      {subject.propertyId === null && (
-        <Notice mood="caution" message="This home is in no record. The borrower typed in its facts." />
-      )}
+      {recordCautions(valuation).map((caution) => (
+        <Notice key={caution} mood="caution" message={caution} />
+      ))}
       <CompList title="Comps they excluded" comps={comps.filter(({ included }) => !included)} count={excludedCount} />
       <CompList title="Comps they kept" comps={comps.filter(({ included }) => included)} count={includedCount} />
     </>
