@@ -264,6 +264,7 @@ CREATE TABLE "leads" (
 	"property_id" text COLLATE "C" NOT NULL,
 	"found_at" text COLLATE "C",
 	"dismissed_at" text COLLATE "C",
+	"dismissed_home" text,
 	"deal_id" text COLLATE "C",
 	CONSTRAINT "leads_user_id_property_id_pk" PRIMARY KEY("user_id","property_id")
 );

@@ -306,6 +306,7 @@ CREATE TABLE `leads` (
 	`property_id` text NOT NULL,
 	`found_at` text,
 	`dismissed_at` text,
+	`dismissed_home` text,
 	`deal_id` text,
 	PRIMARY KEY(`user_id`, `property_id`),
 	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade,

@@ -1,5 +1,6 @@
 import type { ListedZip } from '@flipwright/core/api/leads';
 import type { BuyBox, LeadRun, RunTrigger, ValuedListing } from '@flipwright/core/leads';
+import type { HomeIdentity } from '@flipwright/core/properties';
 import { sql } from 'drizzle-orm';
 import { users } from '../accounts/schema';
 import { deals } from '../deals/schema';
@@ -36,6 +37,8 @@ export const leads = table(
     /** When the job offered it as a lead. */
     foundAt: text(),
     dismissedAt: text(),
+    /** How a dismissed home is known again when a later file gives it another id. */
+    dismissedHome: json().$type<HomeIdentity>(),
     dealId: text().references(() => deals.id, { onDelete: 'set null' }),
   },
   (row) => [

@@ -8,6 +8,7 @@ import { describeDataset, isOwnedBy, visibleDatasets, type DatasetRow } from './
 import { discardDatasets } from './remove-dataset';
 import { datasets } from './schema';
 import { placementPartners, writePlacements } from './store/placements';
+import { relinkMembersHomes } from './store/relink';
 import { Spool } from './store/spool';
 import { Summary } from './store/summary';
 import { writeRecords } from './store/write-records';
@@ -121,6 +122,7 @@ export async function storeDataset(
     [dataset] = await db.transaction(async (tx) => tx.insert(datasets).values(row).returning());
     if (!dataset) throw importStopped();
     await writeRecords(services, dataset, spool, (stored) => onProgress?.(stored, header.counts.rows));
+    await relinkMembersHomes(services, dataset);
     const holder = await placeAndPublish(services, dataset, onReady);
     const isUnchanged = holder !== dataset;
     dataset = undefined;

@@ -1,5 +1,6 @@
 import { listDeals } from '@flipwright/core/api/deals';
 import { getProperty } from '@flipwright/core/api/properties';
+import { addressLabel, type Property, type Subject } from '@flipwright/core/properties';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type ReactNode } from 'react';
@@ -11,14 +12,24 @@ import { DealActions } from '../DealActions';
 import { searchAgain } from './search-comps';
 import { useAnalyzer, useProgress, type AnalyzerStore } from './store';
 
+/** The records may have gained the home since it was typed in, or know it by a new id. */
+async function recordOf(subject: Subject): Promise<Property | null> {
+  const byId = subject.propertyId && (await call(getProperty, { id: subject.propertyId }).catch(() => null));
+  if (byId) return byId;
+  const byAddress = await call(getProperty, { address: addressLabel(subject) }).catch(() => null);
+  return byAddress?.isSample === subject.isSample ? byAddress : null;
+}
+
 /** The facts stay, as the member may have corrected them. */
 async function bringUpToDate(store: AnalyzerStore): Promise<void> {
   const { subject } = store.worksheet;
-  const record = subject.propertyId && (await call(getProperty, { id: subject.propertyId }).catch(() => null));
+  const record = await recordOf(subject);
   if (record)
     store.change({
       subject: {
         ...subject,
+        // Without it, the home's own sale would be one of its comps.
+        propertyId: record.id,
         listing: record.listing,
         lastSalePrice: record.lastSalePrice,
         lastSaleDate: record.lastSaleDate,
