@@ -1,6 +1,6 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import { Clock } from './infra/clock';
-import { AppError, rootCause } from './infra/errors';
+import { AppError, asAppError, isOutage, rootCause } from './infra/errors';
 import type { WorkOrder, WorkResult } from './infra/jobs/worker-thread';
 import { openServices } from './open-services';
 
@@ -13,8 +13,9 @@ async function work({ taskName, input, settings, clockOffsetMs }: WorkOrder): Pr
     if (!task) throw new Error(`No feature lists the task ${taskName}`);
     return { output: await task.run(services, input as never) };
   } catch (error) {
-    if (!(error instanceof AppError)) throw rootCause(error);
-    return { refusal: { code: error.code, message: error.message, details: error.details } };
+    if (!(error instanceof AppError) && !isOutage(error)) throw rootCause(error);
+    const { code, message, details } = asAppError(error);
+    return { refusal: { code, message, details } };
   } finally {
     await services.db.close();
   }

@@ -36,14 +36,25 @@ export function systemCode(error: unknown): string {
   return cause instanceof Error && 'code' in cause ? String(cause.code) : '';
 }
 
-const BUSY_CODES = /^(SQLITE_(BUSY|LOCKED)|ECONNRE|ETIMEDOUT|40001|40P01|55P03|57014|57P0|53300)/;
-const FULL_CODES = /^(SQLITE_FULL|ENOSPC|EDQUOT|53100)/;
+const BUSY_CODES =
+  /^(SQLITE_(BUSY|LOCKED|PROTOCOL)|ECONN|ETIMEDOUT|EPIPE|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|08|25P03|40001|40P01|55P03|57014|57P0|53300)/;
+// node-postgres gives these no code.
+const LOST_CONNECTION =
+  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/;
+// SQLite calls only ENOSPC full. A quota, a file size limit or a full disk under its index is a failed write.
+const FULL_CODES = /^(SQLITE_(FULL|IOERR_(WRITE|SHMSIZE))|ENOSPC|EDQUOT|EFBIG|53100)/;
 
 export function asAppError(error: unknown): AppError {
   if (error instanceof AppError) return error;
-  const code = systemCode(error);
-  if (BUSY_CODES.test(code)) return new AppError('busy', 'The server is busy. Try again.', { retryAfterSeconds: 1 });
+  const [code, cause] = [systemCode(error), rootCause(error)];
+  if (BUSY_CODES.test(code) || (cause instanceof Error && LOST_CONNECTION.test(cause.message)))
+    return new AppError('busy', 'The server is busy. Try again.', { retryAfterSeconds: 1 });
   if (FULL_CODES.test(code))
     return new AppError('storage_full', 'The server is out of storage, so nothing was saved. Try again later.');
   return new AppError('internal', 'Something went wrong on the server. Try again.');
+}
+
+/** The storage is locked, full or out of reach. The work was not at fault, and a write may even have landed. */
+export function isOutage(error: unknown): boolean {
+  return ['busy', 'storage_full'].includes(asAppError(error).code);
 }

@@ -4,6 +4,9 @@ import type { Settings } from './settings';
 
 export type { Logger };
 
+// A log on a full disk loses lines, and must not take the server down.
+process.stderr.on('error', () => undefined);
+
 export function createLogger(settings: Settings, destination: DestinationStream = process.stderr): Logger {
   const serializeError = (error: unknown): object => {
     const { type, message, stack, code } = stdSerializers.err(rootCause(error) as Error);

@@ -95,6 +95,14 @@ async function placeAndPublish(
   }
 }
 
+/** One that is ready stays: its last write landed, and only the answer was lost. */
+function abandon(services: Services, { id }: DatasetRow): Promise<void> {
+  return services.db.transaction(async (tx) => {
+    const isReady = (await tx.$count(datasets, and(eq(datasets.id, id), eq(datasets.status, 'ready')))) > 0;
+    if (!isReady) await discardDatasets(services, tx, [id]);
+  });
+}
+
 /** Stores a file's records as one dataset. Until the last write nobody sees any of it, so a failure changes nothing. */
 export async function storeDataset(
   services: Services,
@@ -128,9 +136,8 @@ export async function storeDataset(
     dataset = undefined;
     return await outcome(holder, isUnchanged);
   } catch (error) {
-    const failed = dataset ? [dataset.id] : [];
     // If this write fails too, the hourly sweep finds the abandoned import.
-    if (dataset) await db.transaction((tx) => discardDatasets(services, tx, failed)).catch(() => undefined);
+    if (dataset) await abandon(services, dataset).catch(() => undefined);
     throw error;
   } finally {
     spool.close();

@@ -1,9 +1,10 @@
-import type { Access, Endpoint } from '@flipwright/core/api/endpoint';
-import { expect, test } from 'vitest';
+import type { Access } from '@flipwright/core/api/endpoint';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 import { FEATURES } from '../features';
+import { withDirectConnection } from '../infra/database/direct';
 import { assembleCast, type AccessCase, type Cast } from '../testing/access-case';
-import { startTestServer } from '../testing/vitest';
-import { ALL_ACCESS_CASES } from './access-cases';
+import { openTestServer, type TestServer } from '../testing/server';
+import { ALL_ACCESS_CASES, nameOf } from './access-cases';
 
 type Caller = Cast['callerName'];
 const CALLERS: Caller[] = ['stranger', 'owner', 'otherMember', 'expert', 'otherExpert', 'admin'];
@@ -18,10 +19,23 @@ const REFUSALS: Record<Access, Partial<Record<Caller, number>>> = {
   admin: { stranger: 401, owner: 403, otherMember: 403, expert: 403, otherExpert: 403 },
 };
 
-const nameOf = ({ method, path }: Endpoint) => `${method.toUpperCase()} ${path}`;
+let server: TestServer;
+beforeAll(async () => void (server = await openTestServer()));
+afterAll(() => server.close());
+
+/** Much quicker than a new server with a new database. */
+async function forgetEverything() {
+  server.sentMail.length = 0;
+  const referredTo = ['datasets', 'users'];
+  await withDirectConnection(server.services.settings, async (connection) => {
+    const names = (await connection.tables()).map(({ name }) => name);
+    const inOrder = [...names.filter((name) => name !== 'secrets' && !referredTo.includes(name)), ...referredTo];
+    await connection.run(`begin; ${inOrder.map((name) => `delete from "${name}";`).join(' ')} commit`);
+  });
+}
 
 async function stage({ endpoint, setUp, upload }: AccessCase, callerName: Caller) {
-  const server = await startTestServer();
+  await forgetEverything();
   const cast = await assembleCast(server, callerName);
   const input = await setUp(cast);
   const callers = { ...cast, stranger: server.stranger, otherExpert: await server.addUser({ role: 'expert' }) };
@@ -41,7 +55,7 @@ test.for(ALL_ACCESS_CASES.map((each) => [nameOf(each.endpoint), each] as const))
   async ([, each]) => {
     const refusals = REFUSALS[each.endpoint.access];
     const refused = CALLERS.filter((caller) => caller in refusals);
-    // A permitted call may use its record up, so each gets a server of its own. Refusals change nothing, and share the first.
+    // A permitted call may use its record up, so each starts from nothing. Refusals change nothing, and share the first.
     for (const permitted of CALLERS.filter((caller) => !(caller in refusals))) {
       const callAs = await stage(each, permitted);
       for (const caller of refused.splice(0)) expect((await callAs(caller)).status, caller).toBe(refusals[caller]);

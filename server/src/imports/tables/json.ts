@@ -1,5 +1,5 @@
 import streamJson from 'stream-json';
-import { AppError, systemCode } from '../../infra/errors';
+import { AppError, isOutage, systemCode } from '../../infra/errors';
 import { checkColumnCount } from './header';
 import { parsedBatches } from './parse-stream';
 import { checkRowCount, unreadable, type ImportFile, type Table, type TableRow } from './table';
@@ -83,7 +83,7 @@ async function* recordBatches(file: ImportFile, onProgress?: (share: number) => 
       yield collector.finished.splice(0);
     }
   } catch (error) {
-    if (error instanceof AppError || systemCode(error) !== '') throw error;
+    if (error instanceof AppError || isOutage(error) || systemCode(error) !== '') throw error;
     throw unreadable(`This file is not valid JSON: it is damaged or cut short, at record ${count + 1} or later.`);
   }
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MEGABYTE } from '@flipwright/core/api/endpoint';
 import { HOUR_MS } from '../../infra/clock';
 import type { Transaction } from '../../infra/database/database';
+import { isOutage } from '../../infra/errors';
 import { deleteFileJob, discardFile } from '../../infra/files/stored-files';
 import { cancel } from '../../infra/jobs/queue';
 import type { Services } from '../../infra/services';
@@ -46,7 +47,8 @@ export async function storeParts<T>(
       return record(tx, parts);
     });
   } catch (error) {
-    await services.db.transaction((tx) => discardParts(services, tx, parts.partKeys));
+    // The row may have been written although the answer was lost. If it was not, the parts go within the hour.
+    if (!isOutage(error)) await services.db.transaction((tx) => discardParts(services, tx, parts.partKeys));
     throw error;
   }
 }

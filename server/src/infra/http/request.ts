@@ -17,9 +17,13 @@ export async function* limitedBody(
   };
   refuseOver(Number(incoming.headers['content-length'] ?? 0));
   let size = 0;
-  for await (const chunk of incoming.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
-    refuseOver((size += chunk.length));
-    yield chunk;
+  try {
+    for await (const chunk of incoming.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
+      refuseOver((size += chunk.length));
+      yield chunk;
+    }
+  } catch (error) {
+    throw error instanceof AppError ? error : new AppError('invalid_input', 'The request was cut off. Try again.');
   }
 }
 

@@ -8,6 +8,7 @@ import type { Services } from '../services';
 import type { AnyJob, Job } from './job';
 
 export const LEASE_MS = 15 * SECOND_MS;
+const RETRY_MS = 5 * SECOND_MS;
 const SCHEDULED_KEY = 'scheduled';
 
 export type Lease = typeof jobs.$inferSelect & { leaseId: string };
@@ -69,33 +70,36 @@ export function takeLease({ db, clock }: Services, name: string): Promise<Lease 
   });
 }
 
-export async function renewLease({ db, clock }: Services, lease: Lease): Promise<void> {
-  await db.transaction(
-    async (tx) =>
-      void (await tx
-        .update(jobs)
-        .set({ leasedUntil: clock.after(LEASE_MS) })
-        .where(isHeld(lease))),
-  );
+/** False when the job was cancelled, or another server took it after the lease had run out. */
+export function renewLease({ db, clock }: Services, lease: Lease): Promise<boolean> {
+  return db.transaction(async (tx) => {
+    const renewal = tx.update(jobs).set({ leasedUntil: clock.after(LEASE_MS) });
+    return (await renewal.where(isHeld(lease)).returning({ name: jobs.name })).length > 0;
+  });
 }
 
+/** A run is interrupted by an outage or a shutdown, which says nothing against the job. */
+export type RunOutcome = 'done' | 'failed' | 'interrupted';
+
 /** The wait until the next run, or undefined when there is none. */
-function nextDelay(job: AnyJob, lease: Lease, succeeded: boolean): number | undefined {
+function nextDelay(job: AnyJob, lease: Lease, outcome: RunOutcome): number | undefined {
   const recurrence = lease.key === SCHEDULED_KEY ? job.everyMs : undefined;
-  if (succeeded) return recurrence;
-  if (!job.retryDelaysMs) return Math.min(HOUR_MS, 5 * SECOND_MS * 2 ** lease.failures);
+  if (outcome === 'done') return recurrence;
+  if (outcome === 'interrupted') return RETRY_MS;
+  if (!job.retryDelaysMs) return Math.min(HOUR_MS, RETRY_MS * 2 ** lease.failures);
   return job.retryDelaysMs[lease.failures] ?? recurrence;
 }
 
-export async function endLease({ db, clock }: Services, job: AnyJob, lease: Lease, succeeded: boolean): Promise<void> {
-  const delay = nextDelay(job, lease, succeeded);
+export async function endLease({ db, clock }: Services, job: AnyJob, lease: Lease, outcome: RunOutcome): Promise<void> {
+  const delay = nextDelay(job, lease, outcome);
+  const failures = { done: 0, failed: lease.failures + 1, interrupted: lease.failures }[outcome];
   const notAskedAgain = and(isHeld(lease), eq(jobs.revision, lease.revision));
   await db.transaction(async (tx) => {
     if (delay === undefined) await tx.delete(jobs).where(notAskedAgain);
     else
       await tx
         .update(jobs)
-        .set({ dueAt: clock.after(delay), failures: succeeded ? 0 : lease.failures + 1 })
+        .set({ dueAt: clock.after(delay), failures })
         .where(notAskedAgain);
     await tx.update(jobs).set({ leaseId: null, leasedUntil: null }).where(isHeld(lease));
   });

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { MINUTE_MS } from '../clock';
 import type { Transaction } from '../database/database';
 import type { Job } from '../jobs/job';
+import { outlastOutage } from '../jobs/outlast-outage';
 import { enqueue } from '../jobs/queue';
 import { outbox } from '../schema';
 import type { Services } from '../services';
@@ -10,7 +11,7 @@ import { letterAsHtml, letterAsText, type Letter } from './letter';
 
 export const MAIL_RETRY_DELAYS_MS = [MINUTE_MS, 10 * MINUTE_MS, 60 * MINUTE_MS];
 
-async function deliver({ db, mailer, settings, clock }: Services, id: string): Promise<void> {
+async function deliver({ db, mailer, settings, clock }: Services, id: string, signal?: AbortSignal): Promise<void> {
   const [mail] = await db.read.select().from(outbox).where(eq(outbox.id, id));
   if (!mail) return;
   try {
@@ -33,16 +34,14 @@ async function deliver({ db, mailer, settings, clock }: Services, id: string): P
   } catch (error) {
     const attempts = mail.attempts + 1;
     const failedAt = attempts > MAIL_RETRY_DELAYS_MS.length ? clock.now() : null;
-    await db.transaction(
-      async (tx) =>
-        void (await tx
-          .update(outbox)
-          .set({ attempts, failedAt, lastError: (error as Error).message })
-          .where(eq(outbox.id, id))),
+    const lastError = (error as Error).message;
+    await db.transaction(async (tx) =>
+      tx.update(outbox).set({ attempts, failedAt, lastError }).where(eq(outbox.id, id)),
     );
-    throw error;
+    // Without its code, or a relay's timeout would pass for an outage of the database and use up no retry.
+    throw new Error(`Mail was not sent: ${lastError}`);
   }
-  await db.transaction(async (tx) => void (await tx.delete(outbox).where(eq(outbox.id, id))));
+  await outlastOutage(() => db.transaction(async (tx) => tx.delete(outbox).where(eq(outbox.id, id))), signal);
 }
 
 export const deliverMailJob: Job<string> = { name: 'deliver-mail', run: deliver, retryDelaysMs: MAIL_RETRY_DELAYS_MS };
