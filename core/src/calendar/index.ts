@@ -13,9 +13,18 @@ export const timestampSchema = z.iso.datetime();
 export const DAY_MS = 86_400_000;
 const MONTH_NAMES = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 
+/** Every sale's date passes through here, often several times, and a market has only a few thousand. */
+const dayNumbers = new Map<CalendarDate, number>();
+const MOST_DAYS_HELD = 20_000;
+
 /** Days since 1970-01-01. */
 export function dayNumber(date: CalendarDate): number {
-  return Date.parse(date) / DAY_MS;
+  let day = dayNumbers.get(date);
+  if (day === undefined) {
+    if (dayNumbers.size >= MOST_DAYS_HELD) dayNumbers.clear();
+    dayNumbers.set(date, (day = Date.parse(date) / DAY_MS));
+  }
+  return day;
 }
 
 export function dateOfDayNumber(day: number): CalendarDate {

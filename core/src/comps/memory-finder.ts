@@ -1,3 +1,4 @@
+import { daysBetween } from '../calendar';
 import { boundsAround, cellOf, cellsIn } from '../geo';
 import { groupBy, type UsableSale } from '../properties';
 import type { SaleQuery } from './select';
@@ -13,7 +14,7 @@ export function saleFinderOver(sales: readonly UsableSale[]): (query: SaleQuery)
       else cells.set(cell, [...ofHome]);
     }
   }
-  for (const inCell of cells.values()) inCell.sort((a, b) => Date.parse(a.saleDate) - Date.parse(b.saleDate));
+  for (const inCell of cells.values()) inCell.sort((a, b) => daysBetween(b.saleDate, a.saleDate));
 
   return ({ center, filters, from, to }) => {
     const found: UsableSale[] = [];

@@ -84,7 +84,7 @@ export const homeRecords = table(
     salePrice: integer(),
     saleDate: text(),
     isNonMarket: boolean().notNull(),
-    /** The dataset has another row of this home, which may hold a later sale. */
+    /** The dataset has another row of this home that may hold a later sale. */
     hasSibling: boolean().notNull(),
     /** The grid cell, set only for a usable sale. */
     cell: integer(),

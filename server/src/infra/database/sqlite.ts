@@ -5,6 +5,7 @@ import { systemCode } from '../errors';
 import type { Database, Reader, Transaction } from './database';
 import { migrate } from './migrations';
 import { sqliteFile } from './sqlite-file';
+import { withStableLimits } from './stable-limits';
 
 export { SQLITE_FILE_NAME } from './sqlite-file';
 const LOCK_WAIT_MS = 3000;
@@ -20,7 +21,7 @@ export function openSqlite(dataFolder: string): Database {
   // The driver's own wait would block the whole process; takeWriteLock waits without doing so.
   writer.pragma('busy_timeout = 0');
   const reader = new SqliteConnection(file, { readonly: true, timeout: 200 });
-  const writes = drizzle(writer, { casing: 'snake_case' });
+  const writes = drizzle(withStableLimits(writer), { casing: 'snake_case' });
   const begin = writer.prepare('BEGIN IMMEDIATE');
   let queue: Promise<unknown> = Promise.resolve();
 
@@ -48,7 +49,7 @@ export function openSqlite(dataFolder: string): Database {
   }
 
   return {
-    read: drizzle(reader, { casing: 'snake_case' }) as unknown as Reader,
+    read: drizzle(withStableLimits(reader), { casing: 'snake_case' }) as unknown as Reader,
     transaction(work) {
       const deadline = performance.now() + LOCK_WAIT_MS;
       const result = queue.then(() => runTransaction(work, deadline));

@@ -29,10 +29,15 @@ function rowOf({ record, propertyId, isLinked }: IdentifiedRecord, datasetId: nu
   };
 }
 
+const saleDateOf = ({ record }: IdentifiedRecord): string => record.sale?.date ?? '';
+
+const isLatest = (home: IdentifiedRecord, ofHome: readonly IdentifiedRecord[]): boolean =>
+  ofHome.every((other) => other === home || saleDateOf(other) < saleDateOf(home));
+
 async function writeHomes(writer: DatasetWriter, homes: IdentifiedRecord[]): Promise<void> {
   const { datasetId } = writer;
   const groups = [...groupBy(homes, (home) => home.propertyId).values()];
-  await writer.addHomes(groups.flatMap((rows) => rows.map((home) => rowOf(home, datasetId, rows.length > 1))));
+  await writer.addHomes(groups.flatMap((rows) => rows.map((home) => rowOf(home, datasetId, !isLatest(home, rows)))));
   const continued = homes.filter((home) => home.isContinued).map((home) => home.propertyId);
   if (continued.length === 0) return;
   const isOfThem = and(inArray(homeRecords.propertyId, continued), sql`${homeRecords.datasetId} + 0 = ${datasetId}`);
