@@ -56,9 +56,13 @@ export function homeTypeOf({ type, style, units, hasUnitNumber }: TypeCells): Ho
   const narrower = styleKind === 'residential' || styleKind === 'attached' ? null : styleKind;
   if (kind === 'condo' || kind === 'townhouse') return kind;
   if (kind === 'single_family') return narrower ?? kind;
+  const hasManyUnits = units !== null && units >= 5;
   if ((kind ?? narrower) === 'multi_family')
-    return units !== null && units >= 5 ? { skip: 'not a home: 5 or more units' } : 'multi_family';
+    return hasManyUnits ? { skip: 'not a home: 5 or more units' } : 'multi_family';
   if (kind === null) return narrower ?? (type === '' ? null : { skip: `the home type ${quoted(type)} is not known` });
-  if (narrower !== 'condo' && units !== null && units >= 2) return 'multi_family';
-  return narrower ?? (hasUnitNumber || kind === 'attached' || styleKind === 'attached' ? null : 'single_family');
+  // For one unit of a building, the count is the whole building's.
+  const isOneOfSeveral = hasUnitNumber || kind === 'attached' || styleKind === 'attached';
+  if (narrower === 'condo' || isOneOfSeveral) return narrower;
+  if (hasManyUnits) return null;
+  return units !== null && units >= 2 ? 'multi_family' : (narrower ?? 'single_family');
 }

@@ -174,3 +174,19 @@ test('any price and any date read back as they were written', () => {
     ),
   );
 });
+
+test.for([
+  [{ homeType: 'Residential', units: '1' }, 'single_family'],
+  [{ homeType: 'Residential', units: '3' }, 'multi_family'],
+  [{ homeType: 'Residential', units: '24' }, null],
+  [{ homeType: 'Multi-family', units: '12' }, 'not a home: 5 or more units'],
+  [{ homeType: 'Attached Single', units: '120' }, null],
+  [{ homeType: 'Residential', unit: '4B', units: '3' }, null],
+  [{ homeType: 'Attached Single', style: 'Townhouse', units: '6' }, 'townhouse'],
+] as const)(
+  "a building's count of units makes no 2–4 unit comp of a tower or of one unit: %j",
+  async ([row, expected]) => {
+    const home = await readOne(row);
+    expect(typeof home === 'string' ? home : home?.homeType).toBe(expected);
+  },
+);
