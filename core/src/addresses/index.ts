@@ -3,4 +3,4 @@ export * from './match';
 export * from './query';
 export * from './street-address';
 export * from './terms';
-export { plainWords } from './words';
+export { plainWords, standardWord } from './words';
