@@ -3,7 +3,7 @@ import { timestampSchema } from '../calendar';
 import { stateSchema } from '../geo';
 import { wholeNumberBetween } from '../money';
 
-export const ROLES = ['member', 'expert', 'admin'] as const;
+const ROLES = ['member', 'expert', 'admin'] as const;
 export const roleSchema = z.enum(ROLES);
 export type Role = z.infer<typeof roleSchema>;
 

@@ -3,7 +3,7 @@ import { timestampSchema } from '../calendar';
 import { actualsSchema } from '../deals';
 import { byId, defineEndpoint, fileOutput, idSchema, MEGABYTE, noOutput } from './endpoint';
 
-export const MAX_NOTES_LENGTH = 5000;
+const MAX_NOTES_LENGTH = 5000;
 export const MAX_DEAL_PHOTOS = 24;
 export const MAX_MEMBER_DEAL_PHOTOS = 1000;
 

@@ -59,7 +59,7 @@ export const suggestZips = defineEndpoint({
   output: z.object({ zips: z.array(listedZipSchema) }),
 });
 
-export const MAX_LEADS_PER_PAGE = 200;
+const MAX_LEADS_PER_PAGE = 200;
 
 export const leadPageSchema = z.object({
   buyBox: buyBoxFieldsSchema.nullable(),

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { timestampSchema } from '../calendar';
 import { stateSchema } from '../geo';
-import { formatNumber, priceSchema } from '../money';
+import { priceSchema } from '../money';
+import { textUpTo } from '../text';
 import { sharedDealSchema } from './shared-deal';
 
 export const MAX_COMMENTS = 200;
@@ -22,18 +23,14 @@ export const REPORT_REASON_LABELS = {
   other: 'Something else',
 } as const;
 export type ReportReason = keyof typeof REPORT_REASON_LABELS;
-export const REPORT_REASONS = Object.keys(REPORT_REASON_LABELS) as ReportReason[];
+const REPORT_REASONS = Object.keys(REPORT_REASON_LABELS) as ReportReason[];
 export const reportReasonSchema = z.enum(REPORT_REASONS, 'Choose a reason.');
 
-const textUpTo = (length: number): z.ZodString =>
-  z
-    .string()
-    .trim()
-    .max(length, `Use at most ${formatNumber(length)} characters.`);
-
 export const displayNameSchema = textUpTo(40)
+  .trim()
   .min(2, 'Use at least 2 characters.')
-  .regex(/^[^@]*$/, 'Use a name, not an email address.');
+  .regex(/^[^@]*$/, 'Use a name, not an email address.')
+  .regex(/^\P{Cc}*$/u, 'Enter the name on one line.');
 
 /** "Dana W." */
 export function suggestDisplayName(name: string): string {
@@ -43,27 +40,26 @@ export function suggestDisplayName(name: string): string {
 }
 
 export const postFormSchema = z.object({
-  title: textUpTo(120).min(1, 'Say what you would like to know.'),
-  body: textUpTo(4000),
+  title: textUpTo(120).trim().min(1, 'Say what you would like to know.'),
+  body: textUpTo(4000).trim(),
   state: stateSchema,
 });
 export type PostForm = z.infer<typeof postFormSchema>;
 
 export const commentFormSchema = z
-  .object({ body: textUpTo(2000), arv: priceSchema.nullable() })
+  .object({ body: textUpTo(2000).trim(), arv: priceSchema.nullable() })
   .refine(({ body, arv }) => body !== '' || arv !== null, { path: ['body'], message: 'Write a reply first.' });
 export type CommentForm = z.infer<typeof commentFormSchema>;
 
-export const reportFormSchema = z.object({ reason: reportReasonSchema, note: textUpTo(500) });
+export const reportFormSchema = z.object({ reason: reportReasonSchema, note: textUpTo(500).trim() });
 
-export const authorSchema = z.object({
+const authorSchema = z.object({
   id: z.string(),
   displayName: z.string(),
   /** Self-reported. */
   flipsCompleted: z.int(),
   isExpert: z.boolean(),
 });
-export type Author = z.infer<typeof authorSchema>;
 
 /** What posts and comments have in common. */
 export const entrySchema = z.object({

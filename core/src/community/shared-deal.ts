@@ -1,10 +1,18 @@
 import { z } from 'zod';
 import { calendarDateSchema } from '../calendar';
 import { compareComps, includedComps } from '../comps';
-import { allComps, analyzeWorksheet, calculateFlip, NO_FINANCING, type Flip, type Worksheet } from '../deals';
+import {
+  allComps,
+  analyzeWorksheet,
+  calculateFlip,
+  NO_FINANCING,
+  usesSampleData,
+  type Flip,
+  type Worksheet,
+} from '../deals';
 import { homeTypeSchema } from '../properties';
 
-export const MAX_SHARED_COMPS = 6;
+const MAX_SHARED_COMPS = 6;
 const SQFT_STEP = 250;
 const REHAB_STEP = 5000;
 const PRICE_PER_SQFT_STEP = 10;
@@ -90,7 +98,7 @@ export function shareDeal(worksheet: Worksheet, isExact: boolean): SharedDeal | 
     baths: subject.baths,
     sqft: isExact ? subject.sqft : roundTo(subject.sqft, SQFT_STEP),
     yearBuilt: subject.yearBuilt && subject.yearBuilt - (isExact ? 0 : subject.yearBuilt % 10),
-    isSample: subject.isSample || compSet.isSample,
+    isSample: usesSampleData(worksheet),
     datedAsOf: compSet.isDated ? compSet.asOf.slice(0, isExact ? undefined : 4) : null,
     purchase: result.purchase,
     rehab: result.rehab,

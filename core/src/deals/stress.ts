@@ -10,7 +10,7 @@ export interface Setback {
 
 export const BAD_CASE: Setback = { arvChangePct: -5, rehabOverrunPct: 20, extraMonths: 3 };
 export const BAD_CASE_LABEL = `ARV ${-BAD_CASE.arvChangePct}% lower, rehab ${BAD_CASE.rehabOverrunPct}% over, ${BAD_CASE.extraMonths} more months`;
-export const GRID_ARV_CHANGES = [5, 0, -5, -10, -15];
+const GRID_ARV_CHANGES = [5, 0, -5, -10, -15];
 export const GRID_REHAB_OVERRUNS = [0, 10, 20, 30];
 
 const profitOf = (flip: Flip): number => calculateFlip(flip).profit;

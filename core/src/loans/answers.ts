@@ -4,8 +4,8 @@ import { addDays, calendarDateSchema, type CalendarDate } from '../calendar';
 import { holdMonthsSchema } from '../deals';
 import { stateSchema } from '../geo';
 import { costSchema, priceSchema } from '../money';
+import { requiredText, textUpTo } from '../text';
 import { creditBandSchema } from './product';
-import { requiredText, textUpTo } from './text';
 
 export const applicationKindSchema = z.enum(['full', 'pre_approval']);
 export type ApplicationKind = z.infer<typeof applicationKindSchema>;

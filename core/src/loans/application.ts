@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { calendarDateSchema, timestampSchema } from '../calendar';
+import { requiredText } from '../text';
 import { answersSchema, applicationKindSchema } from './answers';
 import { declineSchema } from './decline';
 import { documentKindSchema, loanDocumentSchema, sideSchema } from './documents';
@@ -7,7 +8,6 @@ import { eligibilitySchema } from './eligibility';
 import { loanProductSchema } from './product';
 import { applicationStatusSchema } from './status';
 import { termsSchema } from './terms';
-import { requiredText } from './text';
 
 export const MAX_MESSAGES = 2000;
 export const MAX_CONDITIONS = 50;
@@ -60,7 +60,7 @@ export const conditionInputSchema = z.object({
 export const conditionSchema = conditionInputSchema.extend({ id: z.string(), createdAt: timestampSchema });
 export type Condition = z.infer<typeof conditionSchema>;
 
-export const pricingSchema = z.object({ product: loanProductSchema, eligibility: eligibilitySchema });
+const pricingSchema = z.object({ product: loanProductSchema, eligibility: eligibilitySchema });
 
 /** What the borrower and the staff both see. */
 export const applicationSchema = applicationSummarySchema.extend({
@@ -101,4 +101,3 @@ export const noteSchema = z.object({
   body: z.string(),
   writtenAt: timestampSchema,
 });
-export type Note = z.infer<typeof noteSchema>;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { timestampSchema } from '../calendar';
+import { requiredText } from '../text';
 import { lenderSchema } from './lender';
-import { requiredText } from './text';
 
 export const MAX_DECLINE_REASONS = 4;
 

@@ -16,7 +16,7 @@ export const DOCUMENT_KIND_LABELS = {
   other: 'Other document',
 } as const;
 export type DocumentKind = keyof typeof DOCUMENT_KIND_LABELS;
-export const DOCUMENT_KINDS = Object.keys(DOCUMENT_KIND_LABELS) as DocumentKind[];
+const DOCUMENT_KINDS = Object.keys(DOCUMENT_KIND_LABELS) as DocumentKind[];
 export const documentKindSchema = z.enum(DOCUMENT_KINDS, 'Choose what the document is.');
 
 /** The two sides of an application. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { emailSchema, phoneSchema } from '../accounts';
-import { requiredText, textUpTo } from './text';
+import { requiredText, textUpTo } from '../text';
 
 /** What letters and decline notices print. */
 export const lenderSchema = z.object({

@@ -12,7 +12,7 @@ export interface Need {
 }
 
 /** What a lender asks of every application like this one. */
-export function usualDocuments(kind: ApplicationKind, answers: Answers): DocumentKind[] {
+function usualDocuments(kind: ApplicationKind, answers: Answers): DocumentKind[] {
   if (kind === 'pre_approval') return [];
   const kinds: DocumentKind[] = ['photo_id', 'bank_statement'];
   if (answers.underContract) kinds.push('purchase_contract');

@@ -3,7 +3,7 @@ import { flipsCompletedSchema } from '../accounts';
 import { pointsSchema, rateSchema } from '../deals';
 import { STATE_CODES, stateSchema } from '../geo';
 import { costSchema, numberBetween, priceSchema, wholeNumberBetween } from '../money';
-import { requiredText } from './text';
+import { requiredText } from '../text';
 
 export const MAX_PRODUCTS = 100;
 

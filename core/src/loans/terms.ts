@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { addDays, calendarDateSchema, timestampSchema, type CalendarDate } from '../calendar';
 import { pointsSchema, rateSchema, type Financing } from '../deals';
 import { costSchema, priceSchema } from '../money';
+import { textUpTo } from '../text';
 import { termMonthsSchema } from './product';
-import { textUpTo } from './text';
 
 export const TERMS_VALID_DAYS = 90;
 export const MAX_TERMS_VERSIONS = 50;

@@ -10,7 +10,7 @@ export const VALUATION_RIGHT =
   'You have the right to a copy of every valuation of the home that is used for this application, at no cost, even if the loan does not close.';
 
 /** Of each group: included and excluded. */
-export const MAX_LISTED_COMPS = 100;
+const MAX_LISTED_COMPS = 100;
 
 /** The value evidence of the deal, frozen when the application is submitted. */
 export const loanValuationSchema = z.object({

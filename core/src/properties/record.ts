@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../calendar';
+import { hasPoint } from '../geo';
 import type { KnownFacts } from './facts';
 import type { ListingStatus, Source } from './property';
 
@@ -16,4 +17,10 @@ export interface HomeRecord extends KnownFacts {
   source: Source;
   sale: { price: number; date: CalendarDate; isNonMarket: boolean } | null;
   listing: { price: number; status: ListingStatus; listedOn: CalendarDate | null; originalPrice: number | null } | null;
+}
+
+/** A row that says only where a parcel is. */
+export function isParcelPoint(record: HomeRecord): boolean {
+  const { parcelId, sale, listing, sqft, beds } = record;
+  return parcelId !== null && hasPoint(record) && !sale && !listing && sqft === null && beds === null;
 }

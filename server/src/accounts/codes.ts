@@ -1,7 +1,8 @@
-import { createHash, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 import { plainCode } from '@flipwright/core/accounts';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Reader, Transaction } from '../infra/database/database';
+import { digestOf } from '../infra/secrets';
 import type { Services } from '../infra/services';
 import { accountCodes } from './schema';
 
@@ -14,7 +15,6 @@ export function randomCode(groups: number): string {
   return Array.from({ length: groups }, group).join('-');
 }
 
-export const digestOf = (text: string): string => createHash('sha256').update(text).digest('base64url');
 export const hashOfCode = (code: string): string => digestOf(plainCode(code));
 
 export type AccountCode = typeof accountCodes.$inferSelect;

@@ -5,7 +5,7 @@ import type { Transaction } from '../infra/database/database';
 import { AppError } from '../infra/errors';
 import type { WithServices } from '../infra/feature';
 import type { Services } from '../infra/services';
-import { issueResetCode } from './reset-password';
+import { issueResetCode } from './password/reset-password';
 import { activeSecondFactor } from './second-factor/check';
 import { removeSecondFactor } from './second-factor/manage';
 import { endSessions } from './sessions';

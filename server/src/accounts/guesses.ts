@@ -4,9 +4,9 @@ import { HOUR_MS, MINUTE_MS } from '../infra/clock';
 import type { Reader, Transaction } from '../infra/database/database';
 import { AppError } from '../infra/errors';
 import type { PublicContext } from '../infra/http/route';
+import { digestOf } from '../infra/secrets';
 import type { Services } from '../infra/services';
 import { networkOf, refusalOf, spend, type RateLimit } from '../infra/throttle';
-import { digestOf } from './codes';
 import { familiarClients } from './schema';
 
 /** Right or wrong. High, as an office shares one address: it only bounds the work that one caller can cause. */

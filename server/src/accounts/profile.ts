@@ -3,7 +3,7 @@ import type * as api from '@flipwright/core/api/account';
 import type { ParsedInputOf } from '@flipwright/core/api/endpoint';
 import { found } from '../infra/errors';
 import type { UserContext } from '../infra/http/route';
-import { pendingEmailOf } from './confirm-email';
+import { pendingEmailOf } from './email/confirm-email';
 import { activeSecondFactor } from './second-factor/check';
 import { needsSecondFactor } from './second-factor/policy';
 import { findAccount, updateUser } from './users';

@@ -4,7 +4,7 @@ import type { Transaction } from '../infra/database/database';
 import { AppError } from '../infra/errors';
 import type { PublicContext } from '../infra/http/route';
 import { beginAttempt, judgeGuess, keepingMisses, refuseIfSpent, rememberClient } from './guesses';
-import { isPassword } from './passwords';
+import { isPassword } from './password/hash';
 import { checkSecondFactor } from './second-factor/check';
 import { openSession, withToken, type OpenedSession } from './sessions';
 import { findAccount, type Account } from './users';

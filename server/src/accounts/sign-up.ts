@@ -3,9 +3,9 @@ import type { ParsedInputOf } from '@flipwright/core/api/endpoint';
 import { HOUR_MS } from '../infra/clock';
 import type { PublicContext } from '../infra/http/route';
 import { networkOf, refusalOf, spend, type RateLimit } from '../infra/throttle';
-import { CONFIRMATIONS_TO_INBOX, sendConfirmation } from './confirm-email';
+import { CONFIRMATIONS_TO_INBOX, sendConfirmation } from './email/confirm-email';
 import { rememberClient } from './guesses';
-import { hashPassword } from './passwords';
+import { hashPassword } from './password/hash';
 import { openSession, withToken } from './sessions';
 import { createUser } from './users';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { User } from '@flipwright/core/accounts';
-import { eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { Reader, Transaction } from '../infra/database/database';
 import { AppError, found } from '../infra/errors';
 import type { Services } from '../infra/services';
@@ -53,4 +53,15 @@ export async function updateUser(
 ): Promise<User> {
   const [user] = await tx.update(users).set(changes).where(eq(users.id, id)).returning(userColumns);
   return found(user, 'account');
+}
+
+export const isOnStaff = inArray(users.role, ['expert', 'admin']);
+export const isActiveStaff = and(isOnStaff, eq(users.isActive, true));
+
+export async function activeAdminIds(reader: Reader): Promise<string[]> {
+  const admins = await reader
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.role, 'admin'), eq(users.isActive, true)));
+  return admins.map(({ id }) => id);
 }

@@ -1,4 +1,4 @@
-import { ExportedFile } from '../accounts/exported-file';
+import { ExportedFile } from '../accounts/own-data/exported-file';
 import type { Services } from '../infra/services';
 import { readAssumptions } from './assumptions';
 import { photosOf } from './photos';

@@ -1,14 +1,12 @@
-import { createHash } from 'node:crypto';
 import type { ColumnMapping } from '@flipwright/core/imports';
 import { inArray } from 'drizzle-orm';
 import type { Reader, Transaction } from '../infra/database/database';
+import { digestOf } from '../infra/secrets';
 import { headerKey } from './records/synonyms';
 import { rememberedMappings } from './schema';
 
 function keyOf(ownerId: string | null, columns: string[]): string {
-  return createHash('sha256')
-    .update(JSON.stringify([ownerId, columns.map(headerKey).sort()]))
-    .digest('base64url');
+  return digestOf(JSON.stringify([ownerId, columns.map(headerKey).sort()]));
 }
 
 /** The owner's own mapping for files with these columns, or else the shared one. */

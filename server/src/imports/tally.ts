@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@flipwright/core/calendar';
 import { rowCountsSchema, type ImportReport, type ReasonGroup, type RowCounts } from '@flipwright/core/imports';
-import { whyUnusable, type HomeRecord } from '@flipwright/core/properties';
+import { isParcelPoint, whyUnusable, type HomeRecord } from '@flipwright/core/properties';
 import type { KeptRow, ReadRow } from './records/read-row';
 
 const MAX_GROUPS = 30;
@@ -28,10 +28,6 @@ class ReasonGroups {
   }
 }
 
-function isParcelPoint({ parcelId, lat, sqft, beds }: HomeRecord): boolean {
-  return parcelId !== null && lat !== null && sqft === null && beds === null;
-}
-
 /** Sums a file's rows up as they pass, in constant memory. */
 export class Tally {
   readonly counts = noRows();
@@ -55,7 +51,7 @@ export class Tally {
     this.addSale(row);
     if (listing) this.counts[LISTING_COUNTS[listing.status]]++;
     if (listing?.listedOn && listing.listedOn > (this.lastListDate ?? '')) this.lastListDate = listing.listedOn;
-    const isPoint = !sale && !listing && !row.lacks && isParcelPoint(row.record);
+    const isPoint = !row.lacks && isParcelPoint(row.record);
     if (!sale && !listing)
       this.counts[isPoint ? 'parcelPoints' : row.lacks === 'sale date' ? 'undated' : 'otherHomes']++;
     this.addPlace(row.record, isPoint);

@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import type { Database, Reader } from './database/database';
 import { secrets } from './schema';
@@ -19,3 +19,6 @@ export async function secretKey(db: Database, name: string): Promise<Buffer> {
     }));
   return Buffer.from(value, 'base64url');
 }
+
+/** What is stored in place of a token, or of anything else that must be recognized but not read. */
+export const digestOf = (text: string): string => hash('sha256', text, 'base64url');

@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { formatCount } from '@flipwright/core/money';
 import { and, eq, gt, gte, lte, sql } from 'drizzle-orm';
 import ipaddr from 'ipaddr.js';
@@ -6,6 +5,7 @@ import { SECOND_MS, type Clock } from './clock';
 import type { Reader, Transaction } from './database/database';
 import { AppError } from './errors';
 import { throttles } from './schema';
+import { digestOf } from './secrets';
 import type { Services } from './services';
 
 export interface RateLimit {
@@ -25,8 +25,7 @@ export function networkOf(clientAddress: string): string {
 }
 
 // Hashed, so that the table holds no emails or network addresses.
-const keyOf = (limit: RateLimit, who: string): string =>
-  createHash('sha256').update(`${limit.name}\n${who}`).digest('base64url');
+const keyOf = (limit: RateLimit, who: string): string => digestOf(`${limit.name}\n${who}`);
 
 function tooManyTries(clock: Clock, resetsAt: string): AppError {
   const retryAfterSeconds = Math.max(1, Math.ceil((Date.parse(resetsAt) - clock.date().getTime()) / SECOND_MS));

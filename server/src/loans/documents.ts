@@ -18,7 +18,7 @@ import { documentColumns } from './read';
 import { updateApplication } from './record';
 import { applicationDocuments as documents } from './schema';
 
-export const UPLOAD_LIMIT: RateLimit = { name: 'upload-document', max: 200, windowMs: DAY_MS };
+const UPLOAD_LIMIT: RateLimit = { name: 'upload-document', max: 200, windowMs: DAY_MS };
 const MAX_NAME_LENGTH = 80;
 
 type DocumentRef = ParsedInputOf<typeof api.getDocument>;

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { ExportedFile } from '../accounts/exported-file';
+import { ExportedFile } from '../accounts/own-data/exported-file';
 import type { Services } from '../infra/services';
 import { readMessages } from './messages';
 import { readApplication } from './read';

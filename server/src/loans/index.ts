@@ -5,24 +5,24 @@ import { quoteProducts } from '@flipwright/core/loans';
 import type { Feature } from '../infra/feature';
 import { route } from '../infra/http/route';
 import { asParticipant, asStaff } from './access';
-import { assignApplication, followStaffChange, readWorkloads } from './assign';
-import { addNote, deleteCondition, saveCondition } from './checklist';
-import { changeStatus, issueTerms } from './decide';
+import { assignApplication, followStaffChange, readWorkloads } from './review/assign';
+import { addNote, deleteCondition, saveCondition } from './review/checklist';
+import { changeStatus, issueTerms } from './review/decide';
 import { fillLoanDemo } from './demo';
 import { deleteDocument, getDocument, uploadDocument } from './documents';
-import { deleteDraft, saveDraft, startApplication } from './drafts';
-import { estimateApplicationJob } from './estimate-job';
+import { deleteDraft, saveDraft, startApplication } from './applying/drafts';
+import { estimateApplicationJob } from './applying/estimate-job';
 import { exportApplications } from './export';
 import { readLender, saveLender } from './lender';
 import { markMessagesRead, readMessages, sendMessage } from './messages';
 import { getDeclineNotice, getLetter, getValuationCopy } from './papers/download';
-import { readActiveProducts, readAllProducts, saveProduct } from './products';
-import { readQueue } from './queue';
+import { readActiveProducts, readAllProducts, saveProduct } from './products/catalog';
+import { readQueue } from './review/queue';
 import { listOwnApplications, readApplication, readLoanFile } from './read';
 import { closeApplications, previewPurge, purgeApplications } from './retention';
-import { addSampleProducts } from './sample-products';
-import { submitApplication } from './submit';
-import { withdrawApplication } from './withdraw';
+import { addSampleProducts } from './products/samples';
+import { submitApplication } from './applying/submit';
+import { withdrawApplication } from './applying/withdraw';
 
 const productRoutes = [
   route(productApi.listProducts, async ({ db }) => ({ products: await readActiveProducts(db.read) })),

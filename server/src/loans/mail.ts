@@ -1,8 +1,7 @@
 import type { NotificationTopic } from '@flipwright/core/accounts';
 import { STATUS_LABELS, VALUATION_RIGHT, type Side } from '@flipwright/core/loans';
-import { and, eq } from 'drizzle-orm';
 import { notify } from '../accounts/notify';
-import { users } from '../accounts/schema';
+import { activeAdminIds } from '../accounts/users';
 import type { Transaction } from '../infra/database/database';
 import type { Services } from '../infra/services';
 import { publicLink } from '../infra/settings';
@@ -19,11 +18,7 @@ export interface Notice {
 async function recipients(tx: Transaction, { userId, expertId }: ApplicationRow, side: Side): Promise<string[]> {
   if (side === 'borrower') return userId ? [userId] : [];
   if (expertId) return [expertId];
-  const admins = await tx
-    .select({ id: users.id })
-    .from(users)
-    .where(and(eq(users.role, 'admin'), eq(users.isActive, true)));
-  return admins.map(({ id }) => id).filter((id) => id !== userId);
+  return (await activeAdminIds(tx)).filter((id) => id !== userId);
 }
 
 /** The staff's side is the assigned expert, or the admins while there is none. */

@@ -17,7 +17,7 @@ import { FORMER_STAFF } from './read';
 import { updateApplication } from './record';
 import { applicationMessages as messages, applications, type ApplicationRow } from './schema';
 
-export const MESSAGE_LIMIT: RateLimit = { name: 'send-message', max: 60, windowMs: 10 * MINUTE_MS };
+const MESSAGE_LIMIT: RateLimit = { name: 'send-message', max: 60, windowMs: 10 * MINUTE_MS };
 
 const UNREAD_COLUMNS = { borrower: 'borrowerUnread', staff: 'staffUnread' } as const;
 const columns = {

@@ -9,11 +9,11 @@ import { audit } from '../infra/audit';
 import type { Transaction } from '../infra/database/database';
 import type { UserContext } from '../infra/http/route';
 import type { Services } from '../infra/services';
-import { releaseApplications } from './assign';
+import { releaseApplications } from './review/assign';
 import { eraseApplications } from './erase';
 import { updateApplication } from './record';
 import { applications } from './schema';
-import { withdraw } from './withdraw';
+import { withdraw } from './applying/withdraw';
 
 const PURGE_BATCH = 50;
 type Period = ParsedInputOf<typeof api.previewPurge>;

@@ -91,7 +91,3 @@ export async function listDatasets(services: Services, userId: string | null): P
   const visible = await visibleDatasets(services, userId);
   return visible.flatMap((row) => (row.homesFromId === null ? describeDataset(row, visible) : [])).reverse();
 }
-
-export async function hasRealData(services: Services, userId: string | null): Promise<boolean> {
-  return (await visibleDatasets(services, userId)).some((dataset) => !dataset.isSample);
-}

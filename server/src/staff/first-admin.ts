@@ -1,10 +1,10 @@
 import { emailSchema } from '@flipwright/core/accounts';
 import { INVITATION_DAYS } from '@flipwright/core/api/staff';
 import type { Command } from 'commander';
+import { activeAdminIds } from '../accounts/users';
 import { AppError } from '../infra/errors';
 import type { WithServices } from '../infra/feature';
 import type { Services } from '../infra/services';
-import { activeAdminIds } from './admins';
 import { createInvitation } from './invite';
 
 /** Null once there is an administrator. Each call replaces the link before it. */

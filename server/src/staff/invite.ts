@@ -1,4 +1,4 @@
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import type { OutputOf, ParsedInputOf } from '@flipwright/core/api/endpoint';
 import { INVITATION_DAYS, type Invitation, type StaffRole } from '@flipwright/core/api/staff';
 import type * as api from '@flipwright/core/api/staff';
@@ -10,6 +10,7 @@ import type { Transaction } from '../infra/database/database';
 import { invalidField } from '../infra/errors';
 import type { UserContext } from '../infra/http/route';
 import { queueMail } from '../infra/mail/outbox';
+import { digestOf } from '../infra/secrets';
 import type { Services } from '../infra/services';
 import { publicLink } from '../infra/settings';
 import { spend, type RateLimit } from '../infra/throttle';
@@ -17,10 +18,6 @@ import { invitations } from './schema';
 
 const INVITATIONS_BY_ADMIN: RateLimit = { name: 'staff-invitations', max: 100, windowMs: DAY_MS };
 const ROLE_PHRASES: Record<StaffRole, string> = { expert: 'a lending expert', admin: 'an administrator' };
-
-export function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('base64url');
-}
 
 async function refuseNeedlessInvitation(tx: Transaction, email: string, role: StaffRole): Promise<void> {
   const [account] = await tx.select().from(users).where(eq(users.email, email));
@@ -40,7 +37,7 @@ export async function createInvitation(
   const token = randomBytes(32).toString('base64url');
   const invitation = { id: randomUUID(), email, role, expiresAt: services.clock.after(INVITATION_DAYS * DAY_MS) };
   await tx.delete(invitations).where(email ? eq(invitations.email, email) : isNull(invitations.email));
-  await tx.insert(invitations).values({ ...invitation, invitedBy, tokenHash: hashToken(token) });
+  await tx.insert(invitations).values({ ...invitation, invitedBy, tokenHash: digestOf(token) });
   if (email)
     await audit(services, tx, {
       actorId: invitedBy,

@@ -7,15 +7,15 @@ import type { Reader } from '../infra/database/database';
 import { AppError, found } from '../infra/errors';
 import { announce } from '../infra/feature';
 import type { UserContext } from '../infra/http/route';
+import { digestOf } from '../infra/secrets';
 import type { Services } from '../infra/services';
-import { hashToken } from './invite';
 import { invitationColumns, invitations } from './schema';
 
 async function openInvitation({ clock }: Services, reader: Reader, token: string): Promise<api.Invitation> {
   const [invitation] = await reader
     .select(invitationColumns)
     .from(invitations)
-    .where(and(eq(invitations.tokenHash, hashToken(token)), gt(invitations.expiresAt, clock.now())));
+    .where(and(eq(invitations.tokenHash, digestOf(token)), gt(invitations.expiresAt, clock.now())));
   if (invitation) return invitation;
   throw new AppError('not_found', 'This link has been used, replaced or has expired. Ask for a new one.');
 }

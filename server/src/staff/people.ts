@@ -2,6 +2,7 @@ import type { OutputOf, ParsedInputOf } from '@flipwright/core/api/endpoint';
 import type * as api from '@flipwright/core/api/staff';
 import { and, asc, desc, eq, gt, inArray, or } from 'drizzle-orm';
 import { sessions, users } from '../accounts/schema';
+import { isOnStaff } from '../accounts/users';
 import { audit } from '../infra/audit';
 import type { Transaction } from '../infra/database/database';
 import { found } from '../infra/errors';
@@ -11,7 +12,6 @@ import type { Services } from '../infra/services';
 import { refuseIfLastAdmin } from './admins';
 import { invitationColumns, invitations } from './schema';
 
-const isOnStaff = inArray(users.role, ['expert', 'admin']);
 const staffColumns = {
   id: users.id,
   name: users.name,

@@ -2,9 +2,9 @@ import { addDays } from '@flipwright/core/calendar';
 import { BLANK_ANSWERS, SUBMITTED_STATUSES } from '@flipwright/core/loans';
 import { HOUR_MS } from '../infra/clock';
 import type { Services } from '../infra/services';
-import { answerColumns } from '../loans/drafts';
+import { answerColumns } from '../loans/applying/drafts';
 import { applications, applicationWords } from '../loans/schema';
-import { searchRowsOf } from '../loans/search';
+import { searchRowsOf } from '../loans/review/search';
 import { INVENTED_LENDER, inventedAnswers } from './loans';
 
 const NAMES = ['Ana Reyes', "Tom O'Neil", 'José Núñez', 'Mei Chen', 'Sam Okafor'];

@@ -1,5 +1,5 @@
 import type { SendMailOptions } from 'nodemailer';
-import { hashPassword } from '../accounts/passwords';
+import { hashPassword } from '../accounts/password/hash';
 import { startSession } from '../accounts/sessions';
 import { createUser, type NewUser } from '../accounts/users';
 import { Clock } from '../infra/clock';

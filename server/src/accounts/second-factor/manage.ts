@@ -13,7 +13,7 @@ import { keepingMisses } from '../guesses';
 import { alertToChange } from '../letters';
 import { secondFactors, sessions } from '../schema';
 import { endSessions } from '../sessions';
-import { withPassword, type GuardedWork } from '../with-password';
+import { withPassword, type GuardedWork } from '../password/with-password';
 import { activeSecondFactor, redeemCode, updateSecondFactor } from './check';
 import { needsSecondFactor } from './policy';
 

@@ -1,13 +1,14 @@
 import { isStaff, type User } from '@flipwright/core/accounts';
 import type * as api from '@flipwright/core/api/account';
 import type { OutputOf, ParsedInputOf } from '@flipwright/core/api/endpoint';
-import { and, eq, inArray, notInArray } from 'drizzle-orm';
+import { and, eq, notInArray } from 'drizzle-orm';
 import { audit } from '../../infra/audit';
 import type { Reader } from '../../infra/database/database';
 import { prepared } from '../../infra/database/prepared';
 import { AppError } from '../../infra/errors';
 import type { UserContext } from '../../infra/http/route';
 import { accountPolicies, secondFactors, users } from '../schema';
+import { isActiveStaff } from '../users';
 import { activeSecondFactor } from './check';
 
 const POLICY = 'staff-second-factor';
@@ -21,11 +22,7 @@ export async function needsSecondFactor(reader: Reader, { role }: User): Promise
 
 export async function getSecondFactorPolicy({ db }: UserContext): Promise<OutputOf<typeof api.getSecondFactorPolicy>> {
   const enrolled = db.read.select({ id: secondFactors.userId }).from(secondFactors).where(eq(secondFactors.isOn, true));
-  const isStaffWithout = and(
-    inArray(users.role, ['expert', 'admin']),
-    eq(users.isActive, true),
-    notInArray(users.id, enrolled),
-  );
+  const isStaffWithout = and(isActiveStaff, notInArray(users.id, enrolled));
   return { requiredOfStaff: await isInForce(db.read), staffWithout: await db.read.$count(users, isStaffWithout) };
 }
 

@@ -3,7 +3,7 @@ import { getMe, requestPasswordReset, resetPassword, signIn } from '@flipwright/
 import { expect, test } from 'vitest';
 import { HOUR_MS } from '../../infra/clock';
 import { startTestServer } from '../../testing/vitest';
-import { RESET_MAILS } from '../reset-password';
+import { RESET_MAILS } from '../password/reset-password';
 import { atOnce, countStatuses, inbox, mailedCode, password, withSession } from '../../testing/accounts';
 import { runCommand } from './run-command';
 

@@ -7,7 +7,7 @@ import { readSettings } from '../../infra/settings';
 import { TestClient } from '../../testing/client';
 import { startTestServer } from '../../testing/vitest';
 import { saveInventedDeal } from '../../testing/worksheets';
-import { ExportedFile } from '../exported-file';
+import { ExportedFile } from '../own-data/exported-file';
 import { enroll, mailedCode, mailedToken, NEWCOMER, password, withSession } from '../../testing/accounts';
 import { readEveryTable } from './read-everything';
 

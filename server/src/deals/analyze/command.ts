@@ -2,7 +2,7 @@ import { calendarDateSchema, type CalendarDate } from '@flipwright/core/calendar
 import { holdMonthsSchema, targetSchema } from '@flipwright/core/deals';
 import { costSchema, parseMoney, parseNumber, priceSchema } from '@flipwright/core/money';
 import type { Command } from 'commander';
-import { flag } from '../../cli/flag';
+import { flag } from '../../infra/command-line';
 import type { WithServices } from '../../infra/feature';
 import { analyzeWith, type AnalyzeOptions } from './analysis';
 import { openAddress } from './open-address';

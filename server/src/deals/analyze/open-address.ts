@@ -1,13 +1,13 @@
 import type { CalendarDate } from '@flipwright/core/calendar';
 import { DEFAULT_ASSUMPTIONS, newWorksheet, type Worksheet } from '@flipwright/core/deals';
 import { addressLabel, subjectOf, type Property } from '@flipwright/core/properties';
+import { printable } from '../../infra/command-line';
 import { AppError } from '../../infra/errors';
 import type { Services } from '../../infra/services';
 import { readProperty } from '../../properties/read-property';
 import { ensureSampleMarket } from '../../properties/sample/ensure';
 import { suggestAddresses } from '../../properties/search-addresses';
 import { searchComps } from '../../properties/search-comps';
-import { printable } from './text';
 
 async function propertyAt(services: Services, address: string): Promise<Property> {
   const known = await readProperty(services, null, { address });

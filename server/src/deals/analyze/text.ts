@@ -2,6 +2,7 @@ import { formatDate } from '@flipwright/core/calendar';
 import { BAD_CASE_LABEL, breakEvenMonthLabel, factsLine, lineLabel, targetLabel } from '@flipwright/core/deals';
 import { formatCount, formatMoney, formatNumber, formatPercent, formatSignedMoney } from '@flipwright/core/money';
 import { addressLabel } from '@flipwright/core/properties';
+import { printable } from '../../infra/command-line';
 import type { PrintedAnalysis } from './analysis';
 
 const MAX_LISTED_COMPS = 10;
@@ -76,9 +77,4 @@ export function analysisText(analysis: PrintedAnalysis): string {
   return [[addressLabel(subject), factsLine(subject), ...notices], compLines(analysis), moneyLines(analysis)]
     .map((lines) => lines.map(printable).join('\n'))
     .join('\n\n');
-}
-
-/** Addresses come from imported files, and a terminal would obey a control character in one. */
-export function printable(text: string): string {
-  return text.replace(/\p{Cc}/gu, ' ');
 }

@@ -2,10 +2,10 @@ import { formatDate } from '@flipwright/core/calendar';
 import { formatCount } from '@flipwright/core/money';
 import type { Dataset } from '@flipwright/core/properties';
 import { InvalidArgumentError, type Command } from 'commander';
+import { printable } from '../../infra/command-line';
 import type { WithServices } from '../../infra/feature';
 import { listDatasets } from '../../properties/datasets';
 import { removeMarketData } from '../market-data';
-import { printable } from './describe';
 
 function lineOf({ id, name, counts, places, lastSaleDate }: Dataset): string {
   const sales = formatCount(counts.sales, 'sale') + (lastSaleDate ? ` to ${formatDate(lastSaleDate)}` : '');

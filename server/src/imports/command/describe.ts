@@ -7,6 +7,7 @@ import {
   type ReasonGroup,
 } from '@flipwright/core/imports';
 import { formatNumber } from '@flipwright/core/money';
+import { printable } from '../../infra/command-line';
 
 const OPTION_FOR_CHOICE = {
   place: 'Add --place, such as --place "Milwaukee, WI".',
@@ -52,9 +53,6 @@ function columnLines({ columns, mapping }: Preview): string[] {
   const used = Object.entries(mapping).map(([field, column]) => `${field}="${column}"`);
   return [`Columns read: ${used.join(' ') || 'none'}`, `Columns not read: ${unused.join(', ') || 'none'}`];
 }
-
-/** A file's own text could otherwise send commands to the terminal. */
-export const printable = (line: string): string => line.replace(/\p{Cc}/gu, ' ');
 
 export function describePreview(heading: string, preview: Preview, showsColumns: boolean): string {
   const lines = [...(preview.report ? reportLines(preview.report) : []), ...(showsColumns ? columnLines(preview) : [])];

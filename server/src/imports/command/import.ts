@@ -8,6 +8,7 @@ import {
   type LineReason,
 } from '@flipwright/core/imports';
 import type { Command } from 'commander';
+import { printable } from '../../infra/command-line';
 import { AppError } from '../../infra/errors';
 import type { WithServices } from '../../infra/feature';
 import type { Services } from '../../infra/services';
@@ -15,7 +16,7 @@ import { importFile, type ImportOutcome } from '../import-file';
 import { previewFile } from '../preview';
 import { localFile } from '../tables/table';
 import { noRows } from '../tally';
-import { describeObstacle, describePreview, printable } from './describe';
+import { describeObstacle, describePreview } from './describe';
 import { importOptions } from './options';
 
 interface Options extends Omit<ImportChoices, 'mapping'> {

@@ -1,6 +1,7 @@
 import { DATE_ORDERS, IMPORT_FIELDS, placeTextSchema, type ColumnMapping } from '@flipwright/core/imports';
 import { HOME_TYPES } from '@flipwright/core/properties';
 import { InvalidArgumentError, Option } from 'commander';
+import { flag } from '../../infra/command-line';
 import { headerKey } from '../records/synonyms';
 
 const fieldNamed = (name: string): string | undefined =>
@@ -17,12 +18,6 @@ function addToMapping(pairs: string, mapping: ColumnMapping = {}): ColumnMapping
   return { ...mapping, ...(Object.fromEntries(entries) as ColumnMapping) };
 }
 
-function checkPlace(text: string): string {
-  const { data, error } = placeTextSchema.safeParse(text);
-  if (error) throw new InvalidArgumentError(error.issues[0]?.message ?? '');
-  return data;
-}
-
 export const importOptions = (): Option[] => [
   new Option('--json', 'print the result as JSON'),
   new Option('--dry-run', 'read and report, but store nothing'),
@@ -30,7 +25,9 @@ export const importOptions = (): Option[] => [
     '--map <field=column>',
     'read a field from this column, or from none; repeatable, and remembered',
   ).argParser(addToMapping),
-  new Option('--place <place>', 'for rows that name none, such as "Milwaukee, WI"').argParser(checkPlace),
+  new Option('--place <place>', 'for rows that name none, such as "Milwaukee, WI"').argParser(
+    flag(placeTextSchema, String),
+  ),
   new Option('--date-order <order>', 'for dates such as 3/4/21').choices(DATE_ORDERS),
   new Option('--home-type <type>', 'for rows that name none').choices(HOME_TYPES),
 ];

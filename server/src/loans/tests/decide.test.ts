@@ -8,7 +8,7 @@ import { startSession } from '../../accounts/sessions';
 import { auditLog } from '../../infra/schema';
 import { TestClient } from '../../testing/client';
 import { addProduct, INVENTED_LENDER, INVENTED_TERMS, preApprove, submitInvented } from '../../testing/loans';
-import { addSampleProducts } from '../sample-products';
+import { addSampleProducts } from '../products/samples';
 import { startLender, startReview } from './lending';
 
 test('an approval needs terms, and an outdated or impossible move is refused', async () => {

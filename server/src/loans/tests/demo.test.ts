@@ -3,7 +3,7 @@ import { listApplications } from '@flipwright/core/api/loans';
 import { expect, test } from 'vitest';
 import { saveInventedDeal } from '../../testing/worksheets';
 import { fillLoanDemo } from '../demo';
-import { addSampleProducts } from '../sample-products';
+import { addSampleProducts } from '../products/samples';
 import { startLender } from './lending';
 
 test('the demo has applications at several stages', async () => {

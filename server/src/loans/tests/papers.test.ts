@@ -6,7 +6,7 @@ import { expect, test } from 'vitest';
 import { INVENTED_LENDER, preApprove, submitInvented } from '../../testing/loans';
 import { pdfPages, pdfText } from '../../testing/pdf-pages';
 import { INVENTED_SUBJECT, inventedCompSet, saveInventedDeal } from '../../testing/worksheets';
-import { addSampleProducts } from '../sample-products';
+import { addSampleProducts } from '../products/samples';
 import { startLender, startReview } from './lending';
 
 test('the letter gives the amount but not the price of the loan, and lasts only while approved', async () => {

@@ -1,6 +1,6 @@
 import { addDays, daysBetween, type CalendarDate } from '@flipwright/core/calendar';
 import { hasPoint } from '@flipwright/core/geo';
-import { addressLabel, usableSaleOf, type HomeRecord } from '@flipwright/core/properties';
+import { addressLabel, isParcelPoint, usableSaleOf, type HomeRecord } from '@flipwright/core/properties';
 import type { DatasetRow } from '../datasets';
 
 const PLACES_SHOWN = 3;
@@ -12,11 +12,6 @@ export type DatasetFacts = Pick<
   DatasetRow,
   'firstSaleDate' | 'lastSaleDate' | 'madeFrom' | 'madeUntil' | 'places' | 'counts' | 'unplacedCount'
 >;
-
-/** A row that says only where a parcel is. */
-export function isParcelPoint(record: HomeRecord): boolean {
-  return record.parcelId !== null && hasPoint(record) && !record.sale && !record.listing && record.sqft === null;
-}
 
 /** Counts and dates of a file, gathered as it is read. */
 export class Summary {

@@ -1,12 +1,11 @@
 import { hasPoint } from '@flipwright/core/geo';
-import { groupBy } from '@flipwright/core/properties';
+import { groupBy, isParcelPoint } from '@flipwright/core/properties';
 import { and, inArray, sql } from 'drizzle-orm';
 import type { Services } from '../../infra/services';
 import { bulkInsert } from '../batches';
 import { homeRecords, parcelPoints, type NewHomeRow } from '../schema';
 import { identify, type IdentifiedRecord, type Importer } from './identify';
 import type { Spool } from './spool';
-import { isParcelPoint } from './summary';
 import { DatasetWriter, ROWS_PER_BATCH, TermSorter } from './writer';
 
 const insertPoints = bulkInsert(parcelPoints);

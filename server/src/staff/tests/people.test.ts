@@ -3,12 +3,12 @@ import * as api from '@flipwright/core/api/staff';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { users } from '../../accounts/schema';
+import { activeAdminIds } from '../../accounts/users';
 import { FEATURES } from '../../features';
 import { audit } from '../../infra/audit';
 import { announce } from '../../infra/feature';
 import { TEST_PASSWORD, type TestServer } from '../../testing/server';
 import { startTestServer } from '../../testing/vitest';
-import { activeAdminIds } from '../admins';
 
 const deleteUser = ({ services }: TestServer, userId: string) =>
   services.db.transaction(async (tx) => {

@@ -2,8 +2,8 @@ import { calendarDateSchema, type CalendarDate } from '@flipwright/core/calendar
 import { parseNumber, wholeNumberBetween } from '@flipwright/core/money';
 import type { UsableSale } from '@flipwright/core/properties';
 import type { Command } from 'commander';
-import { flag } from '../../cli/flag';
 import { Clock } from '../../infra/clock';
+import { flag } from '../../infra/command-line';
 import { csvDownload } from '../../infra/csv-download';
 import type { WithServices } from '../../infra/feature';
 import type { Services } from '../../infra/services';

@@ -2,15 +2,15 @@ import type { User } from '@flipwright/core/accounts';
 import type * as api from '@flipwright/core/api/account';
 import type { ParsedInputOf } from '@flipwright/core/api/endpoint';
 import { eq } from 'drizzle-orm';
-import type { Transaction } from '../infra/database/database';
-import type { PublicContext, SignedInContext } from '../infra/http/route';
-import { revokeCodes } from './confirm-email';
-import { MISSES_AT_ACCOUNT, refuseIfSpent, rememberClient } from './guesses';
-import { alertToChange } from './letters';
-import { hashPassword } from './passwords';
-import { familiarClients } from './schema';
-import { endSessions } from './sessions';
-import { updateUser } from './users';
+import type { Transaction } from '../../infra/database/database';
+import type { PublicContext, SignedInContext } from '../../infra/http/route';
+import { revokeCodes } from '../email/confirm-email';
+import { MISSES_AT_ACCOUNT, refuseIfSpent, rememberClient } from '../guesses';
+import { alertToChange } from '../letters';
+import { hashPassword } from './hash';
+import { familiarClients } from '../schema';
+import { endSessions } from '../sessions';
+import { updateUser } from '../users';
 import { withPassword } from './with-password';
 
 /** Also ends all that the old password may have gained anyone, but for the caller's own session and device. */

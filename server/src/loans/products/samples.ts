@@ -1,11 +1,11 @@
 import type { LoanProduct } from '@flipwright/core/loans';
-import type { Services } from '../infra/services';
-import { loanProducts } from './schema';
+import type { Services } from '../../infra/services';
+import { loanProducts } from '../schema';
 
 const SAMPLE = { version: 1, isSample: true, active: true, states: [], termMonths: 12 };
 
 // prettier-ignore
-export const SAMPLE_PRODUCTS: LoanProduct[] = [
+const SAMPLE_PRODUCTS: LoanProduct[] = [
   { ...SAMPLE, id: 'first-flip', name: 'First Flip', minFlips: 0, minCreditBand: 'c', maxLtcPct: 80, maxArvPct: 70,
     ratePct: 12, points: 2.5, fixedFees: 1500, minLoan: 50_000, maxLoan: 1_000_000 },
   { ...SAMPLE, id: 'repeat-flipper', name: 'Repeat Flipper', minFlips: 2, minCreditBand: 'b', maxLtcPct: 85, maxArvPct: 70,

@@ -2,14 +2,14 @@ import type { ParsedInputOf } from '@flipwright/core/api/endpoint';
 import type * as api from '@flipwright/core/api/loan-staff';
 import { isOpen, MAX_CONDITIONS, MAX_NOTES } from '@flipwright/core/loans';
 import { and, eq } from 'drizzle-orm';
-import type { Transaction } from '../infra/database/database';
-import { AppError } from '../infra/errors';
-import type { UserContext } from '../infra/http/route';
-import { asStaff } from './access';
-import { NOTICES, tell } from './mail';
-import { readLoanFile } from './read';
-import { updateApplication } from './record';
-import { applicationConditions as conditions, applicationNotes as notes, type ApplicationRow } from './schema';
+import type { Transaction } from '../../infra/database/database';
+import { AppError } from '../../infra/errors';
+import type { UserContext } from '../../infra/http/route';
+import { asStaff } from '../access';
+import { NOTICES, tell } from '../mail';
+import { readLoanFile } from '../read';
+import { updateApplication } from '../record';
+import { applicationConditions as conditions, applicationNotes as notes, type ApplicationRow } from '../schema';
 
 /** After a decision the checklist is part of the record. */
 async function openFile(tx: Transaction, { user }: UserContext, id: string): Promise<ApplicationRow> {

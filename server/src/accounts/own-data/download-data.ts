@@ -1,13 +1,13 @@
 import { MEGABYTE, type FileDownload } from '@flipwright/core/api/endpoint';
 import { Zip, ZipPassThrough } from 'fflate';
-import { HOUR_MS } from '../infra/clock';
-import type { UserContext } from '../infra/http/route';
-import { spend, type RateLimit } from '../infra/throttle';
+import { HOUR_MS } from '../../infra/clock';
+import type { UserContext } from '../../infra/http/route';
+import { spend, type RateLimit } from '../../infra/throttle';
 import { ExportedFile } from './exported-file';
 
-export const DOWNLOADS: RateLimit = { name: 'data-downloads', max: 10, windowMs: HOUR_MS };
+const DOWNLOADS: RateLimit = { name: 'data-downloads', max: 10, windowMs: HOUR_MS };
 /** The archive is built in memory. */
-export const MAX_FILE_BYTES = 200 * MEGABYTE;
+const MAX_FILE_BYTES = 200 * MEGABYTE;
 const LEFT_OUT_NOTE = `The archive holds ${MAX_FILE_BYTES / MEGABYTE} MB of files at most. Open these in Flipwright to save them:`;
 
 async function collect(context: UserContext): Promise<{ json: string; fileKeys: Map<string, string> }> {

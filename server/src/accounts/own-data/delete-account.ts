@@ -1,10 +1,10 @@
 import { isStaff } from '@flipwright/core/accounts';
 import { eq } from 'drizzle-orm';
-import { audit } from '../infra/audit';
-import { announce } from '../infra/feature';
-import type { SignedInContext } from '../infra/http/route';
-import { users } from './schema';
-import { withPassword } from './with-password';
+import { audit } from '../../infra/audit';
+import { announce } from '../../infra/feature';
+import type { SignedInContext } from '../../infra/http/route';
+import { users } from '../schema';
+import { withPassword } from '../password/with-password';
 
 export function deleteAccount(context: SignedInContext, { password }: { password: string }): Promise<void> {
   return withPassword(context, password, async (tx, { id: userId, role }) => {

@@ -14,24 +14,24 @@ import {
   type Application,
   type LoanValuation,
 } from '@flipwright/core/loans';
-import { findDeal, readDealSummary } from '../deals/read';
-import type { Transaction } from '../infra/database/database';
-import { AppError, invalidField } from '../infra/errors';
-import type { UserContext } from '../infra/http/route';
-import { spend, type RateLimit } from '../infra/throttle';
-import { asOwner } from './access';
-import { assignNew } from './assign';
+import { findDeal, readDealSummary } from '../../deals/read';
+import type { Transaction } from '../../infra/database/database';
+import { AppError, invalidField } from '../../infra/errors';
+import type { UserContext } from '../../infra/http/route';
+import { spend, type RateLimit } from '../../infra/throttle';
+import { asOwner } from '../access';
+import { assignNew } from '../review/assign';
 import { answerColumns } from './drafts';
 import { requestEstimate } from './estimate-job';
 import { gatherEvidence } from './evidence';
-import { receiptNotice, tell } from './mail';
-import { findProduct } from './products';
-import { readApplication } from './read';
-import { recordMove } from './record';
-import { applicationSnapshots, type ApplicationRow } from './schema';
-import { indexWords } from './search';
+import { receiptNotice, tell } from '../mail';
+import { findProduct } from '../products/catalog';
+import { readApplication } from '../read';
+import { recordMove } from '../record';
+import { applicationSnapshots, type ApplicationRow } from '../schema';
+import { indexWords } from '../review/search';
 
-export const SUBMIT_LIMIT: RateLimit = { name: 'submit-application', max: 50, windowMs: DAY_MS };
+const SUBMIT_LIMIT: RateLimit = { name: 'submit-application', max: 50, windowMs: DAY_MS };
 
 function finalAnswers({ clock }: UserContext, { kind }: ApplicationRow, answers: Answers): Answers {
   const errors = Object.entries(answerErrors(kind, answers, clock.today()));

@@ -1,11 +1,11 @@
 import { eq } from 'drizzle-orm';
-import { SECOND_MS } from '../infra/clock';
-import type { Transaction } from '../infra/database/database';
-import type { Job } from '../infra/jobs/job';
-import { enqueue } from '../infra/jobs/queue';
-import type { Services } from '../infra/services';
-import { estimateHome } from '../valuation/estimate';
-import { applicationSnapshots as snapshots } from './schema';
+import { SECOND_MS } from '../../infra/clock';
+import type { Transaction } from '../../infra/database/database';
+import type { Job } from '../../infra/jobs/job';
+import { enqueue } from '../../infra/jobs/queue';
+import type { Services } from '../../infra/services';
+import { estimateHome } from '../../valuation/estimate';
+import { applicationSnapshots as snapshots } from '../schema';
 
 const WHILE_FITTING_MS = 10 * SECOND_MS;
 

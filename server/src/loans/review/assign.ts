@@ -3,19 +3,20 @@ import type { ParsedInputOf } from '@flipwright/core/api/endpoint';
 import type * as api from '@flipwright/core/api/loan-staff';
 import { OPEN_STATUSES } from '@flipwright/core/loans';
 import { and, eq, inArray, isNull, max } from 'drizzle-orm';
-import { users } from '../accounts/schema';
-import { audit } from '../infra/audit';
-import type { Reader, Transaction } from '../infra/database/database';
-import { invalidField } from '../infra/errors';
-import type { UserContext } from '../infra/http/route';
-import type { Services } from '../infra/services';
-import { asStaff, refuseIfClosed } from './access';
-import { NOTICES, statusNotice, tell } from './mail';
-import { readLoanFile } from './read';
-import { addEvent, recordMove, updateApplication } from './record';
-import { applications, expertTurns, type ApplicationRow } from './schema';
+import { users } from '../../accounts/schema';
+import { isActiveStaff } from '../../accounts/users';
+import { audit } from '../../infra/audit';
+import type { Reader, Transaction } from '../../infra/database/database';
+import { invalidField } from '../../infra/errors';
+import type { UserContext } from '../../infra/http/route';
+import type { Services } from '../../infra/services';
+import { asStaff, refuseIfClosed } from '../access';
+import { NOTICES, statusNotice, tell } from '../mail';
+import { readLoanFile } from '../read';
+import { addEvent, recordMove, updateApplication } from '../record';
+import { applications, expertTurns, type ApplicationRow } from '../schema';
 
-export const hasOpenStatus = inArray(applications.status, OPEN_STATUSES);
+const hasOpenStatus = inArray(applications.status, OPEN_STATUSES);
 
 export interface Workload {
   id: string;
@@ -32,7 +33,7 @@ export function readWorkloads(db: Reader): Promise<Workload[]> {
     .select({ id: users.id, name: users.name, role: users.role, openCount, turn: expertTurns.turn })
     .from(users)
     .leftJoin(expertTurns, eq(expertTurns.expertId, users.id))
-    .where(and(inArray(users.role, ['expert', 'admin']), eq(users.isActive, true)))
+    .where(isActiveStaff)
     .orderBy(users.name, users.id);
 }
 

@@ -1,17 +1,17 @@
 import { CONFIRMATION_LINK_DAYS, type User } from '@flipwright/core/accounts';
 import { DAY_MS } from '@flipwright/core/calendar';
 import { and, eq, gt, ne, or, type SQL } from 'drizzle-orm';
-import { HOUR_MS } from '../infra/clock';
-import type { Reader, Transaction } from '../infra/database/database';
-import { AppError } from '../infra/errors';
-import type { UserContext } from '../infra/http/route';
-import { queueMail } from '../infra/mail/outbox';
-import type { Services } from '../infra/services';
-import { spend, type RateLimit } from '../infra/throttle';
-import { findCode, randomCode, storeCode } from './codes';
-import { confirmationLetter } from './letters';
-import { accountCodes } from './schema';
-import { findAccount, updateUser } from './users';
+import { HOUR_MS } from '../../infra/clock';
+import type { Reader, Transaction } from '../../infra/database/database';
+import { AppError } from '../../infra/errors';
+import type { UserContext } from '../../infra/http/route';
+import { queueMail } from '../../infra/mail/outbox';
+import type { Services } from '../../infra/services';
+import { spend, type RateLimit } from '../../infra/throttle';
+import { findCode, randomCode, storeCode } from '../codes';
+import { confirmationLetter } from '../letters';
+import { accountCodes } from '../schema';
+import { findAccount, updateUser } from '../users';
 
 export const CONFIRMATIONS_TO_INBOX: RateLimit = { name: 'confirmations-to-inbox', max: 5, windowMs: HOUR_MS };
 const CONFIRMATIONS_BY_USER: RateLimit = { name: 'confirmations-by-user', max: 10, windowMs: HOUR_MS };

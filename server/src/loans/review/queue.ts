@@ -3,14 +3,14 @@ import type { OutputOf, ParsedInputOf } from '@flipwright/core/api/endpoint';
 import { QUEUE_COUNT_LIMIT, QUEUE_PAGE_SIZE, type getQueue, type QueueFilter } from '@flipwright/core/api/loan-staff';
 import { OPEN_STATUSES, SUBMITTED_STATUSES, type SubmittedStatus } from '@flipwright/core/loans';
 import { and, asc, desc, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
-import { users } from '../accounts/schema';
-import type { Reader } from '../infra/database/database';
-import { prepared } from '../infra/database/prepared';
-import { invalidField } from '../infra/errors';
-import type { UserContext } from '../infra/http/route';
-import { applications } from './schema';
+import { users } from '../../accounts/schema';
+import type { Reader } from '../../infra/database/database';
+import { prepared } from '../../infra/database/prepared';
+import { invalidField } from '../../infra/errors';
+import type { UserContext } from '../../infra/http/route';
+import { applications } from '../schema';
 import { planSearch } from './search';
-import { summaryColumns, summaryOf } from './summary';
+import { summaryColumns, summaryOf } from '../summary';
 
 type Queue = OutputOf<typeof getQueue>;
 

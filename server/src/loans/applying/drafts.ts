@@ -6,16 +6,16 @@ import { usesSampleData } from '@flipwright/core/deals';
 import { BLANK_ANSWERS, figuresOfDeal, homeOfDeal, type Answers, type Application } from '@flipwright/core/loans';
 import { priceSchema } from '@flipwright/core/money';
 import { and, eq } from 'drizzle-orm';
-import { readDeal } from '../deals/read';
-import { AppError } from '../infra/errors';
-import type { UserContext } from '../infra/http/route';
-import { asOwner, findApplication, ownDraft } from './access';
-import { eraseApplications } from './erase';
-import { readApplication } from './read';
-import { updateApplication } from './record';
-import { applications, NO_CLOSING_DATE, type ApplicationRow } from './schema';
+import { readDeal } from '../../deals/read';
+import { AppError } from '../../infra/errors';
+import type { UserContext } from '../../infra/http/route';
+import { asOwner, findApplication, ownDraft } from '../access';
+import { eraseApplications } from '../erase';
+import { readApplication } from '../read';
+import { updateApplication } from '../record';
+import { applications, NO_CLOSING_DATE, type ApplicationRow } from '../schema';
 
-export const MAX_DRAFTS = 25;
+const MAX_DRAFTS = 25;
 
 // No letters that look like digits, and no vowels to spell words with.
 const REFERENCE_LETTERS = '23456789BCDFGHJKMNPQRTVWXY';

@@ -1,6 +1,6 @@
 import { and, eq, exists, gte, inArray, lt, type SQL } from 'drizzle-orm';
-import type { Reader, Transaction } from '../infra/database/database';
-import { applications, applicationWords, type ApplicationRow } from './schema';
+import type { Reader, Transaction } from '../../infra/database/database';
+import { applications, applicationWords, type ApplicationRow } from '../schema';
 
 const MAX_SEARCH_WORDS = 6;
 /** Up to this many matches are fetched by id. More are found sooner by walking the queue in its order. */

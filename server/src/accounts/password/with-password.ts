@@ -1,14 +1,14 @@
 import type { User } from '@flipwright/core/accounts';
 import { eq } from 'drizzle-orm';
-import type { Transaction } from '../infra/database/database';
-import { invalidField, type AppError } from '../infra/errors';
-import type { SignedInContext } from '../infra/http/route';
-import { spend } from '../infra/throttle';
-import { ATTEMPTS, judgeGuess, keepingMisses, MISSES_AT_ACCOUNT, refuseIfSpent, type Allowance } from './guesses';
-import { isPassword } from './passwords';
-import { sessions } from './schema';
-import { sessionEnded } from './sessions';
-import { findAccount } from './users';
+import type { Transaction } from '../../infra/database/database';
+import { invalidField, type AppError } from '../../infra/errors';
+import type { SignedInContext } from '../../infra/http/route';
+import { spend } from '../../infra/throttle';
+import { ATTEMPTS, judgeGuess, keepingMisses, MISSES_AT_ACCOUNT, refuseIfSpent, type Allowance } from '../guesses';
+import { isPassword } from './hash';
+import { sessions } from '../schema';
+import { sessionEnded } from '../sessions';
+import { findAccount } from '../users';
 
 export type GuardedWork<T> = (tx: Transaction, user: User) => Promise<T | AppError>;
 

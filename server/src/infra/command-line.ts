@@ -9,3 +9,8 @@ export function flag<T>(schema: z.ZodType<T>, read: (typed: string) => unknown):
     return parsed.data;
   };
 }
+
+/** Text from an imported file can hold control characters, which a terminal would obey. */
+export function printable(text: string): string {
+  return text.replace(/\p{Cc}/gu, ' ');
+}

@@ -10,17 +10,17 @@ import {
   termsValidThrough,
   type Decline,
 } from '@flipwright/core/loans';
-import { audit } from '../infra/audit';
-import type { Transaction } from '../infra/database/database';
-import { AppError, invalidField } from '../infra/errors';
-import type { UserContext } from '../infra/http/route';
-import { asStaff } from './access';
-import { readLender } from './lender';
-import { NOTICES, statusNotice, tell } from './mail';
-import { findProduct } from './products';
-import { readLoanFile, readTerms } from './read';
-import { addEvent, recordMove, updateApplication } from './record';
-import { applicationTerms } from './schema';
+import { audit } from '../../infra/audit';
+import type { Transaction } from '../../infra/database/database';
+import { AppError, invalidField } from '../../infra/errors';
+import type { UserContext } from '../../infra/http/route';
+import { asStaff } from '../access';
+import { readLender } from '../lender';
+import { NOTICES, statusNotice, tell } from '../mail';
+import { findProduct } from '../products/catalog';
+import { readLoanFile, readTerms } from '../read';
+import { addEvent, recordMove, updateApplication } from '../record';
+import { applicationTerms } from '../schema';
 
 async function declineFor({ clock }: UserContext, tx: Transaction, reasons: string[]): Promise<Decline> {
   const [problem] = declineReasonsSchema.safeParse(reasons).error?.issues ?? [];

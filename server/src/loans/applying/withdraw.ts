@@ -1,15 +1,15 @@
 import type { ParsedInputOf } from '@flipwright/core/api/endpoint';
 import type * as api from '@flipwright/core/api/loans';
 import { canWithdraw, isOpen, type Application } from '@flipwright/core/loans';
-import type { Transaction } from '../infra/database/database';
-import { AppError } from '../infra/errors';
-import type { UserContext } from '../infra/http/route';
-import type { Services } from '../infra/services';
-import { asOwner } from './access';
-import { NOTICES, statusNotice, tell } from './mail';
-import { readApplication } from './read';
-import { recordMove } from './record';
-import type { ApplicationRow } from './schema';
+import type { Transaction } from '../../infra/database/database';
+import { AppError } from '../../infra/errors';
+import type { UserContext } from '../../infra/http/route';
+import type { Services } from '../../infra/services';
+import { asOwner } from '../access';
+import { NOTICES, statusNotice, tell } from '../mail';
+import { readApplication } from '../read';
+import { recordMove } from '../record';
+import type { ApplicationRow } from '../schema';
 
 /** A decline that came before stays on record. */
 export async function withdraw(services: Services, tx: Transaction, row: ApplicationRow): Promise<ApplicationRow> {

@@ -3,12 +3,12 @@ import type { ParsedInputOf } from '@flipwright/core/api/endpoint';
 import type * as api from '@flipwright/core/api/loan-products';
 import { MAX_PRODUCTS, type LoanProduct, type ProductInput } from '@flipwright/core/loans';
 import { eq } from 'drizzle-orm';
-import { audit } from '../infra/audit';
-import type { Reader, Transaction } from '../infra/database/database';
-import { prepared } from '../infra/database/prepared';
-import { AppError } from '../infra/errors';
-import type { UserContext } from '../infra/http/route';
-import { loanProducts } from './schema';
+import { audit } from '../../infra/audit';
+import type { Reader, Transaction } from '../../infra/database/database';
+import { prepared } from '../../infra/database/prepared';
+import { AppError } from '../../infra/errors';
+import type { UserContext } from '../../infra/http/route';
+import { loanProducts } from '../schema';
 
 export const readAllProducts: (db: Reader) => Promise<LoanProduct[]> = prepared((db: Reader) =>
   db.select().from(loanProducts).orderBy(loanProducts.name, loanProducts.id),

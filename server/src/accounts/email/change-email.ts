@@ -1,13 +1,13 @@
 import type { User } from '@flipwright/core/accounts';
 import type * as api from '@flipwright/core/api/account';
 import type { ParsedInputOf } from '@flipwright/core/api/endpoint';
-import { invalidField } from '../infra/errors';
-import type { SignedInContext, UserContext } from '../infra/http/route';
+import { invalidField } from '../../infra/errors';
+import type { SignedInContext, UserContext } from '../../infra/http/route';
 import { isEmailChangeOf, revokeCodes, sendConfirmation } from './confirm-email';
-import { alertToChange } from './letters';
-import { accountCodes } from './schema';
-import { findAccount, updateUser } from './users';
-import { withPassword } from './with-password';
+import { alertToChange } from '../letters';
+import { accountCodes } from '../schema';
+import { findAccount, updateUser } from '../users';
+import { withPassword } from '../password/with-password';
 
 export function changeEmail(
   context: SignedInContext,

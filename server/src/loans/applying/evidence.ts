@@ -3,9 +3,9 @@ import { usesSampleData, type Worksheet } from '@flipwright/core/deals';
 import { hasPoint } from '@flipwright/core/geo';
 import type { RecordEvidence } from '@flipwright/core/loans';
 import { addressLabel, homeKeys, subjectOf, type Property, type Subject } from '@flipwright/core/properties';
-import type { Services } from '../infra/services';
-import { readProperty } from '../properties/read-property';
-import { searchComps } from '../properties/search-comps';
+import type { Services } from '../../infra/services';
+import { readProperty } from '../../properties/read-property';
+import { searchComps } from '../../properties/search-comps';
 
 const doorOf = ({ address }: Pick<Subject, 'address'>): string | null =>
   homeKeys({ parcelId: null, address }).addressKey;
