@@ -17,14 +17,22 @@ export type WasCutShort = (services: Services) => Promise<boolean>;
 export type Target = (services: Services, client: TestClient, share: number) => Promise<WasCutShort>;
 
 export function requestTarget(chore: Chore, kind: Step['kind']): Target {
-  let lengthMs = 20;
-  return async (_services, client, share) => {
+  let lengthMs: number | undefined;
+  async function timeNext(client: TestClient) {
     await advanceTo(chore, kind, client);
     const startedAt = performance.now();
     const answered = chore.advance(client);
+    return { answered, elapsedMs: () => performance.now() - startedAt };
+  }
+  return async (_services, client, share) => {
+    // One is acknowledged just before the kill. It also warms the code, or most kills would land before any write.
+    const first = await timeNext(client);
+    expect(await first.answered).toBe(true);
+    lengthMs ??= first.elapsedMs() / 2;
+    const { answered, elapsedMs } = await timeNext(client);
     // A request's length depends on the machine, so the aim moves later until it overshoots.
     const wasFaster = await Promise.race([answered, sleep(share * lengthMs, false)]);
-    lengthMs = wasFaster ? performance.now() - startedAt : lengthMs * 1.25;
+    lengthMs = wasFaster ? 0.8 * elapsedMs() : 1.1 * lengthMs;
     return async () => !(await answered);
   };
 }
