@@ -6,6 +6,7 @@ import { readIfPresent } from '../infra/files/file-store';
 import { openFileStore } from '../infra/files/open-file-store';
 import type { Settings } from '../infra/settings';
 import { checkFilesPlace } from './files-place';
+import { ownTables } from './own-tables';
 import type { Piece } from './pieces';
 
 const BATCH_CHARACTERS = 4_000_000;
@@ -33,9 +34,9 @@ async function* piecesOf(settings: Settings, connection: DirectConnection): Asyn
   // A file that arrived around the snapshot's moment belongs to it only if one of its rows names the file.
   const unclaimed = new Set(keys.filter((key) => !keysBefore.has(key)));
 
-  const takenAt = new Clock().now();
-  yield { kind: 'header', version: await connection.version(), takenAt, counters: await connection.counters() };
-  for (const table of await connection.tables())
+  const version = await connection.version();
+  yield { kind: 'header', version, takenAt: new Clock().now(), counters: await connection.counters() };
+  for (const table of await ownTables(version))
     for await (const batch of connection.rows(table)) {
       const text = unclaimed.size > 0 ? JSON.stringify(batch) : '';
       for (const key of unclaimed) if (text.includes(key)) unclaimed.delete(key);

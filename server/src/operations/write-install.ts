@@ -6,6 +6,7 @@ import { filesPlaceOf, openFileStore } from '../infra/files/open-file-store';
 import type { Settings } from '../infra/settings';
 import { backUpBefore } from './backup';
 import { checkFilesReachable } from './files-place';
+import { ownTables } from './own-tables';
 import { countPiece, type Header, type Piece, type Tally } from './pieces';
 import { versionOf } from './upgrade';
 
@@ -16,7 +17,7 @@ const misfit = (why: string): AppError =>
 
 async function hasRows(connection: DirectConnection): Promise<boolean> {
   await connection.beginReading();
-  for (const table of await connection.tables())
+  for (const table of await ownTables(await connection.version()))
     for await (const rows of connection.rows(table)) return rows.length > 0;
   return false;
 }
@@ -29,10 +30,10 @@ async function startLoading(
 ): Promise<{ insert: DirectConnection['insert']; finish(): Promise<void> }> {
   refuseNewer('backup', version, migrations);
   await connection.beginWriting();
-  for (const { name } of await connection.tables()) await connection.dropTable(name);
+  for (const { name } of await ownTables(await connection.version())) await connection.dropTable(name);
   await connection.setVersion(0);
   await applyMigrations(connection, migrations.slice(0, version));
-  const known = new Map((await connection.tables()).map(({ name, columns }) => [name, new Set(columns)]));
+  const known = new Map((await ownTables(version)).map(({ name, columns }) => [name, new Set(columns)]));
   const indexes = await connection.dropIndexes();
   const isKnown = ({ name, columns }: TableShape): boolean => columns.every((column) => known.get(name)?.has(column));
   return {
@@ -63,8 +64,6 @@ export async function writeInstall(
 ): Promise<Tally> {
   const version = await versionOf(settings, migrations);
   const hasData = await withDirectConnection(settings, hasRows);
-  if (hasData && version === 0)
-    throw new AppError('conflict', 'This database holds tables that Flipwright did not make. Give it one of its own.');
   if (hasData && !force)
     throw new AppError('conflict', 'There is data here already. Add --force to replace it; it is backed up first.');
   // Files may be kept in the database, through connections that cannot see the load's transaction.

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '@/api/queries';
 import { useUser } from '@/api/session';
-import { Badge, Column, LedgerRow, Notice, QueryView, Section, space } from '@/ui';
+import { Badge, Button, Column, LedgerRow, Notice, QueryView, Section, space } from '@/ui';
 import { AdminScreen } from '../staff/AdminScreen';
 
 const POLL_MS = 15_000;
@@ -65,6 +65,7 @@ export function HealthScreen(): ReactNode {
       onRefresh={query.refetch}
     >
       <QueryView query={query}>{(facts) => <Checks facts={facts} />}</QueryView>
+      {query.data && <Button label="Check again" busy={query.isFetching} onPress={() => void query.refetch()} />}
     </AdminScreen>
   );
 }

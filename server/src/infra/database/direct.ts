@@ -1,5 +1,6 @@
 import type { Settings } from '../settings';
 import { directSqlite } from './sqlite-direct';
+import { sqliteFile } from './sqlite-file';
 
 /** What names a database: DATABASE_URL if it is set, otherwise the data folder. */
 export type DatabasePlace = Pick<Settings, 'DATA_DIR' | 'DATABASE_URL'>;
@@ -14,7 +15,6 @@ export interface TableShape {
 
 /** One connection that knows no schema, so it serves a database of any version. Closing it undoes unfinished work. */
 export interface DirectConnection {
-  dialect: 'sqlite' | 'postgresql';
   /** Everything that is read from here on is as of this moment. */
   beginReading(): Promise<void>;
   beginWriting(): Promise<void>;
@@ -27,7 +27,6 @@ export interface DirectConnection {
   filesPlace(): Promise<string | undefined>;
   /** The first to be set stands. */
   setFilesPlace(place: string): Promise<void>;
-  tables(): Promise<TableShape[]>;
   dropTable(name: string): Promise<void>;
   rows(table: TableShape): AsyncIterable<Row[]>;
   insert(table: TableShape, rows: Row[]): Promise<void>;
@@ -45,7 +44,7 @@ export async function withDirectConnection<T>(
 ): Promise<T> {
   const connection = DATABASE_URL
     ? await (await import('./postgres-direct')).directPostgres(DATABASE_URL)
-    : directSqlite(DATA_DIR);
+    : directSqlite(sqliteFile(DATA_DIR));
   try {
     return await work(connection);
   } finally {

@@ -10,9 +10,8 @@ const { BOOL, INT4, INT8, FLOAT8 } = pg.types.builtins;
 const HOUSEKEEPING = `create schema if not exists storage;
   create table if not exists storage.facts (name text primary key, value text not null);
   create table if not exists storage.files (key text primary key, bytes bytea not null)`;
-const COLUMNS = `select c.table_name, c.column_name, c.data_type
-  from information_schema.columns c join pg_tables t on (t.schemaname, t.tablename) = (c.table_schema, c.table_name)
-  where c.table_schema = current_schema() order by c.table_name collate "C", c.ordinal_position`;
+const COLUMN_TYPES = `select column_name, data_type from information_schema.columns
+  where table_schema = current_schema() and table_name = $1`;
 const SEQUENCES = `select table_name, pg_get_serial_sequence(quote_ident(table_name), column_name) as sequence
   from information_schema.columns where table_schema = current_schema() and column_default like 'nextval(%'`;
 const FOREIGN_KEYS = `select format('alter table %s drop constraint %I', conrelid::regclass, conname),
@@ -35,7 +34,7 @@ export async function directPostgres(url: string): Promise<DirectConnection> {
   const run = async (statement: string): Promise<void> => void (await client.query(statement));
   const select = async <Result extends Row>(text: string, ...values: unknown[]): Promise<Result[]> =>
     (await client.query<Result>({ text, values, rowMode: 'array' })).rows;
-  const columnTypes = new Map<string, string>();
+  const columnTypes = new Map<string, Map<string, string>>();
 
   async function fact(name: string): Promise<string | undefined> {
     const [table] = await select("select 1 from pg_tables where (schemaname, tablename) = ('storage', 'facts')");
@@ -47,7 +46,6 @@ export async function directPostgres(url: string): Promise<DirectConnection> {
   }
 
   return {
-    dialect: 'postgresql',
     run,
     beginReading: () => run('begin isolation level repeatable read read only; select 1'),
     beginWriting: () => run(`begin; ${HOUSEKEEPING}`),
@@ -56,14 +54,6 @@ export async function directPostgres(url: string): Promise<DirectConnection> {
     setVersion: (version) => setFact('version', String(version), 'update set value = $2'),
     filesPlace: () => fact('files'),
     setFilesPlace: (place) => setFact('files', place, 'nothing'),
-    async tables() {
-      const tables = new Map<string, string[]>();
-      for (const [table, column, type] of await select<[string, string, string]>(COLUMNS)) {
-        tables.set(table, [...(tables.get(table) ?? []), column]);
-        columnTypes.set(`${table}.${column}`, type);
-      }
-      return [...tables].map(([name, columns]) => ({ name, columns }));
-    },
     dropTable: (name) => run(`drop table ${quoted(name)} cascade`),
     async *rows({ name, columns }) {
       await run(`declare table_rows no scroll cursor for select ${quotedList(columns)} from ${quoted(name)}`);
@@ -75,7 +65,9 @@ export async function directPostgres(url: string): Promise<DirectConnection> {
       }
     },
     async insert({ name, columns }, rows) {
-      const arrays = columns.map((column, at) => `$${at + 1}::${columnTypes.get(`${name}.${column}`)}[]`);
+      const types = columnTypes.get(name) ?? new Map(await select<[string, string]>(COLUMN_TYPES, name));
+      columnTypes.set(name, types);
+      const arrays = columns.map((column, at) => `$${at + 1}::${types.get(column)}[]`);
       await select(
         `insert into ${quoted(name)} (${quotedList(columns)}) select * from unnest(${arrays.join()})`,
         ...columns.map((_, at) => rows.map((row) => storable(row[at]))),

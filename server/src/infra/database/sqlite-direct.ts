@@ -1,12 +1,11 @@
 import SqliteConnection from 'better-sqlite3';
-import type { DirectConnection, Row } from './direct';
+import type { DirectConnection, Row, TableShape } from './direct';
 import { quoted, quotedList } from './identifiers';
-import { sqliteFile } from './sqlite-file';
 
 const BATCH_ROWS = 1000;
 
-export function directSqlite(dataFolder: string): DirectConnection {
-  const db = new SqliteConnection(sqliteFile(dataFolder));
+export function directSqlite(file: string): DirectConnection & { tables(): Promise<TableShape[]> } {
+  const db = new SqliteConnection(file);
   const run = async (statement: string): Promise<void> => void db.exec(statement);
   const select = <Result>(query: string, ...values: string[]): Result[] =>
     db
@@ -16,7 +15,6 @@ export function directSqlite(dataFolder: string): DirectConnection {
   const names = (query: string, ...values: string[]): string[] => select<string[]>(query, ...values).flat();
 
   return {
-    dialect: 'sqlite',
     run,
     beginReading: () => run('BEGIN; SELECT count(*) FROM sqlite_master'),
     // With foreign keys on, a migration that rebuilds a table would delete the rows that point at it.

@@ -59,7 +59,7 @@ test('health reports shared data, the lead run, the mail backlog and failing job
     await discardFile(services, tx, 'stuck');
     await queueMail(services, tx, { userId: null, email: 'a@example.com' }, { subject: 'Hello', paragraphs: ['Hi'] });
   });
-  for (const _ of [1, 2]) {
+  for (let tries = 0; tries < 2; tries++) {
     await server.runJobs({ allowFailures: true });
     server.advanceClock(MINUTE_MS);
   }

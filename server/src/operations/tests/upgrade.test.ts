@@ -1,11 +1,12 @@
 import { readdir, writeFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
+import { tryLock } from '../../infra/database/locks';
 import { readMigrations } from '../../infra/database/migrations';
 import type { Settings } from '../../infra/settings';
 import { restoreBackup } from '../restore';
 import { openForUse } from '../upgrade';
 import { flipwright } from './command';
-import { blankInstall, contentsOf, pathIn, smallInstall } from './installs';
+import { blankInstall, contentsOf, pathIn, query, smallInstall } from './installs';
 
 const PRESENT = readMigrations({ DATABASE_URL: process.env.DATABASE_URL });
 const NEXT = [...PRESENT, ['alter table secrets add column note text', "update secrets set note = 'upgraded'"]];
@@ -59,4 +60,16 @@ test('two commands that start at once on a new database both work', async () => 
   const results = await Promise.all([1, 2].map(() => flipwright(settings, 'datasets')));
   expect(results).toMatchObject([{ code: 0 }, { code: 0 }]);
   await expect(backupsOf(settings)).rejects.toThrow('ENOENT');
+});
+
+test.runIf(process.env.DATABASE_URL)('a server that loses its connection takes its lock again', async () => {
+  const settings = await smallInstall('kept');
+  const lock = await openForUse(settings);
+  const holders = `from pg_locks where locktype = 'advisory'
+    and database = (select oid from pg_database where datname = current_database())`;
+  expect(await query(settings, `select pg_terminate_backend(pid, 20000) as ended ${holders}`)).toEqual([[{ ended: 1 }]]);
+  await expect.poll(() => query(settings, `select 1 ${holders}`), { timeout: 30_000 }).not.toEqual([[]]);
+  expect(await tryLock(settings, 'use', 'alone')).toBeNull();
+  await lock.release();
+  await (await tryLock(settings, 'use', 'alone'))!.release();
 });
