@@ -1,6 +1,6 @@
 import type { Settings } from '../settings';
 import { directSqlite } from './sqlite-direct';
-import { sqliteFile } from './sqlite-file';
+import { privateSqliteFile } from './sqlite-file';
 
 /** What names a database: DATABASE_URL if it is set, otherwise the data folder. */
 export type DatabasePlace = Pick<Settings, 'DATA_DIR' | 'DATABASE_URL'>;
@@ -44,7 +44,7 @@ export async function withDirectConnection<T>(
 ): Promise<T> {
   const connection = DATABASE_URL
     ? await (await import('./postgres-direct')).directPostgres(DATABASE_URL)
-    : directSqlite(sqliteFile(DATA_DIR));
+    : directSqlite(privateSqliteFile(DATA_DIR));
   try {
     return await work(connection);
   } finally {

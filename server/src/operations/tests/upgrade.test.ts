@@ -1,4 +1,4 @@
-import { readdir, writeFile } from 'node:fs/promises';
+import { readdir, stat, writeFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
 import { tryLock } from '../../infra/database/locks';
 import { readMigrations } from '../../infra/database/migrations';
@@ -60,6 +60,7 @@ test('two commands that start at once on a new database both work', async () => 
   const results = await Promise.all([1, 2].map(() => flipwright(settings, 'datasets')));
   expect(results).toMatchObject([{ code: 0 }, { code: 0 }]);
   await expect(backupsOf(settings)).rejects.toThrow('ENOENT');
+  if (!settings.DATABASE_URL) expect((await stat(pathIn(settings, 'flipwright.db'))).mode & 0o777).toBe(0o600);
 });
 
 test.runIf(process.env.DATABASE_URL)('a server that loses its connection takes its lock again', async () => {
