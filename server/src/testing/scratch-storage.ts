@@ -42,7 +42,7 @@ export async function scratchStorage({ isBlank = false } = {}) {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   if (cluster) {
     const source = isBlank ? 'template0' : await (template ??= makeTemplate(cluster));
-    await administer(cluster, (query) => query(`create database ${name} template ${source} strategy file_copy`));
+    await administer(cluster, (query) => query(`create database ${name} template ${source}`));
   }
   const bucket = { S3_ENDPOINT, S3_BUCKET, S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY, S3_PREFIX: `${name}/` };
   return {
