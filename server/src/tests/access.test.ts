@@ -2,6 +2,7 @@ import type { Access } from '@flipwright/core/api/endpoint';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { FEATURES } from '../features';
 import { withDirectConnection } from '../infra/database/direct';
+import { ownTables } from '../operations/own-tables';
 import { assembleCast, type AccessCase, type Cast } from '../testing/access-case';
 import { openTestServer, type TestServer } from '../testing/server';
 import { ALL_ACCESS_CASES, nameOf } from './access-cases';
@@ -28,7 +29,7 @@ async function forgetEverything() {
   server.sentMail.length = 0;
   const referredTo = ['datasets', 'users'];
   await withDirectConnection(server.services.settings, async (connection) => {
-    const names = (await connection.tables()).map(({ name }) => name);
+    const names = (await ownTables(await connection.version())).map(({ name }) => name);
     const inOrder = [...names.filter((name) => name !== 'secrets' && !referredTo.includes(name)), ...referredTo];
     await connection.run(`begin; ${inOrder.map((name) => `delete from "${name}";`).join(' ')} commit`);
   });
