@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { getDeal, listDeals, saveDeal } from '@flipwright/core/api/deals';
-import { saveInventedDeal } from '@flipwright/server/testing/worksheets';
+import { neighbors, seedMarket, soldHome, TOWN } from '@flipwright/server/testing/market';
+import { INVENTED_SUBJECT, saveInventedDeal } from '@flipwright/server/testing/worksheets';
 import SqliteConnection from 'better-sqlite3';
 import { button, expectFigures, fillIn } from './support/analyzer';
 import { checkScreen, expect, test } from './support/fixtures';
@@ -64,4 +65,18 @@ test('a locked database gives a toast with Retry, and nothing typed is lost', as
   await expect(page.getByText('Deal saved.')).toBeVisible();
   await page.reload();
   await expectFigures(page, { profit: '$32,400' });
+});
+
+test('a typed home that has since come on record is not its own comp once refreshed', async ({ server, openAs }) => {
+  const member = await server.addUser();
+  const { id } = await saveInventedDeal(member, { subject: { ...INVENTED_SUBJECT, ...TOWN, propertyId: null } });
+  await seedMarket(server, [
+    soldHome({ address: INVENTED_SUBJECT.address, price: 90_000 }),
+    ...neighbors(3, { price: 330_000 }),
+  ]);
+  const page = await openAs(member, `/analyzer?dealId=${id}`);
+  await button(page, 'More').click();
+  await button(page, /^Refresh comps/).click();
+  await expectFigures(page, { arv: '$352,000' });
+  await expect(page.getByTestId('comp')).toHaveCount(3);
 });

@@ -3,6 +3,7 @@ import { getLoanFile } from '@flipwright/core/api/loan-staff';
 import { getApplication, sendMessage } from '@flipwright/core/api/loans';
 import { addProduct, INVENTED_LENDER, submitInvented, TINY_PDF } from '@flipwright/server/testing/loans';
 import { addManyApplications } from '@flipwright/server/testing/many-applications';
+import { home, seedMarket, soldHome } from '@flipwright/server/testing/market';
 import { saveInventedDeal } from '@flipwright/server/testing/worksheets';
 import type { Page } from '@playwright/test';
 import { press } from './support/actions';
@@ -21,6 +22,11 @@ test('a loan goes from a saved deal to funded, with the member and the expert in
   const expert = await server.addUser({ role: 'expert', name: 'Dana Whitlock' });
   await addProduct(await server.addUser({ role: 'admin' }));
   const deal = await saveInventedDeal(member, { excludedCompIds: ['invented-comp-0'], arvOverride: 345_000 });
+  const { subject, compSet } = deal.worksheet;
+  const sales = compSet.comps.map(({ address, lat, lng, salePrice: price, saleDate: date }) =>
+    soldHome({ ...subject, listing: null, address, lat, lng, price, date }),
+  );
+  await seedMarket(server, [home({ ...subject, listing: null }), ...sales]);
   const phone = await openAs(member);
   await phone.getByText(deal.label).click();
   await press(phone, 'Finance this deal');

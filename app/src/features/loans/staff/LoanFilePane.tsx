@@ -8,7 +8,7 @@ import { useApiQuery } from '@/api/queries';
 import { Column, EmptyState, makeStyles, QueryView, Section, space, useIsWide, ViewTabs } from '@/ui';
 import { DocumentList } from '../file/DocumentList';
 import { MessageComposer } from '../file/MessageComposer';
-import { MessageList } from '../file/MessageThread';
+import { MessageList } from '../file/MessageList';
 import { PaperList } from '../file/PaperList';
 import { useLiveInterval } from '../polling';
 import { Conditions } from './Conditions';

@@ -6,7 +6,7 @@ import { refresh } from '@/api/queries';
 import { Column, Screen, Section, space, Text, ViewTabs } from '@/ui';
 import { DocumentList } from '../file/DocumentList';
 import { MessageComposer } from '../file/MessageComposer';
-import { MessageList } from '../file/MessageThread';
+import { MessageList } from '../file/MessageList';
 import { PaperList } from '../file/PaperList';
 import { homeLabel } from '../wording';
 import { Overview } from './Overview';

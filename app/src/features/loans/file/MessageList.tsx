@@ -3,7 +3,6 @@ import type { Application, Message, Side } from '@flipwright/core/loans';
 import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, Column, makeStyles, QueryView, radius, space, Text } from '@/ui';
-import { MessageComposer } from './MessageComposer';
 import { useMessages } from './use-messages';
 
 const SHOWN_AT_FIRST = 50;
@@ -47,15 +46,6 @@ export function MessageList({ application, side }: ThreadProps): ReactNode {
         </Column>
       )}
     </QueryView>
-  );
-}
-
-export function MessageThread({ application, side }: ThreadProps): ReactNode {
-  return (
-    <Column gap="lg">
-      <MessageList application={application} side={side} />
-      {!application.closedAt && <MessageComposer applicationId={application.id} />}
-    </Column>
   );
 }
 
