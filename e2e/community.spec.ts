@@ -18,7 +18,7 @@ test('two members and an admin post, reply, report, block and remove', async ({ 
   const author = await openAs(ana, `/community/new?dealId=${deal.id}`);
   await type(author, 'Your question', 'Is my ARV too hopeful?');
   await type(author, 'Details (optional)', 'It is 48 Larkspur, by the park.');
-  await see(author, 'about 1,500 sqft · built in the 1970s');
+  await see(author, '3 bd · about 1,500 sqft');
   await checkScreen(author, 'community-new');
   await press(author, 'Post');
   await checkScreen(author, 'community-terms');

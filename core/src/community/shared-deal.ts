@@ -13,7 +13,7 @@ import {
 import { homeTypeSchema } from '../properties';
 
 const MAX_SHARED_COMPS = 6;
-const SQFT_STEP = 250;
+const SQFT_STEP = 500;
 const REHAB_STEP = 5000;
 const PRICE_PER_SQFT_STEP = 10;
 
@@ -27,17 +27,17 @@ const sharedCompSchema = z.object({
 
 /** All that other members ever see of a deal. It is for an all-cash purchase, as loan terms are never shown. */
 export const sharedDealSchema = z.object({
-  /** Otherwise the size, year and amounts are rounded, and there is no address and no list of comps. */
+  /** Otherwise the size and amounts are rounded, and there is no address and no list of comps. */
   isExact: z.boolean(),
   address: z.string().nullable(),
   city: z.string().nullable(),
   state: z.string().nullable(),
   homeType: homeTypeSchema,
   beds: z.int(),
-  baths: z.number(),
-  sqft: z.int(),
-  /** The first year of its decade, unless exact. */
+  /** Both are null unless exact: with them, most homes for sale in a city are the only one of their kind. */
+  baths: z.number().nullable(),
   yearBuilt: z.int().nullable(),
+  sqft: z.int(),
   isSample: z.boolean(),
   /** The valuation date of old data; only its year, unless exact. */
   datedAsOf: z.string().nullable(),
@@ -95,9 +95,9 @@ export function shareDeal(worksheet: Worksheet, isExact: boolean): SharedDeal | 
     state: subject.state,
     homeType: subject.homeType,
     beds: subject.beds,
-    baths: subject.baths,
+    baths: isExact ? subject.baths : null,
     sqft: isExact ? subject.sqft : roundTo(subject.sqft, SQFT_STEP),
-    yearBuilt: subject.yearBuilt && subject.yearBuilt - (isExact ? 0 : subject.yearBuilt % 10),
+    yearBuilt: isExact ? subject.yearBuilt : null,
     isSample: usesSampleData(worksheet),
     datedAsOf: compSet.isDated ? compSet.asOf.slice(0, isExact ? undefined : 4) : null,
     purchase: result.purchase,

@@ -14,6 +14,8 @@ export function placeOf(deal: SharedDeal): string {
 
 export function factsOf({ homeType, beds, baths, sqft, yearBuilt, isExact }: SharedDeal): string {
   const size = `${isExact ? '' : 'about '}${formatNumber(sqft)} sqft`;
-  const built = yearBuilt && (isExact ? `built ${yearBuilt}` : `built in the ${yearBuilt}s`);
-  return [HOME_TYPE_LABELS[homeType], `${beds} bd`, `${baths} ba`, size, built].filter(Boolean).join(' · ');
+  const built = yearBuilt && `built ${yearBuilt}`;
+  return [HOME_TYPE_LABELS[homeType], `${beds} bd`, baths !== null && `${baths} ba`, size, built]
+    .filter(Boolean)
+    .join(' · ');
 }

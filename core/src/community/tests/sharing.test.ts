@@ -16,14 +16,14 @@ function worksheet(purchasePrice: number | null, rehab: number, arvOverride: num
 
 test('homes that round alike make the very same post, so no figure can be worked back', () => {
   const expected = shareDeal(worksheet(200_000, 40_000, 320_000, 1500, 1970), false);
-  expect(expected).toMatchObject({ address: null, profit: 42_400, datedAsOf: '2022' });
+  expect(expected).toMatchObject({ address: null, baths: null, yearBuilt: null, profit: 42_400, datedAsOf: '2022' });
   const around = (middle: number, reach: number) => fc.integer({ min: middle - reach, max: middle + reach - 1 });
   const homes = fc.tuple(
     around(200_000, 5000),
     around(40_000, 2500),
     around(320_000, 5000),
-    around(1500, 125),
-    around(1975, 5),
+    around(1500, 250),
+    around(1960, 60),
   );
   fc.assert(fc.property(homes, (home) => void expect(shareDeal(worksheet(...home), false)).toEqual(expected)));
 });
