@@ -41,7 +41,9 @@ export function addDays(date: CalendarDate, days: number): CalendarDate {
 
 /** The day on which an instant falls where the program runs. */
 export function calendarDateOf(instant: Date): CalendarDate {
-  return lightFormat(instant, 'yyyy-MM-dd');
+  // Every search asks several times, and a formatter reads its pattern anew each time.
+  const padded = (part: number, width: number): string => String(part).padStart(width, '0');
+  return `${padded(instant.getFullYear(), 4)}-${padded(instant.getMonth() + 1, 2)}-${padded(instant.getDate(), 2)}`;
 }
 
 /** Calendar months: six months before August 31 is the last day of February. */

@@ -1,31 +1,41 @@
-import { daysBetween } from '../calendar';
-import { boundsAround, cellOf, cellsIn } from '../geo';
-import { groupBy, type UsableSale } from '../properties';
+import { dayNumber } from '../calendar';
+import { boundsAround, cellOf, cellsNear } from '../geo';
+import { groupBy, HOME_TYPES, type UsableSale } from '../properties';
 import type { SaleQuery } from './select';
+
+/** Where a sale is filed: its cell and home type. */
+const shelfOf = (cell: number, homeType: UsableSale['homeType']): number =>
+  cell * HOME_TYPES.length + HOME_TYPES.indexOf(homeType);
+
+interface Entry {
+  day: number;
+  sale: UsableSale;
+  /** All the sales of a home that sold more than once, as a later one may have other facts or a corrected point. */
+  ofHome: UsableSale[] | null;
+}
 
 /** A `SaleFinder` over sales held in memory. A search costs by the neighborhood, however many there are. */
 export function saleFinderOver(sales: readonly UsableSale[]): (query: SaleQuery) => UsableSale[] {
-  const cells = new Map<number, UsableSale[]>();
-  for (const ofHome of groupBy(sales, (sale) => sale.propertyId).values()) {
-    // Filed wherever any of its sales lies, so that a later sale with a corrected point is still seen.
-    for (const cell of new Set(ofHome.map(cellOf))) {
-      const inCell = cells.get(cell);
-      if (inCell) inCell.push(...ofHome);
-      else cells.set(cell, [...ofHome]);
-    }
-  }
-  for (const inCell of cells.values()) inCell.sort((a, b) => daysBetween(b.saleDate, a.saleDate));
+  const homes = groupBy(sales, (sale) => sale.propertyId);
+  const entries = sales.map((sale): Entry => {
+    const ofHome = homes.get(sale.propertyId) ?? [];
+    return { day: dayNumber(sale.saleDate), sale, ofHome: ofHome.length > 1 ? ofHome : null };
+  });
+  const shelves = groupBy(entries, ({ sale }) => shelfOf(cellOf(sale), sale.homeType));
+  for (const shelf of shelves.values()) shelf.sort((a, b) => b.day - a.day);
 
   return ({ center, filters, from, to }) => {
+    const { south, north, west, east } = boundsAround(center, filters.maxMiles);
+    const [firstDay, lastDay] = [dayNumber(from), dayNumber(to)];
     const found: UsableSale[] = [];
-    for (const cell of cellsIn(boundsAround(center, filters.maxMiles))) {
-      const inCell = cells.get(cell) ?? [];
-      for (let index = inCell.length - 1; ; index--) {
-        const sale = inCell[index];
-        if (!sale || sale.saleDate < from) break;
-        if (sale.saleDate <= to) found.push(sale);
-      }
-    }
+    for (const cell of cellsNear(center, filters.maxMiles))
+      for (const homeType of filters.homeTypes)
+        for (const { day, sale, ofHome } of shelves.get(shelfOf(cell, homeType)) ?? []) {
+          if (day < firstDay) break;
+          if (day > lastDay || sale.lat < south || sale.lat > north || sale.lng < west || sale.lng > east) continue;
+          if (ofHome) found.push(...ofHome);
+          else found.push(sale);
+        }
     return found;
   };
 }

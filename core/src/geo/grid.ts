@@ -1,4 +1,4 @@
-import { milesBetween, type Bounds, type Point } from './distance';
+import { boundsAround, milesBetween, type Bounds, type Point } from './distance';
 
 /** A cell is about a mile a side. Stored sales carry their cell, so changing this needs a migration. */
 const CELLS_PER_DEGREE = 64;
@@ -22,6 +22,17 @@ export function cellBounds(cell: number): Bounds {
   const south = Math.floor(cell / COLUMNS) / CELLS_PER_DEGREE - 90;
   const west = (cell % COLUMNS) / CELLS_PER_DEGREE - 180;
   return { south, west, north: south + 1 / CELLS_PER_DEGREE, east: west + 1 / CELLS_PER_DEGREE };
+}
+
+/** The cells that may hold a point within `miles`: those of the box around it, less the corners out of reach. */
+export function cellsNear(center: Point, miles: number): number[] {
+  return cellsIn(boundsAround(center, miles)).filter((cell) => {
+    const { south, north, west, east } = cellBounds(cell);
+    const lat = Math.min(north, Math.max(south, center.lat));
+    const lng = Math.min(east, Math.max(west, center.lng));
+    // On a globe that is only nearly the cell's nearest point.
+    return milesBetween(center, { lat, lng }) <= miles * 1.01;
+  });
 }
 
 export function isCellWithin(cell: number, center: Point, miles: number): boolean {

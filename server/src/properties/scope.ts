@@ -1,4 +1,3 @@
-import { hash } from 'node:crypto';
 import type { CalendarDate } from '@flipwright/core/calendar';
 import { COVERAGE, valuationDate, type CompSet } from '@flipwright/core/comps';
 import { hasPoint, type MaybePoint } from '@flipwright/core/geo';
@@ -25,7 +24,7 @@ function scopeOver(datasets: readonly VisibleDataset[], isSample: boolean): Sale
   const ownerId = withSales.find((dataset) => dataset.ownerId !== null)?.ownerId ?? null;
   const datasetIds = withSales.map(({ id }) => id);
   const kind = isSample ? 'sample' : ownerId ? 'member' : 'shared';
-  return { key: `${kind}-${hash('sha1', datasetIds.join()).slice(0, 16)}`, ownerId, datasetIds, isSample };
+  return { key: `${kind}-${datasetIds.join()}`, ownerId, datasetIds, isSample };
 }
 
 /** The scopes with sales that a member's subjects can have, or with null, everyone's. */

@@ -8,7 +8,8 @@ import {
   type CompSet,
   type SaleFinder,
 } from '@flipwright/core/comps';
-import { boundsAround, cellsIn, hasPoint } from '@flipwright/core/geo';
+import { boundsAround, cellsNear, hasPoint } from '@flipwright/core/geo';
+import type { UsableSale } from '@flipwright/core/properties';
 import { and, eq, inArray, isNotNull, lte, notExists, or, sql, type SQL } from 'drizzle-orm';
 
 import { alias } from '../infra/database/columns';
@@ -16,7 +17,7 @@ import type { Reader } from '../infra/database/database';
 import type { Services } from '../infra/services';
 import { preparedForKeys } from './batches';
 import { inVisibleDataset } from './datasets';
-import { isBetween, saleColumns, salesInScope } from './read-sales';
+import { isBetween, saleColumns, salesInScope, type SaleRow } from './read-sales';
 import { homeRecords as sale } from './schema';
 import { findScope, type SalesScope } from './scope';
 
@@ -48,9 +49,12 @@ const selectLatestSales = preparedForKeys(16, (db, cells) =>
         inArray(sale.cell, cells),
         eq(sale.homeType, given('homeType')),
         isBetween(sale.saleDate, 'from', 'to'),
-        sql`${northward} * ${northward} + ${eastward} * ${eastward} <= 1.02`,
+        // The box first, as it turns most rows away at the least cost.
+        isBetween(sale.lat, 'south', 'north'),
+        isBetween(sale.lng, 'west', 'east'),
         isBetween(sale.beds, 'fewestBeds', 'mostBeds'),
         isBetween(sale.baths, 'fewestBaths', 'mostBaths'),
+        sql`${northward} * ${northward} + ${eastward} * ${eastward} <= 1.02`,
         inVisibleDataset(sale.datasetId),
         or(sql`(${given('datasetCount')} = 1 and not ${sale.hasSibling})`, hasNoLaterSale(db)),
       ),
@@ -63,25 +67,23 @@ export function saleFinder({ db }: Services, scope: SalesScope, subject?: Search
     const bounds = boundsAround(center, filters.maxMiles);
     const { beds = 0, baths = 0 } = subject ?? {};
     const [bedsDelta, bathsDelta] = subject ? [filters.bedsDelta, filters.bathsDelta + 1e-6] : [1000, 1000];
-    const rooms = {
-      fewestBeds: beds - bedsDelta,
-      mostBeds: beds + bedsDelta,
-      fewestBaths: baths - bathsDelta,
-      mostBaths: baths + bathsDelta,
-    };
-    const circle = {
-      lat: center.lat,
-      lng: center.lng,
-      latSpan: bounds.north - center.lat,
-      lngSpan: bounds.east - center.lng,
-    };
-    const values = { ...circle, ...rooms, from, to, userId: scope.ownerId, datasetCount: scope.datasetIds.length };
-    const ofTypes = await Promise.all(
-      [...new Set(filters.homeTypes)].map((homeType) =>
-        selectLatestSales(db.read, cellsIn(bounds), { ...values, homeType }),
-      ),
-    );
-    return salesInScope(ofTypes.flat(), scope, subject?.propertyId);
+    const { south, north, west, east } = bounds;
+    const cells = cellsNear(center, filters.maxMiles);
+    let rows: SaleRow[] = [];
+    for (const homeType of new Set(filters.homeTypes)) {
+      // prettier-ignore
+      const ofType = await selectLatestSales(db.read, cells, {
+        homeType, from, to, south, north, west, east,
+        lat: center.lat, lng: center.lng, latSpan: north - center.lat, lngSpan: east - center.lng,
+        fewestBeds: beds - bedsDelta, mostBeds: beds + bedsDelta,
+        fewestBaths: baths - bathsDelta, mostBaths: baths + bathsDelta,
+        userId: scope.ownerId, datasetCount: scope.datasetIds.length,
+      });
+      rows = rows.concat(ofType);
+    }
+    // In one dataset, no two of the homes' latest sales can be the same sale.
+    if (scope.datasetIds.length > 1) return salesInScope(rows, scope, subject?.propertyId);
+    return rows.filter((row) => row.datasetId === scope.datasetIds[0]) as UsableSale[];
   };
 }
 

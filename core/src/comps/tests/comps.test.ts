@@ -109,10 +109,11 @@ test('the valuation date is today unless all covering data ended over 90 days ag
 
 test('the in-memory finder gives the comps that reading every sale would, in any order', async () => {
   const offset = fc.integer({ min: -400, max: 400 }).map((steps) => steps / 10_000);
+  const homeType = fc.constantFrom(...(['single_family', 'single_family', 'condo'] as const));
   const sales = fc
-    .tuple(fc.nat(25), offset, offset, fc.integer({ min: -400, max: 20 }), fc.integer({ min: 1, max: 5 }))
-    .map(([id, north, east, day, beds]) =>
-      sale(`h${id}`, { lat: 40 + north, lng: -83 + east, saleDate: addDays(AS_OF, day), beds }),
+    .tuple(fc.nat(25), offset, offset, fc.integer({ min: -400, max: 20 }), fc.integer({ min: 1, max: 5 }), homeType)
+    .map(([id, north, east, day, beds, homeType]) =>
+      sale(`h${id}`, { lat: 40 + north, lng: -83 + east, saleDate: addDays(AS_OF, day), beds, homeType }),
     );
   const markets = fc.uniqueArray(sales, {
     maxLength: 80,

@@ -1,6 +1,16 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { boundsAround, cellBounds, cellOf, cellsIn, isCellWithin, milesBetween, parseZip, stateSchema } from '..';
+import {
+  boundsAround,
+  cellBounds,
+  cellOf,
+  cellsIn,
+  cellsNear,
+  isCellWithin,
+  milesBetween,
+  parseZip,
+  stateSchema,
+} from '..';
 
 const between = (min: number, max: number) => fc.double({ min, max, noNaN: true });
 const points = fc.record({ lat: between(17, 71), lng: between(-170, -65) });
@@ -16,6 +26,7 @@ test('a degree of latitude is 69.09 miles, and one point is 0 from itself', () =
 
 test('the cells around a center hold every point within the distance', () => {
   fc.assert(fc.property(nearbyPairs, ([a, b]) => cellsIn(boundsAround(a, milesBetween(a, b))).includes(cellOf(b))));
+  fc.assert(fc.property(nearbyPairs, ([a, b]) => cellsNear(a, milesBetween(a, b) + 1e-9).includes(cellOf(b))));
 });
 
 test('a point lies in its cell, and a cell is within a distance only if its points are', () => {

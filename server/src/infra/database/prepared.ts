@@ -9,18 +9,18 @@ interface Builder<Result> {
   prepare(name?: string): { execute(values?: Values): Promise<Result> };
 }
 
-/** What drizzle's builder of a select also has, on SQLite. */
-interface SqliteSelect {
-  _?: { selectedFields?: Record<string, unknown> };
-  prepare(): { values(values?: Values): unknown[][] };
+/** What drizzle's statement also has, on SQLite. */
+interface SqliteStatement {
+  fields?: { path: string[]; field: unknown }[];
+  values(values?: Values): unknown[][];
 }
 
 /** Drizzle works out each cell's column anew, which costs as much as the query. Plain columns need none of that. */
-function plainColumnReader(select: SqliteSelect): Run<Values[]> | undefined {
-  const fields = select._?.selectedFields ?? {};
-  const [names, columns] = [Object.keys(fields), Object.values(fields)];
-  if (names.length === 0 || !columns.every((field) => is(field, Column))) return undefined;
-  const statement = select.prepare();
+function plainColumnReader(statement: SqliteStatement): Run<Values[]> | undefined {
+  const { fields = [] } = statement;
+  const columns = fields.flatMap(({ path, field }) => (path.length === 1 && is(field, Column) ? [field] : []));
+  if (columns.length === 0 || columns.length < fields.length) return undefined;
+  const names = fields.flatMap(({ path }) => path);
   const blank: Values = Object.fromEntries(names.map((name) => [name, null]));
   return (values) =>
     statement.values(values).map((cells) => {
@@ -32,10 +32,9 @@ function plainColumnReader(select: SqliteSelect): Run<Values[]> | undefined {
 }
 
 function compile<Result>(builder: Builder<Result>, name: string): Run<Result> {
-  const read = DIALECT === 'sqlite' && plainColumnReader(builder as unknown as SqliteSelect);
-  if (read) return read as Run<Result>;
   const statement = builder.prepare(name);
-  return (values) => statement.execute(values);
+  const read = DIALECT === 'sqlite' && plainColumnReader(statement as unknown as SqliteStatement);
+  return read ? (read as Run<Result>) : (values) => statement.execute(values);
 }
 
 let statementCount = 0;

@@ -21,6 +21,8 @@ export function openSqlite(dataFolder: string): Database {
   // The driver's own wait would block the whole process; takeWriteLock waits without doing so.
   writer.pragma('busy_timeout = 0');
   const reader = new SqliteConnection(file, { readonly: true, timeout: 200 });
+  // In KB. It holds the last half year of a million sales' comps index.
+  reader.pragma('cache_size = -48000');
   const writes = drizzle(withStableLimits(writer), { casing: 'snake_case' });
   const begin = writer.prepare('BEGIN IMMEDIATE');
   let queue: Promise<unknown> = Promise.resolve();
