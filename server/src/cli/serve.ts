@@ -19,13 +19,16 @@ async function offerFirstAdmin(services: Services): Promise<string | null> {
 
 /** `welcome` runs once the features are prepared, and gives a text to print. Resolves after a clean shutdown. */
 export async function serve(services: Services, welcome = offerFirstAdmin): Promise<void> {
-  const listener = await listen(services).catch((error: unknown) => {
+  const prepare = async (): Promise<void> => {
+    for (const feature of services.features) await feature.prepare?.(services);
+  };
+  const listener = await listen(services, prepare).catch((error: unknown) => {
     if (systemCode(error) !== 'EADDRINUSE') throw error;
     throw new AppError('conflict', `Port ${services.settings.PORT} is in use. Set PORT to another.`);
   });
   const jobs = new JobRunner(services);
   try {
-    for (const feature of services.features) await feature.prepare?.(services);
+    await listener.prepared;
     const text = await welcome(services);
     await jobs.start();
     const stopped = stopRequested();
