@@ -5,6 +5,7 @@ const LOOKS = {
   '390': { width: 390, height: 844, colorScheme: 'light' },
   tall: { width: 390, height: 2000, colorScheme: 'light' },
   '320-dark': { width: 320, height: 640, colorScheme: 'dark' },
+  zoomed: { width: 195, height: 844, colorScheme: 'light' },
   '1280': { width: 1280, height: 860, colorScheme: 'light' },
 } as const;
 

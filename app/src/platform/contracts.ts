@@ -53,6 +53,9 @@ export interface PinMapProps {
   onPressMap?(point: Point): void;
 }
 
+/** Props for a screen's root view: it takes no keyboard focus while hidden, and gets it back where it was. */
+export type ScreenFocus = () => object;
+
 export interface Startup {
   /** False until the heading font can be drawn. */
   useStartup(): boolean;
@@ -61,4 +64,6 @@ export interface Startup {
   showTitle(title: string): void;
   /** Asks before the page is closed. Gives the function that stops asking. */
   warnBeforeClosing(): () => void;
+  /** Loads the open page anew. A phone app has none. */
+  reloadPage(): void;
 }

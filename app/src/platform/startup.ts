@@ -2,7 +2,7 @@ import { SourceSerif4_600SemiBold } from '@expo-google-fonts/source-serif-4/600S
 import { useFonts } from 'expo-font';
 import type { Startup } from './contracts';
 
-export const { useStartup, headingFont, showTitle, warnBeforeClosing }: Startup = {
+export const { useStartup, headingFont, showTitle, warnBeforeClosing, reloadPage }: Startup = {
   useStartup() {
     const [isLoaded, error] = useFonts({ SourceSerif4_600SemiBold });
     return isLoaded || error !== null;
@@ -10,4 +10,5 @@ export const { useStartup, headingFont, showTitle, warnBeforeClosing }: Startup 
   headingFont: { fontFamily: 'SourceSerif4_600SemiBold' },
   showTitle: () => undefined,
   warnBeforeClosing: () => () => undefined,
+  reloadPage: () => undefined,
 };

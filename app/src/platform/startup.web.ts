@@ -3,7 +3,7 @@ import { FontDisplay, useFonts } from 'expo-font';
 import { useEffect } from 'react';
 import type { Startup } from './contracts';
 
-export const { useStartup, headingFont, showTitle, warnBeforeClosing }: Startup = {
+export const { useStartup, headingFont, showTitle, warnBeforeClosing, reloadPage }: Startup = {
   useStartup() {
     useFonts({ SourceSerif: { uri: latinFont, display: FontDisplay.SWAP } });
     // Browsers have no service workers on plain http away from localhost; the app then needs the network to start.
@@ -22,4 +22,5 @@ export const { useStartup, headingFont, showTitle, warnBeforeClosing }: Startup 
     window.addEventListener('beforeunload', warn);
     return () => window.removeEventListener('beforeunload', warn);
   },
+  reloadPage: () => window.location.reload(),
 };

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Icon, type IconShape } from './Icon';
 import { Tappable } from './Tappable';
@@ -21,6 +21,9 @@ export interface ButtonProps {
   spokenLabel?: string;
 }
 
+/** Set by a footer, for those of its buttons that do not say `grow` themselves. */
+export const ButtonsFill = createContext(false);
+
 export function Button({
   label,
   onPress,
@@ -34,6 +37,7 @@ export function Button({
   const styles = useStyles();
   const { colors } = useTheme();
   const tone = TONES[kind];
+  const fills = grow ?? (kind !== 'quiet' && use(ButtonsFill));
   return (
     <Tappable
       aria-label={spokenLabel ?? label}
@@ -41,7 +45,7 @@ export function Button({
       disabled={disabled}
       onPress={() => busy || onPress()}
       isFilled={kind === 'primary'}
-      style={[styles.button, styles[kind], grow && styles.grow]}
+      style={[styles.button, styles[kind], fills && styles.grow]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden size="small" color={colors[tone]} />

@@ -6,7 +6,7 @@ import { Button, type ButtonProps } from './Button';
 import { Icon } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
-import { MOODS, radius, space, useTheme, type Mood } from './theme';
+import { MOODS, radius, space, useIsCramped, useTheme, type Mood } from './theme';
 
 interface NoticeProps {
   title?: string;
@@ -17,6 +17,7 @@ interface NoticeProps {
 
 export function Notice({ title, message, mood = 'neutral', actions = [] }: NoticeProps): ReactNode {
   const { tone, wash } = MOODS[mood];
+  const isCramped = useIsCramped();
   const shape = mood === 'gain' ? CircleCheck : mood === 'loss' || mood === 'caution' ? CircleAlert : Info;
   return (
     <Row
@@ -24,7 +25,7 @@ export function Notice({ title, message, mood = 'neutral', actions = [] }: Notic
       align="flex-start"
       style={{ backgroundColor: useTheme().colors[wash], borderRadius: radius.control, padding: space.md }}
     >
-      <Icon shape={shape} tone={tone} size={19} />
+      {!isCramped && <Icon shape={shape} tone={tone} size={19} />}
       <Column gap="xs" grow>
         {title ? (
           <Text variant="label" style={{ fontWeight: '600' }}>

@@ -3,12 +3,14 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useCallback, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScreenFocus } from '@/platform/screen-focus';
 import { showTitle } from '@/platform/startup';
 import { IconButton } from './Button';
+import { Footer } from './Footer';
 import { Column, Row } from './layout';
 import { OfflineBanner } from './OfflineBanner';
 import { Text } from './Text';
-import { COLUMN_WIDTH, makeStyles, space, useTheme, WIDE_COLUMN_WIDTH } from './theme';
+import { COLUMN_WIDTH, makeStyles, space, useIsCramped, useTheme, WIDE_COLUMN_WIDTH } from './theme';
 
 export interface ScreenProps {
   title: string;
@@ -60,6 +62,9 @@ export function Screen({
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isCramped = useIsCramped();
+  const pinnedScrolls = isCramped && scrolls;
+  const [isScrolled, setIsScrolled] = useState(false);
   const pull = usePullToRefresh(onRefresh);
   useFocusEffect(useCallback(() => showTitle(title), [title]));
   const column = [styles.column, { maxWidth: WIDTHS[width] }];
@@ -69,14 +74,20 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       role="main"
+      {...useScreenFocus()}
       behavior="padding"
       style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
     >
       <OfflineBanner />
-      <Row gap="xs" style={[column, styles.header, !!backTo && styles.headerWithBack]}>
+      <Row
+        gap="xs"
+        justify="flex-end"
+        wrap={isCramped}
+        style={[column, styles.header, !!backTo && styles.headerWithBack]}
+      >
         {backTo && <IconButton label="Back" icon={ArrowLeft} onPress={() => goBack(backTo)} />}
-        <Column gap="none" grow>
-          <Text variant={backTo ? 'heading' : 'title'} aria-level={1} numberOfLines={2}>
+        <Column gap="none" grow style={isCramped && styles.crampedTitle}>
+          <Text variant={backTo || isCramped ? 'heading' : 'title'} aria-level={1} numberOfLines={2}>
             {title}
           </Text>
           {subtitle ? (
@@ -87,10 +98,14 @@ export function Screen({
         </Column>
         {actions}
       </Row>
-      {pinned && <View style={[column, styles.padded]}>{pinned}</View>}
+      {pinned && !pinnedScrolls && <View style={[column, styles.padded]}>{pinned}</View>}
       {scrolls ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
+          tabIndex={0}
+          scrollEventThrottle={16}
+          onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+          style={[styles.scroller, isScrolled && !pinned && styles.scrolled]}
           refreshControl={onRefresh && <RefreshControl tintColor={colors.accent} {...pull} />}
         >
           <Column
@@ -101,6 +116,7 @@ export function Screen({
               { paddingTop: space.sm, paddingBottom: space.xl + (footer ? 0 : bottomInset) },
             ]}
           >
+            {pinnedScrolls && pinned}
             {children}
           </Column>
         </ScrollView>
@@ -109,9 +125,7 @@ export function Screen({
       )}
       {footer && (
         <View style={[styles.footer, { paddingBottom: space.sm + bottomInset }]}>
-          <Row justify="flex-end" wrap style={[column, styles.padded]}>
-            {footer}
-          </Row>
+          <Footer style={[column, styles.padded]}>{footer}</Footer>
         </View>
       )}
     </KeyboardAvoidingView>
@@ -123,6 +137,9 @@ const useStyles = makeStyles((colors) => ({
   column: { width: '100%', alignSelf: 'center' },
   padded: { paddingHorizontal: space.lg },
   fill: { flex: 1 },
+  scroller: { borderTopWidth: 1, borderTopColor: 'transparent' },
+  scrolled: { borderTopColor: colors.rule },
+  crampedTitle: { minWidth: 108 },
   header: {
     minHeight: 64,
     paddingLeft: space.lg,

@@ -4,10 +4,11 @@ import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { ConfirmHost } from './confirm';
+import { Footer } from './Footer';
 import { InterruptionHost } from './interruption';
 import { Column, Row } from './layout';
 import { Text } from './Text';
-import { makeStyles, radius, space, useIsWide } from './theme';
+import { makeStyles, radius, space, useIsCramped, useIsWide } from './theme';
 import { ToastHost } from './toast';
 
 interface SheetProps {
@@ -23,6 +24,7 @@ interface SheetProps {
 export function Sheet({ title, onClose, footer, pinned, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const isWide = useIsWide();
+  const isCramped = useIsCramped();
   const insets = useSafeAreaInsets();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
@@ -41,17 +43,14 @@ export function Sheet({ title, onClose, footer, pinned, children }: SheetProps):
             <Text variant="heading">{title}</Text>
             <IconButton label="Close" icon={X} onPress={onClose} />
           </Row>
-          {pinned && <View style={styles.pinned}>{pinned}</View>}
+          {pinned && !isCramped && <View style={styles.pinned}>{pinned}</View>}
           <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
             <Column gap="lg" style={styles.content}>
+              {isCramped && pinned}
               {children}
             </Column>
           </ScrollView>
-          {footer && (
-            <Row justify="flex-end" wrap style={styles.footer}>
-              {footer}
-            </Row>
-          )}
+          {footer && <Footer style={styles.footer}>{footer}</Footer>}
         </View>
       </KeyboardAvoidingView>
       <ConfirmHost />

@@ -1,9 +1,10 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { Button, type ButtonProps } from './Button';
 import { Field, useControlStyles, type FieldProps } from './Field';
 import { Icon, type IconShape } from './Icon';
 import { Text } from './Text';
-import { makeStyles, space, TOUCH_SIZE, useTheme } from './theme';
+import { makeStyles, space, TOUCH_SIZE, useIsCramped, useTheme } from './theme';
 
 export interface TextFieldProps
   extends FieldProps, Omit<TextInputProps, 'onChange' | 'onChangeText' | 'onBlur' | 'style'> {
@@ -14,6 +15,8 @@ export interface TextFieldProps
   prefix?: string;
   /** A unit, or a small button. */
   suffix?: ReactNode;
+  /** Offered while the field is blank, and fills it in one tap. */
+  suggestion?: Pick<ButtonProps, 'label' | 'onPress'>;
   disabled?: boolean;
   ref?: Ref<TextInput>;
 }
@@ -29,6 +32,7 @@ export function TextField({
   icon,
   prefix,
   suffix,
+  suggestion,
   disabled,
   ...input
 }: TextFieldProps): ReactNode {
@@ -36,6 +40,12 @@ export function TextField({
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const isCramped = useIsCramped();
+  const offer = suggestion && input.value === '' && (
+    <View style={!isCramped && styles.suggestion}>
+      <Button kind="quiet" {...suggestion} />
+    </View>
+  );
   return (
     <Field {...{ label, hidesLabel, hint, error }}>
       <View
@@ -66,13 +76,15 @@ export function TextField({
           {...input}
         />
         {typeof suffix === 'string' ? (
-          <Text tone="inkMuted" style={styles.affix}>
+          <Text tone="inkMuted" align="right" style={!isCramped && styles.affix}>
             {suffix}
           </Text>
         ) : (
           suffix
         )}
+        {!isCramped && offer}
       </View>
+      {isCramped && offer}
     </Field>
   );
 }
@@ -80,7 +92,7 @@ export function TextField({
 const useStyles = makeStyles((colors) => ({
   input: {
     flex: 1,
-    minWidth: 0,
+    minWidth: 36,
     minHeight: TOUCH_SIZE,
     padding: 0,
     fontSize: 16,
@@ -90,5 +102,6 @@ const useStyles = makeStyles((colors) => ({
     outlineWidth: 0,
   },
   multiline: { minHeight: 96, paddingVertical: space.md, textAlignVertical: 'top' },
+  suggestion: { marginRight: -space.md },
   affix: { flexShrink: 0 },
 }));

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Children, createContext, use, useState, type ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
 import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { Column, Row } from './layout';
@@ -32,6 +32,23 @@ interface ChipProps {
   disabled?: boolean;
 }
 
+const ChipsFitOneLine = createContext(true);
+
+/** Chips share the width of one line. Once they wrap, each keeps its own width, so none is stretched alone. */
+function ChipRow(props: ViewProps): ReactNode {
+  const [fitsOneLine, setFitsOneLine] = useState(true);
+  return (
+    <ChipsFitOneLine value={fitsOneLine && Children.count(props.children) > 1}>
+      <Row
+        align="stretch"
+        wrap
+        onLayout={({ nativeEvent }) => setFitsOneLine(nativeEvent.layout.height < 2 * TOUCH_SIZE)}
+        {...props}
+      />
+    </ChipsFitOneLine>
+  );
+}
+
 function Chip({ label, isOn, ...props }: ChipProps): ReactNode {
   const styles = useStyles();
   return (
@@ -39,7 +56,7 @@ function Chip({ label, isOn, ...props }: ChipProps): ReactNode {
       aria-checked={isOn}
       aria-label={label}
       isFilled={isOn}
-      style={[styles.chip, isOn && styles.chipOn]}
+      style={[styles.chip, use(ChipsFitOneLine) && styles.growing, isOn && styles.chipOn]}
       {...props}
     >
       {isOn && props.role === 'checkbox' && <Icon shape={Check} tone="accent" size={16} />}
@@ -60,7 +77,7 @@ export function Choice<Value extends string | number>({
 }: ChoiceProps<Value, NoInfer<Value>>): ReactNode {
   return (
     <Field {...field}>
-      <Row role="radiogroup" aria-label={field.label} align="stretch" wrap>
+      <ChipRow role="radiogroup" aria-label={field.label}>
         {options.map((option) => (
           <Chip
             key={option.value}
@@ -71,7 +88,7 @@ export function Choice<Value extends string | number>({
             disabled={disabled}
           />
         ))}
-      </Row>
+      </ChipRow>
     </Field>
   );
 }
@@ -88,7 +105,7 @@ export function MultiChoice<Value extends string | number>({
     onChange(chosen.includes(each) ? chosen.filter((other) => other !== each) : [...chosen, each]);
   return (
     <Field {...field}>
-      <Row role="group" aria-label={field.label} align="stretch" wrap>
+      <ChipRow role="group" aria-label={field.label}>
         {options.map((option) => (
           <Chip
             key={option.value}
@@ -99,7 +116,7 @@ export function MultiChoice<Value extends string | number>({
             disabled={disabled}
           />
         ))}
-      </Row>
+      </ChipRow>
     </Field>
   );
 }
@@ -169,18 +186,18 @@ export function Checkbox({ label, hidesLabel, hint, error, value, onChange, disa
 const useStyles = makeStyles((colors) => ({
   chip: {
     flexDirection: 'row',
-    flexGrow: 1,
     flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
     minWidth: TOUCH_SIZE,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.md,
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: radius.control,
     backgroundColor: colors.surface,
   },
+  growing: { flexGrow: 1, paddingHorizontal: space.sm },
   chipOn: { borderColor: colors.accent, backgroundColor: colors.accentWash },
   bold: { fontWeight: '600' },
   tabs: { borderBottomWidth: 1, borderBottomColor: colors.rule },

@@ -25,3 +25,4 @@ export * from './toast';
 export * from './use-debounced';
 export * from './use-form';
 export * from './use-leave-guard';
+export * from './WideTable';

@@ -7,7 +7,7 @@ import { Icon, type IconShape } from './Icon';
 import { Column, Row } from './layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { makeStyles, space, type Tone } from './theme';
+import { makeStyles, space, useIsCramped, type Tone } from './theme';
 
 interface LedgerRowProps {
   label: string;
@@ -23,16 +23,29 @@ interface LedgerRowProps {
 /** A label and its figure. */
 export function LedgerRow({ label, note, value, tone, isTotal, testID }: LedgerRowProps): ReactNode {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const variant = isTotal ? 'strong' : 'body';
   return (
     <View>
       {isTotal && <View style={styles.doubleRule} />}
-      <Row gap="md" align="flex-start" justify="space-between" style={[styles.ledger, isTotal && styles.unruled]}>
+      <Row
+        gap="md"
+        align="flex-start"
+        justify="space-between"
+        wrap={isCramped}
+        style={[styles.ledger, isTotal && styles.unruled]}
+      >
         <Column gap="none" style={styles.ledgerLabel}>
           <Text variant={variant}>{label}</Text>
           {note ? <Text variant="note">{note}</Text> : null}
         </Column>
-        <Text variant={variant} tone={tone} align="right" testID={testID} style={styles.ledgerValue}>
+        <Text
+          variant={variant}
+          tone={tone}
+          align="right"
+          testID={testID}
+          style={isCramped ? styles.wrappedValue : styles.ledgerValue}
+        >
           {value}
         </Text>
       </Row>
@@ -68,20 +81,24 @@ export function ListRow({
   isExpanded,
 }: ListRowProps): ReactNode {
   const styles = useStyles();
+  const isCramped = useIsCramped();
+  const extra =
+    typeof trailing === 'string' ? (
+      <Text tone="inkMuted" align="right">
+        {trailing}
+      </Text>
+    ) : (
+      trailing
+    );
   const content = (
     <>
-      {icon && <Icon shape={icon} tone={tone ?? 'inkMuted'} />}
+      {icon && !isCramped && <Icon shape={icon} tone={tone ?? 'inkMuted'} />}
       <Column gap="none" grow>
         <Text tone={tone}>{title}</Text>
         {detail ? <Text variant="note">{detail}</Text> : null}
+        {isCramped && <Row wrap>{extra}</Row>}
       </Column>
-      {typeof trailing === 'string' ? (
-        <Text tone="inkMuted" align="right">
-          {trailing}
-        </Text>
-      ) : (
-        trailing
-      )}
+      {!isCramped && extra}
       {onPress && endIcon && <Icon shape={endIcon} tone="inkMuted" size={18} />}
     </>
   );
@@ -119,7 +136,8 @@ export function Disclosure({ startsOpen = false, children, ...row }: DisclosureP
 const useStyles = makeStyles((colors) => {
   const ruled = { borderBottomWidth: 1, borderBottomColor: colors.rule };
   return {
-    ledger: { ...ruled, paddingVertical: space.sm },
+    ledger: { ...ruled, paddingVertical: space.sm, rowGap: 0 },
+    wrappedValue: { marginLeft: 'auto' },
     ledgerLabel: { flexShrink: 1 },
     ledgerValue: { flexShrink: 0, maxWidth: '62%' },
     unruled: { borderBottomWidth: 0 },

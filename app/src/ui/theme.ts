@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { Dimensions, StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, Dimensions, StyleSheet } from 'react-native';
 
 const LIGHT = {
   paper: '#FAF7F0',
@@ -49,6 +49,7 @@ export const TOUCH_SIZE = 44;
 export const COLUMN_WIDTH = 720;
 export const WIDE_COLUMN_WIDTH = 1240;
 const WIDE_FROM = 960;
+const ROOMY_FROM = 280;
 
 export interface Theme {
   colors: Colors;
@@ -57,8 +58,14 @@ export interface Theme {
 
 const THEMES = { light: { colors: LIGHT, isDark: false }, dark: { colors: DARK, isDark: true } };
 
+function onSchemeChange(listener: () => void): () => void {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
+/** Not `useColorScheme`: on the web it misses a change that comes while a component is not subscribed. */
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
+  return useSyncExternalStore(onSchemeChange, () => THEMES[Appearance.getColorScheme() === 'dark' ? 'dark' : 'light']);
 }
 
 /** Builds a component's styles once for each theme, and gives the hook that picks between them. */
@@ -79,6 +86,14 @@ function onWindowChange(listener: () => void): () => void {
 /** Whether there is room for two columns. */
 export function useIsWide(): boolean {
   return useSyncExternalStore(onWindowChange, () => Dimensions.get('window').width >= WIDE_FROM);
+}
+
+/** Whether large text or zoom leaves too little width for things to sit side by side. */
+export function useIsCramped(): boolean {
+  return useSyncExternalStore(onWindowChange, () => {
+    const { width, fontScale } = Dimensions.get('window');
+    return width / fontScale < ROOMY_FROM;
+  });
 }
 
 export type Tone = 'ink' | 'inkMuted' | 'accent' | 'onAccent' | 'gain' | 'loss' | 'caution';

@@ -2,8 +2,8 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { Button } from './Button';
 import { Row } from './layout';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { radius, space, useTheme } from './theme';
 
@@ -43,15 +43,19 @@ function ToastBody({ message, tone = 'ink', action }: ToastChoices & { message?:
         paddingLeft: space.lg,
         paddingRight: action ? space.sm : space.lg,
         borderRadius: radius.control,
-        borderWidth: 1.5,
-        borderColor: colors[tone],
-        backgroundColor: colors.surface,
+        backgroundColor: colors[tone],
       }}
     >
-      <Text variant="label" tone={tone} style={{ paddingVertical: space.sm }}>
+      <Text variant="label" tone="onAccent" style={{ paddingVertical: space.sm }}>
         {message}
       </Text>
-      {action && <Button kind="quiet" label={action.label} onPress={act} />}
+      {action && (
+        <Tappable isFilled onPress={act} style={{ justifyContent: 'center', paddingHorizontal: space.sm }}>
+          <Text variant="label" tone="onAccent" style={{ fontWeight: '700', textDecorationLine: 'underline' }}>
+            {action.label}
+          </Text>
+        </Tappable>
+      )}
     </Row>
   );
 }

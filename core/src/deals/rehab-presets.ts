@@ -12,6 +12,13 @@ export const REHAB_SCOPE_DETAILS: Record<RehabScope, { name: string; summary: st
 
 export type RehabHome = Pick<HomeFacts, 'sqft' | 'baths' | 'homeType'>;
 
+export const ROUGH_REHAB_PER_SQFT = 25;
+
+/** A rule of thumb, for a home that nobody has walked through yet. */
+export function roughRehab({ sqft }: Pick<HomeFacts, 'sqft'>): number {
+  return sqft * ROUGH_REHAB_PER_SQFT;
+}
+
 const FLOORED_SHARE = 0.8;
 const SQFT_PER_WINDOW = 130;
 /** Records give no count of units, so a multi-family home is taken for a duplex. */

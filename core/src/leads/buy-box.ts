@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ROUGH_REHAB_PER_SQFT } from '../deals';
 import { hasPoint, milesBetween, pointSchema, zipSchema, type MaybePoint, type Point } from '../geo';
 import { costSchema, floorDollars, formatCount, numberBetween, priceSchema, wholeNumberBetween } from '../money';
 import { HOME_TYPES, homeTypeSchema } from '../properties';
@@ -23,7 +24,7 @@ export const buyBoxFieldsSchema = z.object({
   minRoiPct: numberBetween(0, 1000),
   minProfit: costSchema,
   maxRehab: costSchema,
-  rehabPerSqft: numberBetween(0, 1000).default(25),
+  rehabPerSqft: numberBetween(0, 1000).default(ROUGH_REHAB_PER_SQFT),
   alertsOn: z.boolean(),
 });
 export type BuyBox = z.infer<typeof buyBoxFieldsSchema>;
@@ -53,7 +54,7 @@ export const STARTING_BUY_BOX: BuyBox = {
   minRoiPct: 10,
   minProfit: 20_000,
   maxRehab: 75_000,
-  rehabPerSqft: 25,
+  rehabPerSqft: ROUGH_REHAB_PER_SQFT,
   alertsOn: true,
 };
 

@@ -69,8 +69,8 @@ export function FeedScreen(): ReactNode {
   );
 
   const controls = (
-    <Row align="flex-start" style={{ paddingBottom: space.xs }}>
-      <Column grow>
+    <Row align="flex-start" wrap style={{ paddingBottom: space.xs }}>
+      <Column grow style={{ minWidth: 140 }}>
         <Select label="Posts from" hidesLabel options={FEEDS} value={feed} onChange={setFeed} />
       </Column>
       <Button kind="primary" label="New post" onPress={() => router.push('/community/new')} />

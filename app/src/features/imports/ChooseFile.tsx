@@ -47,7 +47,6 @@ export function ChooseFile({ onUploaded }: { onUploaded(id: string): void }): Re
       footer={
         <Button
           kind="primary"
-          grow
           icon={FileUp}
           label="Choose a file"
           busy={sending.isPending}

@@ -68,12 +68,7 @@ export function ColumnsSheet({ preview: { columns, mapping }, onSave, onClose }:
       title="Columns"
       onClose={() => void close()}
       footer={
-        <Button
-          grow
-          kind="primary"
-          label="Use these columns"
-          onPress={() => (isChanged ? onSave(changes) : onClose())}
-        />
+        <Button kind="primary" label="Use these columns" onPress={() => (isChanged ? onSave(changes) : onClose())} />
       }
     >
       <Text variant="note">Your choices are remembered for files with the same columns.</Text>

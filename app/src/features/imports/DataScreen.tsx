@@ -63,7 +63,6 @@ export function DataScreen(): ReactNode {
       footer={
         <Button
           kind="primary"
-          grow
           icon={Upload}
           label="Import a file"
           disabled={!isOnline}

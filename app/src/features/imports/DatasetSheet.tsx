@@ -64,7 +64,7 @@ export function DatasetSheet({ dataset, onClose }: { dataset: Dataset; onClose()
           ([label, count]) => count > 0 && <LedgerRow key={label} label={label} value={formatNumber(count)} />,
         )}
         <LedgerRow label="Imported" value={formatDate(importedOn(dataset))} />
-        <LedgerRow label="Serves" value={isPrivate ? 'Only you' : 'Everyone'} />
+        <LedgerRow label="Seen by" value={isPrivate ? 'Only you' : 'Everyone'} />
       </Column>
     </Sheet>
   );

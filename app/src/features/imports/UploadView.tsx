@@ -76,17 +76,16 @@ function Footer({ upload, controls, isLocked, onStartOver }: FooterProps): React
   if (status === 'imported')
     return (
       <>
-        <Button grow label="Import another" onPress={onStartOver} />
-        <Button grow kind="primary" label="Analyze a home" onPress={() => router.dismissTo('/')} />
+        <Button label="Import another" onPress={onStartOver} />
+        <Button kind="primary" label="Analyze a home" onPress={() => router.dismissTo('/')} />
       </>
     );
-  if (status === 'failed') return <Button grow kind="primary" label="Choose another file" {...discard} />;
-  if (status === 'importing') return <Button grow label="Stop importing" {...discard} />;
+  if (status === 'failed') return <Button kind="primary" label="Choose another file" {...discard} />;
+  if (status === 'importing') return <Button label="Stop importing" {...discard} />;
   return (
     <>
       <Button label="Discard" {...discard} />
       <Button
-        grow
         kind="primary"
         label={isShared ? 'Import for everyone' : 'Import'}
         busy={controls.isBusy || (status === 'reading' && preview !== null)}

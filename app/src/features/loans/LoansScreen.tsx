@@ -35,7 +35,7 @@ function ApplicationRow({ application }: { application: ApplicationSummary }): R
   return (
     <Tappable onPress={() => router.push(`/application/${id}`)} style={useStyles().row}>
       <Column gap="xs" grow>
-        <Row justify="space-between" align="flex-start">
+        <Row justify="space-between" align="flex-start" wrap style={{ rowGap: 0 }}>
           <Text variant="strong">{homeLabel(application)}</Text>
           {loanAmount !== null && <Text style={{ flexShrink: 0 }}>{formatMoney(loanAmount)}</Text>}
         </Row>
@@ -86,7 +86,7 @@ function ProductsOnOffer(): ReactNode {
 
 export function LoansScreen(): ReactNode {
   const query = useApplications();
-  const footer = !!query.data?.applications.length && <Button grow kind="primary" {...CHECK_ELIGIBILITY} />;
+  const footer = !!query.data?.applications.length && <Button kind="primary" {...CHECK_ELIGIBILITY} />;
   const isUnderWay = ({ status }: ApplicationSummary): boolean => status === 'draft' || isOpen(status);
   return (
     <Screen title="Loans" footer={footer} onRefresh={() => refresh(listApplications, listProducts)}>

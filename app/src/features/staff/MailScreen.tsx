@@ -75,7 +75,7 @@ function MailRow({ mail }: { mail: UndeliveredMail }): ReactNode {
 export function MailScreen(): ReactNode {
   const undelivered = useApiQuery(listUndeliveredMail, {}, { refetchInterval: POLL_MS });
   return (
-    <AdminScreen title="Mail" onRefresh={undelivered.refetch}>
+    <AdminScreen title="Mail delivery" onRefresh={undelivered.refetch}>
       <QueryView query={undelivered}>
         {({ hasRelay, waitingCount, failedCount, mail }) => (
           <>

@@ -9,8 +9,13 @@ export function QrCode({ rows, label }: { rows: string[]; label: string }): Reac
   const size = rows.length;
   const squares = rows.flatMap((row, y) => [...row].map((cell, x) => (cell === '1' ? `M${x} ${y}h1v1h-1z` : '')));
   return (
-    <View accessible role="img" aria-label={label} style={{ alignSelf: 'center' }}>
-      <Svg width={size * MODULE_SIZE} height={size * MODULE_SIZE} viewBox={`0 0 ${size} ${size}`}>
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={{ alignSelf: 'center', width: size * MODULE_SIZE, maxWidth: '100%', aspectRatio: 1 }}
+    >
+      <Svg width="100%" height="100%" viewBox={`0 0 ${size} ${size}`}>
         <Rect width={size} height={size} fill="white" />
         <Path d={squares.join('')} fill="black" />
       </Svg>

@@ -8,12 +8,20 @@ import { CopyButton } from './CopyButton';
 
 export function RecoveryCodes({ codes, onDone }: { codes: string[]; onDone(): void }): ReactNode {
   const text = codes.join('\n');
-  const save = useAction(() => saveFile({ fileName: 'flipwright-recovery-codes.txt', contentType: 'text/plain', bytes: new TextEncoder().encode(text) }));
+  const save = useAction(() =>
+    saveFile({
+      fileName: 'flipwright-recovery-codes.txt',
+      contentType: 'text/plain',
+      bytes: new TextEncoder().encode(text),
+    }),
+  );
   return (
     <Section title="Save your recovery codes">
       <Text>If you lose your phone, each of these signs you in once. They are shown only now.</Text>
-      <Text selectable align="center" testID="recovery-codes" style={useStyles().codes}>{text}</Text>
-      <Row>
+      <Text selectable align="center" testID="recovery-codes" style={useStyles().codes}>
+        {text}
+      </Text>
+      <Row wrap>
         <CopyButton label="Copy" text={text} />
         <Button grow label="Save a file" icon={Download} onPress={() => save.mutate()} />
       </Row>
@@ -23,5 +31,11 @@ export function RecoveryCodes({ codes, onDone }: { codes: string[]; onDone(): vo
 }
 
 const useStyles = makeStyles((colors) => ({
-  codes: { ...CODE_FONT, lineHeight: 28, padding: space.md, borderRadius: radius.control, backgroundColor: colors.wash },
+  codes: {
+    ...CODE_FONT,
+    lineHeight: 28,
+    padding: space.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.wash,
+  },
 }));

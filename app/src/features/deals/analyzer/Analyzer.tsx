@@ -3,7 +3,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { BackHandler, ScrollView } from 'react-native';
 import { CAN_SHOW_MAP } from '@/platform/PinMap';
-import { Column, Row, Screen, space, useIsWide } from '@/ui';
+import { Column, Row, Screen, space, useIsCramped, useIsWide } from '@/ui';
 import { AnalyzerMenu } from './AnalyzerMenu';
 import { AllComps } from './comps/AllComps';
 import { SearchFailure } from './comps/CompNotices';
@@ -21,6 +21,7 @@ function DealPane({ children: comps }: { children?: ReactNode }): ReactNode {
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
       <Column gap="lg" style={{ padding: space.lg, paddingTop: space.sm }}>
+        {useIsCramped() && <ResultBar />}
         <SubjectFacts />
         <SearchFailure />
         <DealInputs />
@@ -71,7 +72,7 @@ function AnalyzerPage({ showsMap }: { showsMap: boolean }): ReactNode {
       width="wide"
       scrolls={false}
       actions={<AnalyzerMenu />}
-      pinned={<ResultBar />}
+      pinned={!useIsCramped() && <ResultBar />}
       footer={<SaveButtons />}
     >
       <Panes showsMap={showsMap && CAN_SHOW_MAP} />

@@ -6,19 +6,23 @@ import { Column, Columns } from '@/ui';
 import { LiveNumberField } from '@/ui/LiveNumberField';
 import { RehabEditor } from '../tools';
 import { LoanTerms } from './LoanTerms';
+import { roughStart } from './rough-start';
 import { useAnalyzer, useWorksheet } from './store';
 
 const optionalPriceSchema = priceSchema.nullable();
 
 function PurchaseField(): ReactNode {
   const { change } = useAnalyzer();
-  const { purchasePrice, subject } = useWorksheet();
+  const worksheet = useWorksheet();
+  const { purchasePrice, subject } = worksheet;
+  const start = purchasePrice === null && roughStart(worksheet);
   const hint = subject.listing ? `Listed at ${formatMoney(subject.listing.price)}` : undefined;
   return (
     <LiveNumberField
       label="Purchase price"
       kind="money"
       hint={hint}
+      suggestion={start ? { label: 'Try the 70% rule', onPress: () => change(start) } : undefined}
       schema={optionalPriceSchema}
       value={purchasePrice}
       onChange={(value) => change({ purchasePrice: value })}
@@ -64,7 +68,7 @@ function Rehab(): ReactNode {
 
 export function DealInputs(): ReactNode {
   return (
-    <Column gap="sm">
+    <Column>
       <PurchaseField />
       <Rehab />
       <Columns>

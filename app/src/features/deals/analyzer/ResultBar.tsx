@@ -2,7 +2,19 @@ import { formatDate } from '@flipwright/core/calendar';
 import { analyzeWorksheet, cashNeeded, usesSampleData } from '@flipwright/core/deals';
 import { formatMoney, formatPercent } from '@flipwright/core/money';
 import type { ReactNode } from 'react';
-import { Badge, Column, Figure, makeStyles, Row, SampleBadge, space, Text, toneOfAmount, useIsWide } from '@/ui';
+import {
+  Badge,
+  Column,
+  Figure,
+  makeStyles,
+  Row,
+  SampleBadge,
+  space,
+  Text,
+  toneOfAmount,
+  useIsCramped,
+  useIsWide,
+} from '@/ui';
 import { useWorksheet } from './store';
 
 const NO_FIGURE = '—';
@@ -10,6 +22,7 @@ const NO_FIGURE = '—';
 export function ResultBar(): ReactNode {
   const styles = useStyles();
   const isWide = useIsWide();
+  const isCramped = useIsCramped();
   const worksheet = useWorksheet();
   const { arv, flip, result } = analyzeWorksheet(worksheet);
   const { isDated, asOf } = worksheet.compSet;
@@ -18,7 +31,7 @@ export function ResultBar(): ReactNode {
     arv === null
       ? 'Select at least one comp.'
       : !result
-        ? 'Enter a purchase price to see the profit.'
+        ? 'Enter a purchase price.'
         : cash
           ? `${formatPercent(cash.returnPct)} on all ${formatMoney(cash.total)} of cash needed`
           : `Total costs ${formatMoney(result.totalCosts)}`;
@@ -41,7 +54,7 @@ export function ResultBar(): ReactNode {
         <Figure
           testID="arv"
           label={worksheet.arvOverride === null ? 'ARV' : 'Your ARV'}
-          align={isWide ? 'left' : 'right'}
+          align={isWide || isCramped ? 'left' : 'right'}
           value={arv === null ? NO_FIGURE : formatMoney(arv)}
         />
       </Row>

@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import { memo, type ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
 import { useAction } from '@/api/mutations';
-import { Button, showToast, useIsWide, useLeaveGuard } from '@/ui';
+import { Button, showToast, useLeaveGuard } from '@/ui';
 import { differs, useProgress, useWorksheet } from './store';
 import { useSave } from './use-save';
 
@@ -16,14 +16,12 @@ const Buttons = memo(function Buttons({ hasChanges }: { hasChanges: boolean }): 
     onSuccess: (id) => id && router.push(`/eligibility?dealId=${id}`),
   });
   const disabled = !useIsOnline() || search?.hasFailed === false;
-  const grow = !useIsWide();
   useLeaveGuard(hasChanges);
 
   return (
     <>
       <Button
         label="Finance this deal"
-        grow={grow}
         disabled={disabled || saving.isPending}
         busy={financing.isPending}
         onPress={financing.mutate}
@@ -32,7 +30,6 @@ const Buttons = memo(function Buttons({ hasChanges }: { hasChanges: boolean }): 
         kind="primary"
         label={savedId ? 'Saved' : 'Save deal'}
         icon={savedId ? Check : undefined}
-        grow={grow}
         disabled={disabled || !!savedId || financing.isPending}
         busy={saving.isPending}
         onPress={saving.mutate}

@@ -4,11 +4,14 @@ import { DEFAULT_ASSUMPTIONS, newWorksheet, rehabAsTotal } from '@flipwright/cor
 import { costSchema, priceSchema } from '@flipwright/core/money';
 import type { Subject } from '@flipwright/core/properties';
 import { apiQuery, queryClient } from '@/api/queries';
+import { roughStart } from './rough-start';
 import { fetchComps, noComps } from './search-comps';
 import { createAnalyzerStore, type AnalyzerStore } from './store';
 
 /** The analyzer's link. It names a saved deal, a property, or an address as typed. */
-export type AnalyzerLink = Partial<Record<'dealId' | 'propertyId' | 'address' | 'purchase' | 'rehab' | 'map', string>>;
+export type AnalyzerLink = Partial<
+  Record<'dealId' | 'propertyId' | 'address' | 'purchase' | 'rehab' | 'map' | 'start', string>
+>;
 
 export function openDeal({ id, version, worksheet }: Deal): AnalyzerStore {
   return createAnalyzerStore(worksheet, { saved: { id, version } });
@@ -24,5 +27,6 @@ export async function openSubject(subject: Subject, link: AnalyzerLink): Promise
   const worksheet = newWorksheet(subject, compSet ?? noComps(request), assumptions ?? DEFAULT_ASSUMPTIONS);
   worksheet.purchasePrice = priceSchema.safeParse(Number(link.purchase ?? worksheet.purchasePrice)).data ?? null;
   worksheet.rehab = rehabAsTotal(costSchema.safeParse(Number(link.rehab)).data ?? 0);
+  if (link.start === 'rough') Object.assign(worksheet, roughStart(worksheet));
   return createAnalyzerStore(worksheet, { search: compSet ? null : { request, hasFailed: true } });
 }

@@ -29,6 +29,7 @@ async function save(store: AnalyzerStore, idIfNew: string): Promise<Deal | null>
     address: undefined,
     purchase: undefined,
     rehab: undefined,
+    start: undefined,
   });
   await Promise.all([remember(getDeal, { id: deal.id }, deal, { offline: true }), refresh(listDeals)]);
   return deal;

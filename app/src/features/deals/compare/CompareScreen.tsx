@@ -10,11 +10,12 @@ import { useState, type ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
 import { useDownload } from '@/api/mutations';
 import { apiQuery, useApiQuery } from '@/api/queries';
-import { Button, Column, EmptyState, ListRow, QueryView, Screen, Section, Text } from '@/ui';
+import { Button, Column, EmptyState, ListRow, QueryView, Screen, Section, Text, useIsCramped, WideTable } from '@/ui';
 import { CompareHeader, CompareTable } from './CompareTable';
 import { DealPicker } from './DealPicker';
 
 const CHOSEN_AT_FIRST = 3;
+const DEAL_WIDTH = 96;
 
 function Comparison({ ids }: { ids: string[] }): ReactNode {
   const queries = useQueries({ queries: ids.map((id) => apiQuery(getDeal, { id }, { offline: true })) });
@@ -59,6 +60,7 @@ export function CompareScreen(): ReactNode {
   const ids = chosen.map(({ id }) => id);
   const pick = { label: 'Choose deals', onPress: () => setIsPicking(true) };
   const analyze = { label: 'Analyze an address', onPress: () => router.navigate('/') };
+  const isCramped = useIsCramped();
   const isComparing = chosen.length > 1;
 
   return (
@@ -67,14 +69,19 @@ export function CompareScreen(): ReactNode {
       backTo="/"
       width="wide"
       actions={deals.length > 1 && <Button kind="quiet" icon={ListChecks} {...pick} />}
-      pinned={isComparing && <CompareHeader deals={chosen} />}
+      pinned={isComparing && !isCramped && <CompareHeader deals={chosen} />}
     >
       <QueryView query={query}>
         {() => (
           <>
             {isComparing ? (
               <Column gap="lg">
-                <Comparison ids={ids} />
+                <WideTable width={ids.length * DEAL_WIDTH}>
+                  <Column gap="lg">
+                    {isCramped && <CompareHeader deals={chosen} />}
+                    <Comparison ids={ids} />
+                  </Column>
+                </WideTable>
                 <Text variant="note">The best figure in a row is shaded. The bad case: {BAD_CASE_LABEL}.</Text>
               </Column>
             ) : deals.length > 1 ? (

@@ -1,16 +1,18 @@
 import type { DealSummary } from '@flipwright/core/api/deals';
-import { formatMoney, formatSignedMoney } from '@flipwright/core/money';
+import { formatSignedMoney } from '@flipwright/core/money';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { Button, Checkbox, Column, Sheet, Text, TextField } from '@/ui';
+import { priceLine } from '../price-line';
 
 const MAX_COMPARED = 4;
 const MAX_SHOWN = 40;
 const SEARCHABLE_FROM = 8;
 
-function detailOf({ purchasePrice, profit, status }: DealSummary): string {
+function detailOf(deal: DealSummary): string {
+  const { profit, status } = deal;
   const parts = [
-    purchasePrice === null ? 'No price yet' : `Buy at ${formatMoney(purchasePrice)}`,
+    priceLine(deal),
     profit !== null && `${formatSignedMoney(profit)} profit`,
     status === 'archived' && 'Archived',
   ];
@@ -36,7 +38,7 @@ export function DealPicker({ deals, chosenIds, onChange, onClose }: DealPickerPr
       title={`Choose up to ${MAX_COMPARED} deals`}
       onClose={onClose}
       pinned={searchField}
-      footer={<Button grow kind="primary" label="Done" onPress={onClose} />}
+      footer={<Button kind="primary" label="Done" onPress={onClose} />}
     >
       <Column gap="xs">
         {shown.map((deal) => {

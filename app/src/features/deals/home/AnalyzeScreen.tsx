@@ -17,7 +17,7 @@ export function AnalyzeScreen(): ReactNode {
       actions={<Button kind="quiet" icon={Users} label="Community" onPress={() => router.push('/community')} />}
       pinned={<AddressField text={text} onChange={setText} onSubmit={search.openBest} />}
     >
-      {isOnline && text.trim() !== '' ? <AddressSuggestions search={search} /> : <SavedDeals onTryAddress={setText} />}
+      {isOnline && text.trim() !== '' ? <AddressSuggestions search={search} /> : <SavedDeals />}
     </Screen>
   );
 }

@@ -18,6 +18,7 @@ import {
   Text,
   toneOfAmount,
 } from '@/ui';
+import { priceLine } from '../price-line';
 
 export function SavedDealRow({ deal, onMenu }: { deal: DealSummary; onMenu(deal: DealSummary): void }): ReactNode {
   const { id, label, profit, roiPct, arv, isSample, datedAsOf } = deal;
@@ -28,9 +29,10 @@ export function SavedDealRow({ deal, onMenu }: { deal: DealSummary; onMenu(deal:
           onPress={() => router.push(`/analyzer?dealId=${id}`)}
           style={{ flex: 1, gap: space.xs, paddingVertical: space.md }}
         >
+          <Text variant="strong">{label}</Text>
           <Row wrap gap="xs">
-            <Text variant="strong" style={{ marginRight: space.xs }}>
-              {label}
+            <Text variant="note" style={{ marginRight: space.xs }}>
+              {priceLine(deal)}
             </Text>
             {isSample && <SampleBadge />}
             {datedAsOf && <Badge label={`As of ${formatDate(datedAsOf)}`} mood="caution" />}

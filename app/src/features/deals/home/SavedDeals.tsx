@@ -10,16 +10,16 @@ import { Button, Column, EmptyState, QueryView, Section, Sheet, space, usePullTo
 import { DealActions } from '../DealActions';
 import { SavedDealRow } from './SavedDealRow';
 
-const SAMPLE_ADDRESS = '12 Elm Ct, Mesa AZ';
+const SAMPLE_HOME = { pathname: '/analyzer', params: { address: '12 Elm Ct, Mesa AZ', start: 'rough' } };
 
-function FirstSteps({ onTryAddress }: { onTryAddress(address: string): void }): ReactNode {
+function FirstSteps(): ReactNode {
   return (
     <Column align="center" gap="none" style={{ padding: space.lg }}>
       <EmptyState
         icon={House}
         title="Analyze your first address."
         message="See its comps, its after-repair value and what a flip would earn."
-        action={{ label: 'Try a sample home', kind: 'secondary', onPress: () => onTryAddress(SAMPLE_ADDRESS) }}
+        action={{ label: 'Try a sample home', kind: 'secondary', onPress: () => router.push(SAMPLE_HOME) }}
       />
       <Button kind="quiet" label="Import sales from your own market" onPress={() => router.push('/data/import')} />
     </Column>
@@ -53,7 +53,7 @@ function DealList({ deals, reload }: { deals: DealSummary[]; reload(): Promise<u
         data={showsArchive ? archived : deals.filter(({ status }) => status !== 'archived')}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <SavedDealRow deal={item} onMenu={setMenuDeal} />}
-        estimatedItemSize={92}
+        estimatedItemSize={114}
         recycleItems={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{
@@ -77,17 +77,11 @@ function DealList({ deals, reload }: { deals: DealSummary[]; reload(): Promise<u
   );
 }
 
-export function SavedDeals({ onTryAddress }: { onTryAddress(address: string): void }): ReactNode {
+export function SavedDeals(): ReactNode {
   const query = useApiQuery(listDeals, {}, { offline: true });
   return (
     <QueryView query={query}>
-      {({ deals }) =>
-        deals.length === 0 ? (
-          <FirstSteps onTryAddress={onTryAddress} />
-        ) : (
-          <DealList deals={deals} reload={query.refetch} />
-        )
-      }
+      {({ deals }) => (deals.length === 0 ? <FirstSteps /> : <DealList deals={deals} reload={query.refetch} />)}
     </QueryView>
   );
 }

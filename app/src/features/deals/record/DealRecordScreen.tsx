@@ -36,7 +36,6 @@ function RecordForm({ deal, record }: { deal: Deal; record: DealRecord }): React
   const footer = (
     <Button
       kind="primary"
-      grow
       label="Save"
       busy={form.isSubmitting}
       disabled={!isOnline || !form.dirty}

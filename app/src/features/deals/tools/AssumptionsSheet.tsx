@@ -31,7 +31,7 @@ export function AssumptionsSheet({ worksheet, onChange, onClose }: ToolSheetProp
       title="Assumptions"
       onClose={onClose}
       pinned={pinned}
-      footer={<Button kind="primary" grow label="Done" onPress={onClose} />}
+      footer={<Button kind="primary" label="Done" onPress={onClose} />}
     >
       {ASSUMPTION_FIELDS.map(({ name, hint, ...look }) => (
         <LiveNumberField

@@ -80,7 +80,6 @@ function Offer({ base, worksheet, onChange, onClose }: ToolSheetProps & { base: 
       footer={
         <Button
           kind="primary"
-          grow
           label={isFunding ? 'Use this price and loan' : 'Use this price'}
           disabled={!offer}
           onPress={() => offer && applyOffer(offer)}

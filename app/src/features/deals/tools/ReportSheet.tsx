@@ -17,7 +17,6 @@ export function ReportSheet({ worksheet, onClose }: ToolSheetProps): ReactNode {
   const footer = (
     <>
       <Button
-        grow
         label="Comps CSV"
         icon={FileSpreadsheet}
         busy={comps.isPending}
@@ -25,7 +24,6 @@ export function ReportSheet({ worksheet, onClose }: ToolSheetProps): ReactNode {
         onPress={() => comps.mutate({ worksheet })}
       />
       <Button
-        grow
         kind="primary"
         label="Get PDF"
         icon={FileText}

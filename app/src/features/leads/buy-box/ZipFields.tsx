@@ -10,8 +10,10 @@ export function ZipFields({ form, suggestions }: { form: Form<BuyBox>; suggestio
   const { value: zips, onChange, onBlur, error } = form.field('zips');
   const [typed, setTyped] = useState<string | null>(null);
   const unreadable = form.touched.zips ? zips.find((zip) => parseZip(zip) === null) : undefined;
+  const real = suggestions.filter(({ isSample }) => !isSample);
+  const offered = real.length > 0 ? real : suggestions;
   const places = [
-    ...new Set(suggestions.map(({ city, isSample }) => `${city ?? ''}${isSample ? ' sample data' : ''}`.trim())),
+    ...new Set(offered.map(({ city, isSample }) => `${city ?? ''}${isSample ? ' sample data' : ''}`.trim())),
   ];
   return (
     <>
@@ -31,10 +33,10 @@ export function ZipFields({ form, suggestions }: { form: Form<BuyBox>; suggestio
         keyboardType="numbers-and-punctuation"
         autoComplete="off"
       />
-      {suggestions.length > 0 && (
+      {offered.length > 0 && (
         <MultiChoice
           label={`With open listings: ${places.filter(Boolean).slice(0, 3).join(', ')}`.replace(/: $/, '')}
-          options={suggestions
+          options={offered
             .map(({ zip }) => zip)
             .sort()
             .map((zip) => ({ value: zip, label: zip }))}

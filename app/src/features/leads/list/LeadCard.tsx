@@ -87,8 +87,8 @@ export const LeadCard = memo(function LeadCard({ lead, box, today }: LeadCardPro
   const place = [home.city, home.state, home.zip].filter(Boolean).join(' ');
   return (
     <Column role="article" aria-label={leadLabel(lead)} gap="sm" style={useStyles().card}>
-      <Row gap="md" align="flex-start">
-        <Column gap="none" grow>
+      <Row gap="md" align="flex-start" wrap style={{ rowGap: space.xs }}>
+        <Column gap="none" grow style={{ minWidth: 140 }}>
           <Text variant="heading">{home.address || 'Address not given'}</Text>
           <Text variant="note">{joined(place, describeDaysOnMarket(lead, today))}</Text>
         </Column>

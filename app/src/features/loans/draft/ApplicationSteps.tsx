@@ -101,10 +101,9 @@ export function ApplicationSteps({ application }: { application: Application }):
     <>
       {current > 0 && <Button label="Previous" onPress={() => setCurrent(current - 1)} />}
       {current < REVIEW ? (
-        <Button grow kind="primary" label="Next" onPress={() => passes(current) && setCurrent(current + 1)} />
+        <Button kind="primary" label="Next" onPress={() => passes(current) && setCurrent(current + 1)} />
       ) : (
         <Button
-          grow
           kind="primary"
           label="Submit application"
           busy={form.isSubmitting}

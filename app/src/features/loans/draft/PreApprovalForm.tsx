@@ -24,7 +24,6 @@ export function PreApprovalForm({ application }: { application: Application }): 
   };
   const footer = (
     <Button
-      grow
       kind="primary"
       label="Request pre-approval"
       busy={form.isSubmitting}

@@ -22,7 +22,7 @@ export function StepTrack({ current, onOpen }: { current: number; onOpen(index: 
           </Tappable>
         ))}
       </Row>
-      <Row justify="space-between" align="baseline" style={!isWide && { marginTop: -space.xs }}>
+      <Row justify="space-between" align="baseline" wrap style={!isWide && { marginTop: -space.xs }}>
         <Text variant="figure" role="heading" aria-level={2}>
           {APPLICATION_STEPS[current]?.title}
         </Text>

@@ -86,14 +86,12 @@ function Eligibility({ products, deal }: EligibilityProps): ReactNode {
   const footer = (
     <>
       <Button
-        grow
         label="Get pre-approved"
         disabled={disabled}
         busy={starting === 'pre_approval'}
         onPress={() => start('pre_approval')}
       />
       <Button
-        grow
         kind="primary"
         label="Start application"
         disabled={disabled}

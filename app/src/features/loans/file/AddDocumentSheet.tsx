@@ -31,8 +31,8 @@ export function AddDocumentSheet({ applicationId, kind: given, onClose }: AddDoc
   });
   const footer = (
     <>
-      <Button grow label="Choose a PDF" icon={FileText} onPress={() => pick.mutate('pdf')} />
-      <Button grow kind="primary" label="Choose a photo" icon={Image} onPress={() => pick.mutate('photo')} />
+      <Button label="Choose a PDF" icon={FileText} onPress={() => pick.mutate('pdf')} />
+      <Button kind="primary" label="Choose a photo" icon={Image} onPress={() => pick.mutate('photo')} />
     </>
   );
   return (

@@ -27,8 +27,8 @@ export function MessageComposer({ applicationId }: { applicationId: string }): R
     },
   });
   return (
-    <Row align="flex-end" style={{ width: '100%' }}>
-      <Column grow>
+    <Row align="flex-end" justify="flex-end" wrap style={{ width: '100%' }}>
+      <Column grow style={{ minWidth: 140 }}>
         <TextField
           label="Message"
           hidesLabel
@@ -42,6 +42,7 @@ export function MessageComposer({ applicationId }: { applicationId: string }): R
       </Column>
       <Button
         label="Send"
+        grow={false}
         icon={SendHorizontal}
         busy={send.isPending}
         disabled={!isOnline || !draft?.body.trim()}

@@ -2,7 +2,8 @@ import type { LoanFile } from '@flipwright/core/api/loan-staff';
 import { isApproved, isOpen, staffMovesFrom, type ApplicationStatus } from '@flipwright/core/loans';
 import { useState, type ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
-import { Button, Row } from '@/ui';
+import { Button } from '@/ui';
+import { Footer } from '@/ui/Footer';
 import { AssignSheet } from './AssignSheet';
 import type { FileProps } from './file-changes';
 import { StatusSheet } from './StatusSheet';
@@ -26,7 +27,7 @@ export function FileActions({ file }: FileProps): ReactNode {
   const likeliest = likeliestStep(file);
   const sheet = { file, onClose: () => setStep(null) };
   return (
-    <Row justify="flex-end" wrap>
+    <Footer>
       {staffMovesFrom(file.status).length > 0 && (
         <Button label="Change status" disabled={disabled} onPress={() => setStep('status')} />
       )}
@@ -38,6 +39,6 @@ export function FileActions({ file }: FileProps): ReactNode {
       ) : (
         step && <StatusSheet {...sheet} suggested={step === 'status' ? null : step} />
       )}
-    </Row>
+    </Footer>
   );
 }

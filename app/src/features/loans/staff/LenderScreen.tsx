@@ -74,7 +74,7 @@ function LenderForm({ lender }: { lender: Lender | null }): ReactNode {
 export function LenderScreen(): ReactNode {
   const details = useApiQuery(getLender, {});
   return (
-    <AdminScreen title="Lender">
+    <AdminScreen title="Lender details">
       <QueryView query={details}>
         {({ lender }) => (
           <>

@@ -81,7 +81,7 @@ function Handling({ file }: FileProps): ReactNode {
   );
   return (
     <Section title="Progress" gap="none" action={auditLink}>
-      <ListRow title={file.expertName ?? 'Nobody yet'} detail="Assigned to" trailing={reassign} />
+      <ListRow title={file.expertName ?? 'Nobody yet'} detail="Lending expert" trailing={reassign} />
       <Column style={{ paddingTop: space.lg }}>
         <Timeline application={file} />
       </Column>

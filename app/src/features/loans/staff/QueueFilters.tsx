@@ -76,8 +76,8 @@ export function QueueFilters({ queue, onSearch }: { queue: Queue; onSearch(): vo
           onPress={() => setShowsMore(!showsMore)}
         />
       </Row>
-      <Row gap="md" align="flex-start">
-        <Column grow>
+      <Row gap="md" align="flex-start" wrap>
+        <Column grow style={{ minWidth: 128 }}>
           <Select
             label="Status"
             hidesLabel

@@ -55,7 +55,7 @@ function QueueRow({
       <Row gap="xs" wrap style={styles.badges}>
         <StatusBadge status={status} />
         {unread > 0 && <Badge label={`${unread} unread`} mood="caution" />}
-        {isSample && <Badge label="Sample" />}
+        {isSample && <Badge label="Sample" mood="caution" />}
         {isAdmin && <Text variant="note">{expertName ?? 'Unassigned'}</Text>}
       </Row>
     </Tappable>

@@ -30,11 +30,11 @@ export function CompDetail({ comp }: { comp: Comp }): ReactNode {
       <Text variant="note">{facts.filter(Boolean).join(' · ')}</Text>
       <Text variant="label">Score {asPoints(comp.score)} of 100</Text>
       {(Object.keys(PART_LABELS) as (keyof ScoreParts)[]).map((part) => (
-        <Row key={part}>
+        <Row key={part} wrap style={{ rowGap: 0 }}>
           <Text variant="note" style={{ width: 104 }}>
             {PART_LABELS[part]}
           </Text>
-          <Column grow>
+          <Column grow style={{ minWidth: 24 }}>
             <ProgressBar label={PART_LABELS[part]} share={parts[part]} />
           </Column>
           <Text

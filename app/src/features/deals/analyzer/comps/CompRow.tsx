@@ -48,8 +48,8 @@ export const CompRow = memo(function CompRow({
           onPress={() => update({ selectedCompId: isSelected ? null : propertyId })}
           style={styles.body}
         >
-          <Row justify="space-between" align="flex-start">
-            <Row wrap grow style={{ rowGap: 0 }}>
+          <Row justify="space-between" align="flex-start" wrap style={{ rowGap: 0 }}>
+            <Row wrap grow style={{ rowGap: 0, minWidth: 100 }}>
               <Text tone={tone} style={!included && styles.struck}>
                 {compName(comp)}
               </Text>

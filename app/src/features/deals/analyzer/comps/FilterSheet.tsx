@@ -52,7 +52,7 @@ export function FilterSheet({ onClose }: { onClose(): void }): ReactNode {
   const footer = (
     <>
       <Button kind="quiet" label="Reset" onPress={() => void form.setValues(defaultFilters(subject.homeType))} />
-      <Button kind="primary" label="Done" grow onPress={form.submit} />
+      <Button kind="primary" label="Done" onPress={form.submit} />
     </>
   );
 

@@ -26,7 +26,7 @@ export function FactsScreen({ property, typedAddress, hasNoRecord, onDone }: Fac
       title="Enter the facts"
       subtitle={property && addressLabel(property)}
       backTo="/"
-      footer={<Button kind="primary" grow label="Analyze" busy={isSubmitting} onPress={submit} />}
+      footer={<Button kind="primary" label="Analyze" busy={isSubmitting} onPress={submit} />}
     >
       {property && (
         <Notice message="The record of this home lacks a fact that the analysis needs. What you enter stays private." />

@@ -51,7 +51,7 @@ export function RehabBuilder({ worksheet, onChange, onClose }: ToolSheetProps): 
     showItems();
   }
 
-  const back = items.length > 0 && <Button grow label="Back to line items" onPress={showItems} />;
+  const back = items.length > 0 && <Button label="Back to line items" onPress={showItems} />;
   if (step === 'add')
     return (
       <Sheet key={step} title="Add a line item" onClose={showItems} footer={back}>
@@ -89,13 +89,12 @@ export function RehabBuilder({ worksheet, onChange, onClose }: ToolSheetProps): 
       footer={
         <>
           <Button
-            grow
             label="Add item"
             icon={Plus}
             disabled={items.length >= MAX_REHAB_ITEMS}
             onPress={() => setStep('add')}
           />
-          <Button grow kind="primary" label="Done" onPress={onClose} />
+          <Button kind="primary" label="Done" onPress={onClose} />
         </>
       }
     >

@@ -1,4 +1,4 @@
-import { itemizedRehab, type Rehab } from '@flipwright/core/deals';
+import { itemizedRehab, ROUGH_REHAB_PER_SQFT, roughRehab, type Rehab } from '@flipwright/core/deals';
 import { costSchema, formatCount, formatMoney, MAX_PRICE } from '@flipwright/core/money';
 import Hammer from 'lucide-react-native/icons/hammer';
 import { useState, type ReactNode } from 'react';
@@ -19,6 +19,10 @@ export function RehabEditor({ worksheet, onChange }: WorksheetProps): ReactNode 
     if (rehab.mode === 'total' && rehab.items.length > 0) change({ mode: 'items' });
     setIsBuilding(true);
   };
+  const roughGuess = {
+    label: `Try ${formatMoney(ROUGH_REHAB_PER_SQFT)} per sqft`,
+    onPress: () => change({ total: roughRehab(subject) }),
+  };
 
   return (
     <Column gap="none">
@@ -27,6 +31,7 @@ export function RehabEditor({ worksheet, onChange }: WorksheetProps): ReactNode 
           label="Rehab"
           kind="money"
           blankMeans={0}
+          suggestion={roughGuess}
           schema={costSchema}
           value={rehab.total}
           onChange={(value) => change({ total: value })}
@@ -46,7 +51,9 @@ export function RehabEditor({ worksheet, onChange }: WorksheetProps): ReactNode 
         </Field>
       )}
       <Row justify="space-between" gap="none" wrap>
-        <Text variant="note">{formatMoney(total / subject.sqft)} per sqft</Text>
+        <Text variant="note" tone={total === 0 ? 'caution' : undefined}>
+          {total === 0 ? 'No rehab counted' : `${formatMoney(total / subject.sqft)} per sqft`}
+        </Text>
         {rehab.mode === 'total' ? (
           <Button
             kind="quiet"

@@ -41,7 +41,6 @@ export function SaveTemplateSheet({
   const replaces = namesake(form.values.name) !== undefined;
   const footer = (
     <Button
-      grow
       kind="primary"
       label={replaces ? 'Replace template' : 'Save template'}
       busy={form.isSubmitting}
