@@ -5,7 +5,8 @@ import { quoteProducts } from '@flipwright/core/loans';
 import type { Feature } from '../infra/feature';
 import { route } from '../infra/http/route';
 import { asParticipant, asStaff } from './access';
-import { assignApplication, followStaffChange, readWorkloads } from './review/assign';
+import { assignApplication, readWorkloads } from './review/assign';
+import { assignWaitingJob, followStaffChange } from './review/share-out';
 import { addNote, deleteCondition, saveCondition } from './review/checklist';
 import { changeStatus, issueTerms } from './review/decide';
 import { fillLoanDemo } from './demo';
@@ -81,7 +82,7 @@ const staffRoutes = [
 
 export const loansFeature: Feature = {
   routes: [...productRoutes, ...applicationRoutes, ...staffRoutes],
-  jobs: [estimateApplicationJob],
+  jobs: [estimateApplicationJob, assignWaitingJob],
   on: { staffChanged: followStaffChange, accountDeleting: closeApplications },
   prepare: addSampleProducts,
   exportData: exportApplications,

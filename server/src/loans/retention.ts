@@ -9,7 +9,7 @@ import { audit } from '../infra/audit';
 import type { Transaction } from '../infra/database/database';
 import type { UserContext } from '../infra/http/route';
 import type { Services } from '../infra/services';
-import { releaseApplications } from './review/assign';
+import { releaseApplications } from './review/share-out';
 import { eraseApplications } from './erase';
 import { updateApplication } from './record';
 import { applications } from './schema';

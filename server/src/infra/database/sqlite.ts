@@ -18,6 +18,8 @@ export function openSqlite(dataFolder: string): Database {
   writer.pragma('synchronous = FULL');
   writer.pragma('secure_delete = ON');
   writer.pragma('foreign_keys = ON');
+  // What undoes a single statement is otherwise written to a temporary file, for every batch of an import.
+  writer.pragma('temp_store = MEMORY');
   // The driver's own wait would block the whole process; takeWriteLock waits without doing so.
   writer.pragma('busy_timeout = 0');
   const reader = new SqliteConnection(file, { readonly: true, timeout: 200 });

@@ -1,8 +1,7 @@
-import { isStaff } from '@flipwright/core/accounts';
 import type { ParsedInputOf } from '@flipwright/core/api/endpoint';
 import type * as api from '@flipwright/core/api/loan-staff';
 import { OPEN_STATUSES } from '@flipwright/core/loans';
-import { and, eq, inArray, isNull, max } from 'drizzle-orm';
+import { and, eq, inArray, max } from 'drizzle-orm';
 import { users } from '../../accounts/schema';
 import { isActiveStaff } from '../../accounts/users';
 import { audit } from '../../infra/audit';
@@ -16,7 +15,7 @@ import { readLoanFile } from '../read';
 import { addEvent, recordMove, updateApplication } from '../record';
 import { applications, expertTurns, type ApplicationRow } from '../schema';
 
-const hasOpenStatus = inArray(applications.status, OPEN_STATUSES);
+export const hasOpenStatus = inArray(applications.status, OPEN_STATUSES);
 
 export interface Workload {
   id: string;
@@ -74,7 +73,7 @@ async function handOver(
 }
 
 /** The expert with the fewest open applications, and of those the one assigned least recently. */
-function nextExpert(workloads: Workload[], { userId }: ApplicationRow): Workload | undefined {
+export function nextExpert(workloads: Workload[], { userId }: ApplicationRow): Workload | undefined {
   return workloads
     .filter(({ id, role }) => role === 'expert' && id !== userId)
     .sort((a, b) => a.openCount - b.openCount || (a.turn ?? 0) - (b.turn ?? 0))[0];
@@ -84,38 +83,13 @@ export async function assignNew(services: Services, tx: Transaction, row: Applic
   return handOver(services, tx, row, nextExpert(await readWorkloads(tx), row), null);
 }
 
-async function reassign(...[services, tx, row, expert, actorId]: Parameters<typeof handOver>): Promise<ApplicationRow> {
+export async function reassign(
+  ...[services, tx, row, expert, actorId]: Parameters<typeof handOver>
+): Promise<ApplicationRow> {
   const assigned = await handOver(services, tx, row, expert, actorId);
   const notice = assigned.status === row.status ? NOTICES.newExpert : statusNotice(assigned);
   if (expert) await tell(services, tx, assigned, 'borrower', notice);
   return assigned;
-}
-
-function openApplicationsOf(tx: Transaction, expertId: string | null): Promise<ApplicationRow[]> {
-  const isTheirs = expertId === null ? isNull(applications.expertId) : eq(applications.expertId, expertId);
-  return tx.select().from(applications).where(and(isTheirs, hasOpenStatus)).orderBy(applications.submittedAt);
-}
-
-/** Shares out the open applications of someone who is leaving. Those that nobody can take wait; ended ones fall to the admins. */
-export async function releaseApplications(services: Services, tx: Transaction, leaverId: string): Promise<void> {
-  const rows = await openApplicationsOf(tx, leaverId);
-  const others = (await readWorkloads(tx)).filter(({ id }) => id !== leaverId);
-  for (const row of rows) await reassign(services, tx, row, nextExpert(others, row), null);
-  await tx.update(applications).set({ expertId: null }).where(eq(applications.expertId, leaverId));
-}
-
-export async function followStaffChange(
-  services: Services,
-  tx: Transaction,
-  { userId }: { userId: string },
-): Promise<void> {
-  const [person] = await tx.select().from(users).where(eq(users.id, userId));
-  if (!person?.isActive || !isStaff(person.role)) return releaseApplications(services, tx, userId);
-  const workloads = await readWorkloads(tx);
-  for (const row of await openApplicationsOf(tx, null)) {
-    const expert = nextExpert(workloads, row);
-    if (expert) await reassign(services, tx, row, expert, null);
-  }
 }
 
 export function assignApplication(

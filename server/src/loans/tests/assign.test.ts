@@ -1,8 +1,13 @@
 import { assignApplication, changeStatus, getLoanFile, getQueue, listAssignees } from '@flipwright/core/api/loan-staff';
 import { getApplication, sendMessage, submitApplication, withdrawApplication } from '@flipwright/core/api/loans';
 import { setStaffActive, setStaffRole } from '@flipwright/core/api/staff';
+import { OPEN_STATUSES } from '@flipwright/core/loans';
+import { sum } from '@flipwright/core/money';
 import { expect, test } from 'vitest';
 import { preApprove, startDraft, submitInvented } from '../../testing/loans';
+import { addManyApplications } from '../../testing/many-applications';
+import { readWorkloads } from '../review/assign';
+import { HANDED_ON_AT_ONCE } from '../review/share-out';
 import { startLender, startReview } from './lending';
 
 test('50 simultaneous submits spread evenly over the experts', async () => {
@@ -88,4 +93,16 @@ test("a message on a departed expert's funded loan reaches the admins", async ()
   expect((await owner.call(getApplication, { id })).expert).toBeNull();
   expect(server.sentMail.find(({ to }) => to === admin.user.email)?.subject).toContain('new message');
   expect((await admin.call(assignApplication, { id, expertId: admin.user.id })).status).toBe('funded');
+});
+
+test("a leaver's many applications are all handed on: the first at once, the rest by a job", async () => {
+  const { server, admin } = await startLender();
+  const leaver = await server.addUser({ role: 'expert' });
+  const rows = await addManyApplications(server.services, 100, (await server.addUser()).user.id, [leaver.user.id]);
+  const open = rows.filter(({ status }) => (OPEN_STATUSES as readonly string[]).includes(status));
+  const workload = async () => sum((await readWorkloads(server.services.db.read)).map(({ openCount }) => openCount));
+  await admin.call(setStaffActive, { id: leaver.user.id, isActive: false });
+  expect(await workload()).toBe(HANDED_ON_AT_ONCE);
+  await server.runJobs();
+  expect(await workload()).toBe(open.length);
 });
