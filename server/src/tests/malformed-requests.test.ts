@@ -5,7 +5,7 @@ import { throttles } from '../infra/schema';
 import { assembleCast, type AccessCase, type Cast } from '../testing/access-case';
 import { openTestServer, type TestServer } from '../testing/server';
 import { ALL_ACCESS_CASES, nameOf } from './access-cases';
-import { corruptionsOf, mutationsOf, type Input } from './odd-inputs';
+import { corruptionsOf, mutationsOf, oddQueriesOf, type Input } from './odd-inputs';
 import { BROKEN_BODIES, BROKEN_ESCAPES, DEEP_JSON } from './odd-values';
 import { rawRequestOf, sendRaw, type RawRequest } from './raw-request';
 import { withoutWorkers } from './without-workers';
@@ -81,7 +81,10 @@ test.for(ALL_ACCESS_CASES.map((each) => [nameOf(each.endpoint), each] as const))
 
     const files = upload ? corruptionsOf(Buffer.from(upload), 2 * ROUNDS) : [];
     const tries = [
-      ...mutationsOf(endpoint, valid, ROUNDS).map((mutate) => ({ mutate, file: upload })),
+      ...[...mutationsOf(endpoint, valid, ROUNDS), ...oddQueriesOf(endpoint, valid)].map((mutate) => ({
+        mutate,
+        file: upload,
+      })),
       ...files.map((file) => ({ mutate: (input: Input) => input, file })),
     ];
     let isUsed = false;

@@ -102,6 +102,14 @@ export function mutationsOf(endpoint: Endpoint, example: Input, count: number): 
   return kinds.flatMap((kind) => fc.sample(kind, { numRuns: count, unbiased: true }));
 }
 
+/** A read is cheap, so each of its fields gets every odd value that its schema accepts. */
+export function oddQueriesOf({ method, input }: Endpoint, example: Input): Mutation[] {
+  const values = method === 'get' ? [...ODD_TEXTS, ...ODD_NUMBERS.map(String)] : [];
+  return Object.keys(input.shape)
+    .flatMap((name) => values.map((value) => (valid: Input) => ({ ...valid, [name]: value })))
+    .filter((mutate) => input.safeParse(mutate(example)).success);
+}
+
 /** The file cut short, and with bytes overwritten. */
 export function corruptionsOf(file: Uint8Array, count: number): Uint8Array[] {
   const position = fc.nat(file.length - 1);
