@@ -34,5 +34,8 @@ for (const [name, { size, ink, ground, scale }] of Object.entries(DRAWINGS)) {
   const margin = 50 / scale - 50;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="${-margin} ${-margin} ${100 / scale} ${100 / scale}">${mark(ink)}</svg>`;
   // The App Store refuses an icon that has an alpha channel.
-  await sharp(Buffer.from(svg)).flatten(ground ? { background: ground } : false).png({ compressionLevel: 9 }).toFile(`app/assets/${name}.png`);
+  await sharp(Buffer.from(svg))
+    .flatten(ground ? { background: ground } : false)
+    .png({ compressionLevel: 9 })
+    .toFile(`app/assets/${name}.png`);
 }

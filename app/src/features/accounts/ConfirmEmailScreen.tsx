@@ -23,9 +23,19 @@ export function ConfirmEmailScreen(): ReactNode {
   return (
     <Screen title="Flipwright" width="narrow">
       {data ? (
-        <EmptyState icon={CircleCheck} title="Email confirmed" message={`Alerts will go to ${data.email}.`} action={{ label: 'Open Flipwright', onPress: () => router.replace('/') }} />
+        <EmptyState
+          icon={CircleCheck}
+          title="Email confirmed"
+          message={`Alerts will go to ${data.email}.`}
+          action={{ label: 'Open Flipwright', onPress: () => router.replace('/') }}
+        />
       ) : isDead ? (
-        <EmptyState icon={Unlink} title="This link does not work" message={error.message} action={{ label: 'Open Profile', onPress: () => router.replace('/profile') }} />
+        <EmptyState
+          icon={Unlink}
+          title="This link does not work"
+          message={error.message}
+          action={{ label: 'Open Profile', onPress: () => router.replace('/profile') }}
+        />
       ) : (
         <EmptyState
           icon={Mail}

@@ -10,11 +10,18 @@ import { FormFields } from './fields';
 import { ProfileFields } from './ProfileFields';
 import { SubmitButton } from './SubmitButton';
 
-const schema = updateProfile.input.extend({ phone: z.preprocess((typed: string) => typed.trim() || null, phoneSchema.nullable()) });
+const schema = updateProfile.input.extend({
+  phone: z.preprocess((typed: string) => typed.trim() || null, phoneSchema.nullable()),
+});
 
 export function ContactDetailsScreen(): ReactNode {
   const { name, state, flipsCompleted, phone } = useUser();
-  const saved = { name, state: state as string | null, flipsCompleted: flipsCompleted as number | null, phone: phone ?? '' };
+  const saved = {
+    name,
+    state: state as string | null,
+    flipsCompleted: flipsCompleted as number | null,
+    phone: phone ?? '',
+  };
   const form = useForm({
     schema,
     initialValues: saved,
@@ -29,7 +36,13 @@ export function ContactDetailsScreen(): ReactNode {
     <AccountScreen title="Contact details">
       <FormFields>
         <ProfileFields name={form.field('name')} state={form.field('state')} flips={form.field('flipsCompleted')} />
-        <TextField label="Phone (optional)" inputMode="tel" autoComplete="tel" onSubmitEditing={form.submit} {...form.field('phone')} />
+        <TextField
+          label="Phone (optional)"
+          inputMode="tel"
+          autoComplete="tel"
+          onSubmitEditing={form.submit}
+          {...form.field('phone')}
+        />
         <SubmitButton label="Save" form={form} />
       </FormFields>
     </AccountScreen>

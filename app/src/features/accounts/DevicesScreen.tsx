@@ -14,7 +14,16 @@ function DeviceRow({ device: { id, name, isCurrent, signedInAt, lastSeenAt } }: 
   const isOnline = useIsOnline();
   const signOut = useApiMutation(signOutDevice, { refreshes: [listDevices] });
   const lastUse = isCurrent ? '' : `\nLast used ${formatDate(calendarDateOf(new Date(lastSeenAt)))}`;
-  const action = <Button kind="quiet" label="Sign out" spokenLabel={`Sign out ${name}`} busy={signOut.isPending} disabled={!isOnline} onPress={() => signOut.mutate({ id })} />;
+  const action = (
+    <Button
+      kind="quiet"
+      label="Sign out"
+      spokenLabel={`Sign out ${name}`}
+      busy={signOut.isPending}
+      disabled={!isOnline}
+      onPress={() => signOut.mutate({ id })}
+    />
+  );
   return (
     <ListRow
       title={name}
@@ -34,9 +43,24 @@ export function DevicesScreen(): ReactNode {
       <QueryView query={query}>
         {({ devices }) => (
           <>
-            <Column gap="none">{devices.map((device) => <DeviceRow key={device.id} device={device} />)}</Column>
-            {devices.length > 1 && <Button label="Sign out all other devices" busy={signOutOthers.isPending} disabled={!isOnline} onPress={() => signOutOthers.mutate({})} />}
-            <Text variant="note">{devices.length > 1 ? 'If you do not know one of these, change your password.' : 'You are signed in nowhere else.'}</Text>
+            <Column gap="none">
+              {devices.map((device) => (
+                <DeviceRow key={device.id} device={device} />
+              ))}
+            </Column>
+            {devices.length > 1 && (
+              <Button
+                label="Sign out all other devices"
+                busy={signOutOthers.isPending}
+                disabled={!isOnline}
+                onPress={() => signOutOthers.mutate({})}
+              />
+            )}
+            <Text variant="note">
+              {devices.length > 1
+                ? 'If you do not know one of these, change your password.'
+                : 'You are signed in nowhere else.'}
+            </Text>
           </>
         )}
       </QueryView>

@@ -12,8 +12,18 @@ import { SubmitButton } from './SubmitButton';
 
 function PendingChange({ email }: { email: string }): ReactNode {
   const cancel = useApiMutation(cancelEmailChange, { refreshes: [getSecurity] });
-  const actions = [useResendAction(email), { label: 'Cancel the change', busy: cancel.isPending, onPress: () => cancel.mutate({}) }];
-  return <Notice mood="accent" title="Check your new inbox" message={`${email} takes over when you open the link that we sent there.`} actions={actions} />;
+  const actions = [
+    useResendAction(email),
+    { label: 'Cancel the change', busy: cancel.isPending, onPress: () => cancel.mutate({}) },
+  ];
+  return (
+    <Notice
+      mood="accent"
+      title="Check your new inbox"
+      message={`${email} takes over when you open the link that we sent there.`}
+      actions={actions}
+    />
+  );
 }
 
 export function EmailScreen(): ReactNode {
@@ -31,7 +41,11 @@ export function EmailScreen(): ReactNode {
   });
   return (
     <AccountScreen title="Email">
-      <ListRow title={user.email} detail="You sign in with this address" trailing={user.emailConfirmed && <Badge label="Confirmed" mood="gain" />} />
+      <ListRow
+        title={user.email}
+        detail="You sign in with this address"
+        trailing={user.emailConfirmed && <Badge label="Confirmed" mood="gain" />}
+      />
       {pendingEmail ? <PendingChange email={pendingEmail} /> : <ConfirmEmailNotice />}
       <Section title="Change it">
         <FormFields>

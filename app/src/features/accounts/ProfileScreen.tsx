@@ -24,7 +24,9 @@ function Links({ title, links }: { title: string; links: MenuLink[] }): ReactNod
   if (links.length === 0) return null;
   return (
     <Section title={title} gap="none">
-      {links.map(({ path, ...row }) => <ListRow key={path} {...row} onPress={() => router.push(path)} />)}
+      {links.map(({ path, ...row }) => (
+        <ListRow key={path} {...row} onPress={() => router.push(path)} />
+      ))}
     </Section>
   );
 }
@@ -37,7 +39,12 @@ export function ProfileScreen(): ReactNode {
   const accountLinks: MenuLink[] = [
     { title: 'Contact details', icon: Contact, path: '/account/details' },
     { title: 'Notifications', icon: Bell, path: '/account/notifications' },
-    { title: 'Email', trailing: security.data?.pendingEmail ? 'Change pending' : undefined, icon: AtSign, path: '/account/email' },
+    {
+      title: 'Email',
+      trailing: security.data?.pendingEmail ? 'Change pending' : undefined,
+      icon: AtSign,
+      path: '/account/email',
+    },
     { title: 'Password', icon: KeyRound, path: '/account/password' },
     { title: 'Two-step sign-in', trailing: twoStep, icon: ShieldCheck, path: '/account/two-step' },
     { title: 'Signed-in devices', icon: MonitorSmartphone, path: '/account/devices' },

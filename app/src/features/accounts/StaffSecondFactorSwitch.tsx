@@ -17,12 +17,21 @@ export function StaffSecondFactorSwitch(): ReactNode {
         <Column>
           <Checkbox
             label="Require two-step sign-in of all staff"
-            hint={staffWithout === 0 ? 'Everyone has set it up.' : `Not set up yet: ${staffWithout}. While it is required, they can do nothing else until they have.`}
+            hint={
+              staffWithout === 0
+                ? 'Everyone has set it up.'
+                : `Not set up yet: ${staffWithout}. While it is required, they can do nothing else until they have.`
+            }
             value={requiredOfStaff}
             disabled={!isOnline || !hasOwn || change.isPending}
             onChange={(isRequired) => change.mutate({ requiredOfStaff: isRequired })}
           />
-          {hasOwn === false && <Notice message="Turn it on for your own account first." actions={[{ label: 'Set up mine', onPress: () => router.push('/account/two-step') }]} />}
+          {hasOwn === false && (
+            <Notice
+              message="Turn it on for your own account first."
+              actions={[{ label: 'Set up mine', onPress: () => router.push('/account/two-step') }]}
+            />
+          )}
         </Column>
       )}
     </QueryView>

@@ -10,7 +10,11 @@ const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false
 
 /** On the web this is a form element, by which password managers find their fields. */
 export function FormFields({ children }: { children: ReactNode }): ReactNode {
-  return <Column role="form" gap="lg">{children}</Column>;
+  return (
+    <Column role="form" gap="lg">
+      {children}
+    </Column>
+  );
 }
 
 export function EmailField(props: Props): ReactNode {
@@ -21,7 +25,12 @@ export function PasswordField({ isNew, ...props }: Props & { isNew?: boolean }):
   const [isShown, setIsShown] = useState(false);
   const toggle = (
     <View style={{ marginRight: -space.md }}>
-      <IconButton label={isShown ? 'Hide typing' : 'Show typing'} icon={isShown ? EyeOff : Eye} tone="inkMuted" onPress={() => setIsShown(!isShown)} />
+      <IconButton
+        label={isShown ? 'Hide typing' : 'Show typing'}
+        icon={isShown ? EyeOff : Eye}
+        tone="inkMuted"
+        onPress={() => setIsShown(!isShown)}
+      />
     </View>
   );
   return (

@@ -12,7 +12,11 @@ export function goHome(): void {
 
 /** The device forgets the account whether or not the server can be told. */
 export async function signOutHere(): Promise<void> {
-  const question = { title: 'Sign out while offline?', message: 'Your saved deals will not open on this device until you are online and sign in again.', confirmLabel: 'Sign out' };
+  const question = {
+    title: 'Sign out while offline?',
+    message: 'Your saved deals will not open on this device until you are online and sign in again.',
+    confirmLabel: 'Sign out',
+  };
   if (!connection.isOnline && !(await confirm(question))) return;
   call(signOut, {}).catch(() => undefined);
   goHome();

@@ -12,7 +12,16 @@ import { expect, test } from 'vitest';
 import type { TestServer } from '../../testing/server';
 import { startTestServer } from '../../testing/vitest';
 import { notify } from '../notify';
-import { atOnce, countStatuses, inbox, mailedCode, mailedToken, NEWCOMER, password, withSession } from '../../testing/accounts';
+import {
+  atOnce,
+  countStatuses,
+  inbox,
+  mailedCode,
+  mailedToken,
+  NEWCOMER,
+  password,
+  withSession,
+} from '../../testing/accounts';
 
 const NEXT = 'next@example.com';
 

@@ -12,7 +12,8 @@ const FINGERPRINTED = /^\/(_expo\/static|assets)\//;
 export function createWebApp(settings: Settings): HttpApp {
   const { MAP_TILE_URL, PUBLIC_URL } = settings;
   const app: HttpApp = new Hono();
-  for (const [path, file] of Object.entries(appLinkFiles(settings))) app.get(path, (http) => (file ? http.json(file) : http.notFound()));
+  for (const [path, file] of Object.entries(appLinkFiles(settings)))
+    app.get(path, (http) => (file ? http.json(file) : http.notFound()));
   if (!existsSync(WEB_APP_FOLDER))
     return app.all('*', (http) => http.text('The web app is not built. Run npm start.', 404));
   const tileOrigin = /^https?:\/\/[^/]+/.exec(MAP_TILE_URL.replace('{s}', '*')) ?? [];

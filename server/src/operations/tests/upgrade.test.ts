@@ -68,7 +68,9 @@ test.runIf(process.env.DATABASE_URL)('a server that loses its connection takes i
   const lock = await openForUse(settings);
   const holders = `from pg_locks where locktype = 'advisory'
     and database = (select oid from pg_database where datname = current_database())`;
-  expect(await query(settings, `select pg_terminate_backend(pid, 20000) as ended ${holders}`)).toEqual([[{ ended: 1 }]]);
+  expect(await query(settings, `select pg_terminate_backend(pid, 20000) as ended ${holders}`)).toEqual([
+    [{ ended: 1 }],
+  ]);
   await expect.poll(() => query(settings, `select 1 ${holders}`), { timeout: 30_000 }).not.toEqual([[]]);
   expect(await tryLock(settings, 'use', 'alone')).toBeNull();
   await lock.release();

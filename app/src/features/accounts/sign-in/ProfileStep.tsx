@@ -14,7 +14,11 @@ export function ProfileStep({ typed, onBack }: { typed: Credentials; onBack(): v
     onSubmit: (account) => enter(signUp, account),
   });
   return (
-    <Step title="Create your account" intro="No account has that email yet. Add a few details and you are in." onBack={onBack}>
+    <Step
+      title="Create your account"
+      intro="No account has that email yet. Add a few details and you are in."
+      onBack={onBack}
+    >
       <ProfileFields name={form.field('name')} state={form.field('state')} flips={form.field('flipsCompleted')} />
       <EmailField {...form.field('email')} />
       <PasswordField isNew onSubmitEditing={form.submit} {...form.field('password')} />

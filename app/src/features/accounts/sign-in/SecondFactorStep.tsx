@@ -10,17 +10,33 @@ const schema = turnOffSecondFactor.input.pick({ secondFactorCode: true });
 
 export function SecondFactorStep({ finish, onBack }: { finish: FinishWithCode; onBack(): void }): ReactNode {
   const [isRecovering, setIsRecovering] = useState(false);
-  const form = useForm({ schema, initialValues: { secondFactorCode: '' }, onSubmit: ({ secondFactorCode }) => finish(secondFactorCode) });
+  const form = useForm({
+    schema,
+    initialValues: { secondFactorCode: '' },
+    onSubmit: ({ secondFactorCode }) => finish(secondFactorCode),
+  });
   const field = { autoFocus: true, onSubmitEditing: form.submit, ...form.field('secondFactorCode') };
   const switchKind = (): void => {
     form.resetForm();
     setIsRecovering(!isRecovering);
   };
   return (
-    <Step title="One more step" intro={isRecovering ? 'Enter one of the recovery codes that you saved.' : 'Enter the code that your authenticator app shows for Flipwright.'} onBack={onBack}>
+    <Step
+      title="One more step"
+      intro={
+        isRecovering
+          ? 'Enter one of the recovery codes that you saved.'
+          : 'Enter the code that your authenticator app shows for Flipwright.'
+      }
+      onBack={onBack}
+    >
       {isRecovering ? <CodeField label="Recovery code" {...field} /> : <AuthenticatorField {...field} />}
       <SubmitButton label="Sign in" form={form} />
-      <Button kind="quiet" label={isRecovering ? 'Use the authenticator app' : 'Use a recovery code'} onPress={switchKind} />
+      <Button
+        kind="quiet"
+        label={isRecovering ? 'Use the authenticator app' : 'Use a recovery code'}
+        onPress={switchKind}
+      />
     </Step>
   );
 }

@@ -24,7 +24,9 @@ export function RequestCodeStep({ email, onBack, onNext }: StepProps & { onNext(
       onNext(input.email);
     },
   });
-  const intro = sendsMail ? 'We will email you a code for choosing a new one.' : 'This server does not send email. Ask the person who runs it for a reset code.';
+  const intro = sendsMail
+    ? 'We will email you a code for choosing a new one.'
+    : 'This server does not send email. Ask the person who runs it for a reset code.';
   return (
     <Step title="Reset your password" intro={intro} onBack={onBack}>
       <EmailField onSubmitEditing={form.submit} {...form.field('email')} />
@@ -34,7 +36,11 @@ export function RequestCodeStep({ email, onBack, onNext }: StepProps & { onNext(
   );
 }
 
-export function NewPasswordStep({ email, onBack, onSecondFactor }: StepProps & { onSecondFactor(finish: FinishWithCode): void }): ReactNode {
+export function NewPasswordStep({
+  email,
+  onBack,
+  onSecondFactor,
+}: StepProps & { onSecondFactor(finish: FinishWithCode): void }): ReactNode {
   const form = useForm({
     schema: resetPassword.input,
     initialValues: { email, code: '', password: '' },
@@ -46,7 +52,11 @@ export function NewPasswordStep({ email, onBack, onSecondFactor }: StepProps & {
   });
   const hint = useSendsMail() ? 'If that email has an account, the code is on its way there.' : undefined;
   return (
-    <Step title="Choose a new password" intro={`A code works once, for ${RESET_CODE_MINUTES} minutes. Every other device will be signed out.`} onBack={onBack}>
+    <Step
+      title="Choose a new password"
+      intro={`A code works once, for ${RESET_CODE_MINUTES} minutes. Every other device will be signed out.`}
+      onBack={onBack}
+    >
       <EmailField {...form.field('email')} />
       <CodeField label="Reset code" placeholder="XXXX-XXXX-XXXX" hint={hint} autoFocus {...form.field('code')} />
       <PasswordField isNew label="New password" onSubmitEditing={form.submit} {...form.field('password')} />

@@ -5,6 +5,8 @@ import { useAction } from '@/api/mutations';
 import { Button, showToast } from '@/ui';
 
 export function CopyButton({ label, text }: { label: string; text: string }): ReactNode {
-  const copy = useAction(() => setStringAsync(text), { onSuccess: (isCopied) => showToast(isCopied ? 'Copied.' : 'Select the text to copy it.') });
+  const copy = useAction(() => setStringAsync(text), {
+    onSuccess: (isCopied) => showToast(isCopied ? 'Copied.' : 'Select the text to copy it.'),
+  });
   return <Button grow label={label} icon={Copy} onPress={() => copy.mutate()} />;
 }

@@ -16,12 +16,20 @@ interface Change {
 }
 
 function BothFactorsSheet({ change, onClose }: { change: Change; onClose(): void }): ReactNode {
-  const form = useForm({ schema: turnOffSecondFactor.input, initialValues: { password: '', secondFactorCode: '' }, onSubmit: change.make });
+  const form = useForm({
+    schema: turnOffSecondFactor.input,
+    initialValues: { password: '', secondFactorCode: '' },
+    onSubmit: change.make,
+  });
   return (
     <Sheet title={change.title} onClose={onClose} footer={<SubmitButton label="Confirm" form={form} />}>
       <FormFields>
         <PasswordField {...form.field('password')} />
-        <CodeField hint="From your authenticator app, or a recovery code." onSubmitEditing={form.submit} {...form.field('secondFactorCode')} />
+        <CodeField
+          hint="From your authenticator app, or a recovery code."
+          onSubmitEditing={form.submit}
+          {...form.field('secondFactorCode')}
+        />
       </FormFields>
     </Sheet>
   );
@@ -37,15 +45,23 @@ export function Manage({ security, onNewCodes }: { security: Security; onNewCode
     },
     {
       title: security.secondFactorRequired ? 'Move to another app or phone' : 'Turn it off',
-      detail: security.secondFactorRequired ? 'Staff must use it, so you set it up again at once.' : 'To move to another phone, turn it off and on again.',
+      detail: security.secondFactorRequired
+        ? 'Staff must use it, so you set it up again at once.'
+        : 'To move to another phone, turn it off and on again.',
       make: (factors) => call(turnOffSecondFactor, factors).then(() => refresh(getSecurity)),
     },
   ];
   return (
     <Column gap="sm">
-      <Notice mood="gain" title="Two-step sign-in is on" message="Signing in and resetting your password both ask for a code." />
+      <Notice
+        mood="gain"
+        title="Two-step sign-in is on"
+        message="Signing in and resetting your password both ask for a code."
+      />
       <Column gap="none">
-        {changes.map((change) => <ListRow key={change.title} title={change.title} detail={change.detail} onPress={() => choose(change)} />)}
+        {changes.map((change) => (
+          <ListRow key={change.title} title={change.title} detail={change.detail} onPress={() => choose(change)} />
+        ))}
       </Column>
       {chosen && <BothFactorsSheet change={chosen} onClose={() => choose(null)} />}
     </Column>

@@ -15,7 +15,12 @@ export function TwoStepGate(): ReactNode {
   useEffect(
     () =>
       queryClient.getQueryCache().subscribe((event) => {
-        if (event.type === 'updated' && event.action.type === 'error' && hasErrorCode(event.action.error, 'second_factor_setup_needed')) void refresh(getSecurity);
+        if (
+          event.type === 'updated' &&
+          event.action.type === 'error' &&
+          hasErrorCode(event.action.error, 'second_factor_setup_needed')
+        )
+          void refresh(getSecurity);
       }),
     [],
   );

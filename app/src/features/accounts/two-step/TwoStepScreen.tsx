@@ -19,7 +19,15 @@ export function TwoStepScreen(): ReactNode {
       {codes ? (
         <RecoveryCodes codes={codes} onDone={() => setCodes(null)} />
       ) : (
-        <QueryView query={query}>{(security) => (security.secondFactorOn ? <Manage security={security} onNewCodes={showCodes} /> : <Setup onTurnedOn={showCodes} />)}</QueryView>
+        <QueryView query={query}>
+          {(security) =>
+            security.secondFactorOn ? (
+              <Manage security={security} onNewCodes={showCodes} />
+            ) : (
+              <Setup onTurnedOn={showCodes} />
+            )
+          }
+        </QueryView>
       )}
     </AccountScreen>
   );
