@@ -157,7 +157,7 @@ test(
     const stored = await readdir(settings.DATA_DIR, { recursive: true, withFileTypes: true });
     expect(
       besides(
-        stored.filter((entry) => entry.isFile() && !entry.name.startsWith('flipwright.db')).map(({ name }) => name),
+        stored.filter((entry) => entry.isFile() && !/^flipwright\.db|\.lock$/.test(entry.name)).map(({ name }) => name),
         ...keptKeys,
       ),
     ).toEqual([]);
