@@ -21,7 +21,7 @@ const OPEN_DURING_SETUP = new Set<Endpoint>([getMe, signOut, getSecurity, beginS
 const selectSession = prepared((db) =>
   db
     .select({
-      user: userColumns,
+      ...userColumns,
       lastSeenAt: sessions.lastSeenAt,
       passedSecondFactor: sessions.passedSecondFactor,
       hasSecondFactor: secondFactors.isOn,
@@ -68,7 +68,7 @@ export async function createAuthenticator({ db, clock, log }: Services): Promise
     if (!session && endpoint === getMe && !(await findAccount(db.read, 'id', decodeJwt(token).sub ?? '')))
       throw new AppError('account_deleted', 'This account has been deleted.');
     if (!session || (session.hasSecondFactor && !session.passedSecondFactor)) throw sessionEnded();
-    const { user, hasSecondFactor, lastSeenAt } = session;
+    const { hasSecondFactor, lastSeenAt, passedSecondFactor: _, ...user } = session;
     if (!hasSecondFactor && !OPEN_DURING_SETUP.has(endpoint) && (await needsSecondFactor(db.read, user)))
       throw new AppError(
         'second_factor_setup_needed',

@@ -5,7 +5,7 @@ import type { Services } from '../infra/services';
 import { findScope } from '../properties/scope';
 import { marketsOfScope } from './markets';
 import { findModel } from './models';
-import { loadAppraiser, nearestAppraiser, spotOf } from './surroundings';
+import { loadAppraiser, nearestAppraiser } from './surroundings';
 
 /** From the shared sales and, given a member, their own. It never fits a model, so it is safe in a request. */
 export async function estimateHome(
@@ -21,9 +21,7 @@ export async function estimateHome(
   if (!stored?.model) return { estimate: null, reason: 'too_few_sales' };
 
   const { model, accuracy, isTested } = stored;
-  const appraiser = await nearestAppraiser(subject, spotOf(subject), (bounds) =>
-    loadAppraiser(services, scope, model, bounds),
-  );
+  const appraiser = await nearestAppraiser(subject, (bounds) => loadAppraiser(services, scope, model, bounds));
   const explanation = explainHome(appraiser, subject, plan);
   if (!explanation) return { estimate: null, reason: 'too_few_sales' };
   const { asOf, isDated, isSample } = scope;

@@ -8,7 +8,7 @@ const NEARER_MILES = [0.5, 1, 2];
 
 export type MarketAppraiser = Appraiser<MarketModel>;
 
-export const spotOf = ({ lat, lng }: Point): Bounds => ({ south: lat, north: lat, west: lng, east: lng });
+const spotOf = ({ lat, lng }: Point): Bounds => ({ south: lat, north: lat, west: lng, east: lng });
 
 const holds = (outer: Bounds, inner: Bounds): boolean =>
   outer.south <= inner.south && outer.north >= inner.north && outer.west <= inner.west && outer.east >= inner.east;
@@ -23,16 +23,20 @@ export async function loadAppraiser(
   return new Appraiser(model, sales, scope.asOf);
 }
 
-/** Loads ever farther around an area until its home has the sales that it needs, so the cost is the neighborhood's. */
+/** Whether an appraiser with the sales in `bounds` has all that the home needs. */
+export function isEnough(appraiser: MarketAppraiser, bounds: Bounds, home: PlacedHome): boolean {
+  return holds(bounds, widen(spotOf(home), appraiser.reachMiles(home)));
+}
+
+/** Loads ever farther around a home until it has the sales that it needs, so the cost is the neighborhood's. */
 export async function nearestAppraiser(
   home: PlacedHome,
-  area: Bounds,
   load: (bounds: Bounds) => Promise<MarketAppraiser>,
 ): Promise<MarketAppraiser> {
   for (const miles of NEARER_MILES) {
-    const bounds = widen(area, miles);
+    const bounds = widen(spotOf(home), miles);
     const appraiser = await load(bounds);
-    if (holds(bounds, widen(spotOf(home), appraiser.reachMiles(home)))) return appraiser;
+    if (isEnough(appraiser, bounds, home)) return appraiser;
   }
-  return load(widen(area, FARTHEST_MILES));
+  return load(widen(spotOf(home), FARTHEST_MILES));
 }

@@ -1,64 +1,76 @@
-import { hasPoint, type Bounds, type MaybePoint, type Point } from '@flipwright/core/geo';
+import { hasPoint, type Point } from '@flipwright/core/geo';
+import { groupBy } from '@flipwright/core/properties';
 import type { HomeValues, ValuedHome } from '@flipwright/core/valuation';
-import { marketAt, valueHome } from '@flipwright/core/valuation/model';
+import { marketAt, valueHome, widen } from '@flipwright/core/valuation/model';
 import { LRUCache } from 'lru-cache';
 import type { Services } from '../infra/services';
 import { visibleDatasets, type VisibleDataset } from '../properties/datasets';
-import { scopeAmong } from '../properties/scope';
-import { marketsOfScope } from './markets';
+import { scopeAmong, type Scope } from '../properties/scope';
+import { marketsOfScope, type ScopedMarket } from './markets';
 import { findOrFitModel } from './models';
 import type { StoredModel } from './schema';
-import { loadAppraiser, nearestAppraiser, type MarketAppraiser } from './surroundings';
+import { isEnough, loadAppraiser, nearestAppraiser, type MarketAppraiser } from './surroundings';
 
 const MOST_SALES_HELD = 200_000;
+/** Loading a whole market costs about as much as loading the surroundings of a few dozen homes. */
+const HOMES_VALUED_APART = 15;
+/** Few homes need sales from farther outside their market than this. */
+const MARKET_MARGIN_MILES = 2;
 
-/** About 8 miles a side. Each block's margin is loaded again by its neighbors, so small ones would cost more. */
-const BLOCKS_PER_DEGREE = 8;
-
-function blockAround({ lat, lng }: Point): Bounds {
-  const [south = 0, west = 0] = [lat, lng].map(
-    (degrees) => Math.floor(degrees * BLOCKS_PER_DEGREE) / BLOCKS_PER_DEGREE,
-  );
-  return { south, west, north: south + 1 / BLOCKS_PER_DEGREE, east: west + 1 / BLOCKS_PER_DEGREE };
+async function placeOf(
+  services: Services,
+  visible: readonly VisibleDataset[],
+  home: ValuedHome & Point,
+): Promise<{ scope: Scope; market: ScopedMarket | undefined }> {
+  const scope = await scopeAmong(services, visible, home);
+  return { scope, market: marketAt(await marketsOfScope(services, scope), home) };
 }
 
-/** A number that the homes of one block share. */
-export function blockOf(home: MaybePoint): number {
-  if (!hasPoint(home)) return 0;
-  const { south, west } = blockAround(home);
-  return south * 360 * BLOCKS_PER_DEGREE + west;
+/** The order in which a valuer is fastest. */
+export async function inOrderOfMarket<Item extends { home: ValuedHome }>(
+  services: Services,
+  userId: string | null,
+  items: readonly Item[],
+): Promise<Item[]> {
+  const visible = await visibleDatasets(services, userId);
+  const markets = new Map<Item, string | undefined>();
+  for (const item of items)
+    if (hasPoint(item.home)) markets.set(item, (await placeOf(services, visible, item.home)).market?.key);
+  return [...groupBy(items, (item) => markets.get(item)).values()].flat();
 }
 
 export type Valuer = (home: ValuedHome) => Promise<HomeValues | null>;
 
 /**
- * The values of `estimateHome`, for many homes. It keeps the sales around each block, so homes go fastest in
- * order of `blockOf`. It fits a missing model, so it is for worker threads and commands.
+ * The values of `estimateHome`, for many homes. It keeps the sales of the markets that it is asked about most.
+ * It fits a missing model, so it is for worker threads and commands.
  */
 export function openValuer(services: Services, userId: string | null): Valuer {
   let visible: VisibleDataset[] | undefined;
   const models = new Map<string, StoredModel>();
-  const appraisers = new LRUCache<string, MarketAppraiser>({
+  const valuedApart = new Map<string, number>();
+  const wholeMarkets = new LRUCache<string, MarketAppraiser>({
     maxSize: MOST_SALES_HELD,
-    sizeCalculation: (appraiser) => 100 + appraiser.saleCount,
+    sizeCalculation: (appraiser) => Math.min(MOST_SALES_HELD, 100 + appraiser.saleCount),
   });
 
   return async (home) => {
     if (!hasPoint(home)) return null;
-    visible ??= await visibleDatasets(services, userId);
-    const scope = await scopeAmong(services, visible, home);
-    const market = marketAt(await marketsOfScope(services, scope), home);
+    const { scope, market } = await placeOf(services, (visible ??= await visibleDatasets(services, userId)), home);
     if (!market) return null;
     if (!models.has(market.key)) models.set(market.key, await findOrFitModel(services, market));
     const model = models.get(market.key)?.model;
     if (!model) return null;
 
-    const appraiser = await nearestAppraiser(home, blockAround(home), async (bounds) => {
-      const key = JSON.stringify([scope.key, scope.asOf, market.key, bounds]);
-      const loaded = appraisers.get(key) ?? (await loadAppraiser(services, scope, model, bounds));
-      appraisers.set(key, loaded);
-      return loaded;
-    });
-    return valueHome(appraiser, home);
+    const key = `${scope.key} ${scope.asOf} ${market.key}`;
+    const bounds = widen(market.bounds, MARKET_MARGIN_MILES);
+    if (!wholeMarkets.has(key)) {
+      const count = ((valuedApart.get(key) ?? 0) + 1) % HOMES_VALUED_APART;
+      valuedApart.set(key, count);
+      if (count === 0) wholeMarkets.set(key, await loadAppraiser(services, scope, model, bounds));
+    }
+    const whole = wholeMarkets.get(key);
+    if (whole && isEnough(whole, bounds, home)) return valueHome(whole, home);
+    return valueHome(await nearestAppraiser(home, (around) => loadAppraiser(services, scope, model, around)), home);
   };
 }

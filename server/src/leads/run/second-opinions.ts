@@ -2,7 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Transaction } from '../../infra/database/database';
 import { prepared } from '../../infra/database/prepared';
 import { chunksOf } from '../../properties/batches';
-import { blockOf, openValuer } from '../../valuation/valuer';
+import { inOrderOfMarket, openValuer } from '../../valuation/valuer';
 import { listingValues } from '../schema';
 import type { LeadScope } from '../scopes';
 import type { OpenValue } from '../stored-values';
@@ -26,10 +26,8 @@ export async function addSecondOpinions(run: Run, scope: LeadScope, values: Iter
   const unchecked = [...values].filter(
     ({ scopeKey, checkedStamp }) => scopeKey === scope.key && checkedStamp !== scope.stamp,
   );
-  // The valuer keeps the sales of the blocks that it saw last.
-  unchecked.sort((a, b) => blockOf(a.home) - blockOf(b.home));
   const valueHome = openValuer(run, scope.ownerId);
-  for (const batch of chunksOf(unchecked, ROWS_PER_BATCH)) {
+  for (const batch of chunksOf(await inOrderOfMarket(run, scope.ownerId, unchecked), ROWS_PER_BATCH)) {
     for (const value of batch) {
       value.renovated = (await valueHome(value.home))?.renovated.value ?? null;
       value.checkedStamp = scope.stamp;

@@ -77,16 +77,17 @@ export async function readQueue({ db, user }: UserContext, filter: ParsedInputOf
     filter.cursor === undefined ? undefined : afterCursor(key, filter.cursor, isDescending),
   );
 
-  // An index is in order only within one status, so each status gives its own first page and those are merged.
-  const firstPages = statuses.map(
+  // An index is in order only within one status. The database merges them, reading each no farther than the page needs.
+  const ofEachStatus = statuses.map(
     (status) =>
-      sql`select id from (select id from ${applications} where ${and(eq(applications.status, status), where)}
-        order by ${sql.join(order, sql`, `)} limit ${QUEUE_PAGE_SIZE + 1}) as page`,
+      sql`select ${key} as sort_key, id from ${applications} where ${and(eq(applications.status, status), where)}`,
   );
+  const direction = sql.raw(isDescending ? 'desc' : 'asc');
+  const page = sql`${sql.join(ofEachStatus, sql` union all `)} order by 1 ${direction}, 2 ${direction} limit ${QUEUE_PAGE_SIZE + 1}`;
   // The `||` hides the status indexes, which SQLite would otherwise prefer to a short list of ids.
   const candidates = search.isNarrow
     ? and(inArray(sql`${applications.status} || ''`, statuses), where)
-    : sql`${applications.id} in (${sql.join(firstPages, sql` union all `)})`;
+    : sql`${applications.id} in (select id from (${page}) as page)`;
   const rows = await db.read
     .select({ ...summaryColumns, key })
     .from(applications)

@@ -51,7 +51,8 @@ test('a request, the lead job and a file of the same sales give the same values'
   const sales = inventTown({ homeCount: 1000, lastDay: daysAgo(1) });
   await seedMarket(server, sales.map(recordOf));
   const [valueStored, valueFromFile] = [openValuer(server.services, null), valuerOver(sales, daysAgo(0))];
-  for (const north of [0, 0.007, 0.014, 0.04]) {
+  // Enough homes that the valuer goes from loading each one's surroundings to loading the market.
+  for (const north of Array.from({ length: 5 }, () => [0, 0.007, 0.014, 0.04]).flat()) {
     const subject = { ...TYPICAL_HOME, lat: TYPICAL_HOME.lat + north };
     const values = await valueStored(subject);
     expect(values).toEqual(valueFromFile(subject));
