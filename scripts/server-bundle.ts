@@ -1,4 +1,4 @@
-import { rm } from 'node:fs/promises';
+import { readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build, type BuildOptions } from 'esbuild';
 import { dependencies } from '../package.json';
@@ -24,8 +24,10 @@ export const SERVER_BUNDLE: BuildOptions = {
 export function buildServer(): Promise<void> {
   const sources = ['core/src', 'server/src', 'scripts/server-bundle.ts', 'package-lock.json'];
   return buildIfStale('server/dist', sources, async () => {
-    await rm(join(ROOT, 'server/dist'), { recursive: true, force: true });
-    await build(SERVER_BUNDLE);
+    const { metafile } = await build({ ...SERVER_BUNDLE, metafile: true });
+    // Only afterwards, as a development server may be running from this folder.
+    const files = (await readdir(join(ROOT, 'server/dist'))).map((name) => `server/dist/${name}`);
+    for (const file of files.filter((each) => !(each in metafile.outputs))) await rm(join(ROOT, file), { force: true });
   });
 }
 

@@ -18,8 +18,8 @@ function withoutPersonalData(thrown: unknown): Error {
 export const { startCrashReports, reportError, restartApp }: Crashes = {
   startCrashReports() {
     if (record || !Constants.expoConfig?.extra?.hasFirebase?.[Platform.OS]) return;
-    // eslint-disable-next-line @typescript-eslint/no-require-imports -- without Firebase's files its native code is left out of the build
     const { getCrashlytics, recordError } =
+      // eslint-disable-next-line @typescript-eslint/no-require-imports -- without Firebase's files its native code is left out of the build
       require('@react-native-firebase/crashlytics') as typeof import('@react-native-firebase/crashlytics');
     const crashlytics = getCrashlytics();
     record = (error) => recordError(crashlytics, error);
