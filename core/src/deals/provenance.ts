@@ -4,6 +4,8 @@ import { formatNumber } from '../money';
 import { addressLabel, HOME_TYPE_LABELS, type Subject } from '../properties';
 import type { Worksheet } from './worksheet';
 
+export const APPROXIMATE_NOTICE = 'The home is placed at the center of its ZIP code, so distances are approximate.';
+
 export function dealLabel({ subject }: Worksheet): string {
   return addressLabel(subject) || 'Home with no address';
 }
@@ -18,7 +20,7 @@ export function dataNotices(worksheet: Worksheet): string[] {
   return [
     usesSampleData(worksheet) && 'Sample data: these homes and sales are invented.',
     compSet.isDated && `Values are as of ${formatDate(compSet.asOf)}, when the sales on record end.`,
-    subject.isApproximate && 'The home is placed at the center of its ZIP code, so distances are approximate.',
+    subject.isApproximate && APPROXIMATE_NOTICE,
     compSet.comps.length > 0 && wideningNotice(filters, compSet.appliedFilters),
   ].filter((notice) => typeof notice === 'string');
 }

@@ -66,6 +66,13 @@ export function allComps({ compSet, typedComps }: Pick<Worksheet, 'compSet' | 't
   return [...compSet.comps, ...typedComps];
 }
 
+/** The ARV that the included comps give, whatever the override. */
+export function compArvOf(
+  worksheet: Pick<Worksheet, 'subject' | 'compSet' | 'typedComps' | 'excludedCompIds'>,
+): number | null {
+  return arvFromComps(includedComps(allComps(worksheet), worksheet.excludedCompIds), worksheet.subject.sqft);
+}
+
 export interface Analysis {
   arvComputed: number | null;
   /** The override, or else the comps' ARV. */
@@ -78,10 +85,7 @@ export interface Analysis {
 
 export function analyzeWorksheet(worksheet: Worksheet): Analysis {
   const { purchasePrice, holdMonths, financing, assumptions } = worksheet;
-  const arvComputed = arvFromComps(
-    includedComps(allComps(worksheet), worksheet.excludedCompIds),
-    worksheet.subject.sqft,
-  );
+  const arvComputed = compArvOf(worksheet);
   const arv = worksheet.arvOverride ?? arvComputed;
   const rehabTotal = rehabTotalOf(worksheet.rehab);
   const flip =

@@ -1,9 +1,8 @@
-import { allComps, type Worksheet } from '@flipwright/core/deals';
-import { arvFromComps, includedComps } from '@flipwright/core/comps';
+import { compArvOf } from '@flipwright/core/deals';
 import { MAX_PRICE } from '@flipwright/core/money';
 import { comparisonLine, NO_ESTIMATE_MESSAGES, placeInRange, type Estimate } from '@flipwright/core/valuation';
 import Check from 'lucide-react-native/icons/check';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { errorMessage } from '@/api/client';
 import { useIsOnline } from '@/api/connection';
 import type { WorksheetProps } from '@/features/deals/tools/worksheet-props';
@@ -17,13 +16,6 @@ import { ValueRanges } from './ValueRanges';
 
 const TYPING_PAUSE_MS = 350;
 
-function useCompArv({ compSet, typedComps, excludedCompIds, subject }: Worksheet): number | null {
-  return useMemo(
-    () => arvFromComps(includedComps(allComps({ compSet, typedComps }), excludedCompIds), subject.sqft),
-    [compSet, typedComps, excludedCompIds, subject.sqft],
-  );
-}
-
 function Verdict({
   worksheet,
   onChange,
@@ -32,7 +24,7 @@ function Verdict({
 }: WorksheetProps & { estimate: Estimate; isCurrent: boolean }): ReactNode {
   const { asIs, renovated } = estimate;
   const { arvOverride } = worksheet;
-  const compArv = useCompArv(worksheet);
+  const compArv = compArvOf(worksheet);
   const isInUse = arvOverride === renovated.value;
   const [name, arv] = arvOverride === null || isInUse ? ['The comp ARV', compArv] : ['Your ARV', arvOverride];
   const comparison = arv === null ? null : comparisonLine(name, arv, renovated);

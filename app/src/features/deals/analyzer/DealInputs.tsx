@@ -1,5 +1,4 @@
-import { allComps, holdMonthsSchema } from '@flipwright/core/deals';
-import { arvFromComps, includedComps } from '@flipwright/core/comps';
+import { compArvOf, holdMonthsSchema } from '@flipwright/core/deals';
 import { formatMoney, formatNumber, priceSchema } from '@flipwright/core/money';
 import type { ReactNode } from 'react';
 import { Column, Columns } from '@/ui';
@@ -45,8 +44,9 @@ function HoldField(): ReactNode {
 
 function ArvField(): ReactNode {
   const { change } = useAnalyzer();
-  const { arvOverride, compSet, typedComps, excludedCompIds, subject } = useWorksheet();
-  const compArv = arvFromComps(includedComps(allComps({ compSet, typedComps }), excludedCompIds), subject.sqft);
+  const worksheet = useWorksheet();
+  const { arvOverride } = worksheet;
+  const compArv = compArvOf(worksheet);
   const hint =
     compArv === null ? undefined : arvOverride === null ? 'Blank uses the comps' : `Comps say ${formatMoney(compArv)}`;
   return (

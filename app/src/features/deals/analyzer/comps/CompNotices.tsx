@@ -1,4 +1,5 @@
 import { wideningNotice } from '@flipwright/core/comps';
+import { APPROXIMATE_NOTICE } from '@flipwright/core/deals';
 import { hasPoint } from '@flipwright/core/geo';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -53,12 +54,7 @@ export function CompNotices(): ReactNode {
           actions={[IMPORT_ACTION]}
         />
       )}
-      {subject.isApproximate && (
-        <Notice
-          mood="caution"
-          message="The home is placed at the center of its ZIP code, so distances are approximate."
-        />
-      )}
+      {subject.isApproximate && <Notice mood="caution" message={APPROXIMATE_NOTICE} />}
       {widening && <Notice mood="accent" message={widening} />}
       {hasNone && <Notice message="No sale matches. Loosen the filters, add your own comps, or enter an ARV." />}
     </>
