@@ -67,3 +67,12 @@ export interface Startup {
   /** Loads the open page anew. A phone app has none. */
   reloadPage(): void;
 }
+
+export interface TextSize {
+  /** For every `fontSize` and `lineHeight`, so that it follows the reader's text-size setting. */
+  textSize(points: number, maxScale?: number | null): number;
+  /** That setting, where 1 is the usual size. */
+  textScale(): number;
+  /** Gives the function that stops listening. */
+  onTextScaleChange(listener: () => void): () => void;
+}

@@ -10,7 +10,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUser } from '@/api/session';
 import { useUnreadMessageCount } from '@/features/loans/use-applications';
-import { Icon, makeStyles, radius, space, Tappable, Text, useIsCramped, type IconShape } from '@/ui';
+import { Icon, makeStyles, radius, space, Tappable, Text, type IconShape } from '@/ui';
 import { UnreadCount } from '@/ui/UnreadCount';
 
 interface Destination {
@@ -44,7 +44,6 @@ function Tab({ destination, isInRail }: { destination: Destination; isInRail?: b
   const isCurrent = destination.owns.test(usePathname());
   const unreadMessages = useUnreadMessageCount();
   const unread = destination.path === '/loans' ? unreadMessages : 0;
-  const isCramped = useIsCramped();
   const tone = isCurrent ? 'accent' : 'inkMuted';
   const style = isInRail
     ? [styles.railTab, isCurrent && styles.railTabOn]
@@ -61,8 +60,8 @@ function Tab({ destination, isInRail }: { destination: Destination; isInRail?: b
       <Text
         variant={isInRail ? 'body' : 'note'}
         tone={tone}
-        maxFontSizeMultiplier={1.4}
-        style={[isCurrent && styles.bold, isCramped && styles.small]}
+        maxFontSizeMultiplier={1.3}
+        style={isCurrent && styles.bold}
       >
         {destination.label}
       </Text>
@@ -134,6 +133,5 @@ const useStyles = makeStyles((colors) => ({
   barCount: { position: 'absolute', top: 2, left: '50%', marginLeft: 6 },
   railTabOn: { backgroundColor: colors.accentWash },
   wordmark: { flexShrink: 0, paddingHorizontal: space.md, paddingVertical: 20 },
-  small: { fontSize: 11 },
   bold: { fontWeight: '600' },
 }));

@@ -1,5 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { textSize } from '@/platform/text-size';
 import { Button, type ButtonProps } from './Button';
 import { Field, useControlStyles, type FieldProps } from './Field';
 import { Icon, type IconShape } from './Icon';
@@ -95,7 +96,7 @@ const useStyles = makeStyles((colors) => ({
     minWidth: 36,
     minHeight: TOUCH_SIZE,
     padding: 0,
-    fontSize: 16,
+    fontSize: textSize(16),
     fontVariant: ['tabular-nums'],
     color: colors.ink,
     outlineStyle: 'solid',

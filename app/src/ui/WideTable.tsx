@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { useIsCramped } from './theme';
+import { ScrollView, View } from 'react-native';
+import { useIsCramped, useTextScale } from './theme';
 
 /** With large text, a table keeps its width and scrolls sideways, so that no figure breaks in two. */
 export function WideTable({ width, children }: { width: number; children: ReactNode }): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const scale = useTextScale();
   if (!useIsCramped()) return children;
   return (
     <ScrollView horizontal tabIndex={0}>
-      <View style={{ width: width * fontScale }}>{children}</View>
+      <View style={{ width: width * scale }}>{children}</View>
     </ScrollView>
   );
 }

@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
-import { space, useTheme, type Space } from './theme';
+import { space, useTextScale, useTheme, type Space } from './theme';
 
 interface LayoutProps extends ViewProps {
   gap?: Space;
@@ -40,11 +40,12 @@ export function Columns({
   minWidth?: number;
   gap?: Space;
 }): ReactNode {
+  const flexBasis = minWidth * useTextScale();
   return (
     <Row gap={gap} align="flex-start" wrap>
       {Children.map(
         children,
-        (child) => child && <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: minWidth }}>{child}</View>,
+        (child) => child && <View style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>{child}</View>,
       )}
     </Row>
   );

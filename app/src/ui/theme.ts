@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { Appearance, Dimensions, StyleSheet } from 'react-native';
+import { onTextScaleChange, textScale } from '@/platform/text-size';
 
 const LIGHT = {
   paper: '#FAF7F0',
@@ -78,22 +79,31 @@ export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   };
 }
 
-function onWindowChange(listener: () => void): () => void {
+function onRoomChange(listener: () => void): () => void {
   const subscription = Dimensions.addEventListener('change', listener);
-  return () => subscription.remove();
+  const stopListening = onTextScaleChange(listener);
+  return () => {
+    subscription.remove();
+    stopListening();
+  };
 }
+
+/** The window's width, less what large text takes of it. */
+const room = (): number => Dimensions.get('window').width / Math.max(1, textScale());
 
 /** Whether there is room for two columns. */
 export function useIsWide(): boolean {
-  return useSyncExternalStore(onWindowChange, () => Dimensions.get('window').width >= WIDE_FROM);
+  return useSyncExternalStore(onRoomChange, () => room() >= WIDE_FROM);
 }
 
 /** Whether large text or zoom leaves too little width for things to sit side by side. */
 export function useIsCramped(): boolean {
-  return useSyncExternalStore(onWindowChange, () => {
-    const { width, fontScale } = Dimensions.get('window');
-    return width / fontScale < ROOMY_FROM;
-  });
+  return useSyncExternalStore(onRoomChange, () => room() < ROOMY_FROM);
+}
+
+/** What to multiply a width by, when it has to hold text. */
+export function useTextScale(): number {
+  return useSyncExternalStore(onTextScaleChange, textScale);
 }
 
 export type Tone = 'ink' | 'inkMuted' | 'accent' | 'onAccent' | 'gain' | 'loss' | 'caution';

@@ -34,7 +34,7 @@ export function Masthead(): ReactNode {
   if (useWindowDimensions().height < ROOMY_FROM && !isWide) return null;
   return (
     <Column gap="lg">
-      <Text variant="figure" tone="accent" style={styles.promise}>
+      <Text variant="display" tone="accent" style={styles.promise}>
         Know the profit before you offer.
       </Text>
       <Text tone="inkMuted">Comps, after-repair value, leads and loans for people who fix and flip homes.</Text>
@@ -44,6 +44,6 @@ export function Masthead(): ReactNode {
 }
 
 const useStyles = makeStyles((colors) => ({
-  promise: { fontSize: 34, lineHeight: 40, maxWidth: 320 },
+  promise: { maxWidth: 320 },
   doubleRule: { height: 4, marginTop: space.xs, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.ink },
 }));

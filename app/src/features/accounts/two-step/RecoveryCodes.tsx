@@ -2,6 +2,7 @@ import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { useAction } from '@/api/mutations';
 import { saveFile } from '@/platform/files';
+import { textSize } from '@/platform/text-size';
 import { Button, makeStyles, radius, Row, Section, space, Text } from '@/ui';
 import { CODE_FONT } from './code-font';
 import { CopyButton } from './CopyButton';
@@ -33,7 +34,7 @@ export function RecoveryCodes({ codes, onDone }: { codes: string[]; onDone(): vo
 const useStyles = makeStyles((colors) => ({
   codes: {
     ...CODE_FONT,
-    lineHeight: 28,
+    lineHeight: textSize(28),
     padding: space.md,
     borderRadius: radius.control,
     backgroundColor: colors.wash,

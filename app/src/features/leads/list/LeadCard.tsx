@@ -93,7 +93,7 @@ export const LeadCard = memo(function LeadCard({ lead, box, today }: LeadCardPro
           <Text variant="note">{joined(place, describeDaysOnMarket(lead, today))}</Text>
         </Column>
         <Column gap="none" align="flex-end">
-          <Text variant="strong" style={{ lineHeight: 25 }}>
+          <Text variant="strong" style={{ paddingVertical: 1.5 }}>
             {formatMoney(lead.purchasePrice)}
           </Text>
           <Text variant="note">{isOffer ? 'Offer up to' : 'List price'}</Text>
