@@ -3,6 +3,8 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/tests/**', '**/testing/**', 'e2e/**'];
+const SERVER_CODE = ['node:*', '@flipwright/server*', '**/server/src/**'];
+const APP_LAYERS = ['platform', 'api', 'ui', 'features', 'shell', 'app'];
 const forbidImports = (message, ...group) => ({
   'no-restricted-imports': ['error', { patterns: [{ group, message }] }],
 });
@@ -61,15 +63,19 @@ export default defineConfig(
     files: ['app/src/**'],
     ignores: TESTS,
     rules: {
-      ...forbidImports(
-        'The app reaches the server only through the API.',
-        'node:*',
-        '@flipwright/server*',
-        '**/server/src/**',
-      ),
+      ...forbidImports('The app reaches the server only through the API.', ...SERVER_CODE),
       'no-restricted-properties': ['error', ...missingOnHermes],
     },
   },
+  ...APP_LAYERS.slice(0, -1).map((layer, index) => ({
+    files: [`app/src/${layer}/**`],
+    ignores: TESTS,
+    rules: forbidImports(
+      `Imports run one way, and never to the server: ${APP_LAYERS.toReversed().join(' → ')}.`,
+      ...SERVER_CODE,
+      ...APP_LAYERS.slice(index + 1).flatMap((above) => [`@/${above}`, `../**/${above}`]),
+    ),
+  })),
   {
     files: ['server/src/**'],
     ignores: TESTS,

@@ -3,6 +3,7 @@ import { getMe, type Session } from '@flipwright/core/api/auth';
 import { createContext, use } from 'react';
 import { ref } from 'valtio';
 import { cacheStore } from '@/platform/cache-store';
+import { forgetSavedFiles } from '@/platform/files';
 import { tokenStore } from '@/platform/token-store';
 import { call, hasErrorCode } from './client';
 import { queryClient } from './queries';
@@ -41,7 +42,7 @@ export async function reloadUser(): Promise<void> {
   }
 }
 
-const forgetters: (() => void)[] = [];
+const forgetters: (() => void)[] = [forgetSavedFiles];
 
 /** For what a feature keeps in memory outside its screens, which the next person to sign in must not see. */
 export function onSessionEnd(forget: () => void): void {

@@ -1,5 +1,4 @@
 import type { FileDownload } from '@flipwright/core/api/endpoint';
-import type { Point } from '@flipwright/core/geo';
 
 // Each module in this folder has a phone and a web twin, and both are checked against its type here.
 
@@ -28,29 +27,9 @@ export interface Files {
   pickFile(mimeTypes: string[]): Promise<PickedFile | null>;
   /** A download on the web, and the share sheet on a phone. */
   saveFile(file: FileDownload): Promise<void>;
+  /** Takes off the device the copies that `saveFile` made. */
+  forgetSavedFiles(): void;
   fileAt(uri: string, name: string): Promise<PickedFile>;
-}
-
-export interface MapPin extends Point {
-  id: string;
-  /** Short text on the pin, such as a price. */
-  text: string;
-  /** Read out by a screen reader. */
-  label: string;
-  /** `dot` is a small pin that shows its text only when selected. */
-  kind: 'subject' | 'strong' | 'plain' | 'muted' | 'dot';
-}
-
-export interface PinMapProps {
-  label: string;
-  height: number;
-  /** Where the map looks, and how far around. It moves only when this changes. */
-  focus: Point & { miles: number };
-  pins: readonly MapPin[];
-  circle?: (Point & { miles: number }) | null;
-  selectedId?: string | null;
-  onSelect?(id: string): void;
-  onPressMap?(point: Point): void;
 }
 
 /** Props for a screen's root view: it takes no keyboard focus while hidden, and gets it back where it was. */
@@ -75,4 +54,11 @@ export interface TextSize {
   textScale(): number;
   /** Gives the function that stops listening. */
   onTextScaleChange(listener: () => void): () => void;
+}
+
+export interface Crashes {
+  /** Does nothing in a build without Firebase's files, and on the web. */
+  startCrashReports(): void;
+  reportError(error: unknown): void;
+  restartApp(): void;
 }

@@ -1,7 +1,7 @@
 import { reloadAppAsync } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
-import type { Crashes } from './crashes-contract';
+import type { Crashes } from './contracts';
 
 let record: ((error: Error) => void) | undefined;
 

@@ -1,4 +1,4 @@
-import type { Crashes } from './crashes-contract';
+import type { Crashes } from './contracts';
 
 export const { startCrashReports, reportError, restartApp }: Crashes = {
   startCrashReports: () => undefined,

@@ -1,16 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { onSessionEnd } from '@/api/session';
 import type { Files } from './contracts';
 
 const downloads = (): Directory => new Directory(Paths.cache, 'downloads');
 
-onSessionEnd(() => {
-  if (downloads().exists) downloads().delete();
-});
-
-export const { pickFile, saveFile, fileAt }: Files = {
+export const { pickFile, saveFile, forgetSavedFiles, fileAt }: Files = {
   async pickFile(type) {
     const [asset] = (await getDocumentAsync({ type })).assets ?? [];
     return asset ? fileAt(asset.uri, asset.name) : null;
@@ -20,6 +15,9 @@ export const { pickFile, saveFile, fileAt }: Files = {
     file.create({ overwrite: true, intermediates: true });
     file.write(bytes);
     await shareAsync(file.uri, { mimeType: contentType, dialogTitle: fileName });
+  },
+  forgetSavedFiles() {
+    if (downloads().exists) downloads().delete();
   },
   fileAt: async (uri, name) => ({ name, size: new File(uri).size, body: { uri } }),
 };

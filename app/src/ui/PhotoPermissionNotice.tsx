@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
-import { showFailure } from '@/api/mutations';
+import { showFailure } from './actions';
 import { Notice } from './Notice';
 
 const STEPS =

@@ -2,7 +2,7 @@ import { fieldErrors } from '@flipwright/core/api/errors';
 import { getIn, setIn, useFormik, type FormikErrors, type FormikProps, type FormikValues } from 'formik';
 import type { z } from 'zod';
 import { ApiError } from '@/api/client';
-import { showFailure } from '@/api/mutations';
+import { showFailure } from './actions';
 
 interface FormConfig<Values, Schema extends z.ZodType> {
   schema: Schema;

@@ -1,7 +1,7 @@
 import { resendConfirmation } from '@flipwright/core/api/account';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
-import { useApiMutation } from '@/api/mutations';
+import { useApiMutation } from '@/ui/actions';
 import { useUser } from '@/api/session';
 import { Notice, showToast, type ButtonProps } from '@/ui';
 import { useSendsMail } from './use-sends-mail';

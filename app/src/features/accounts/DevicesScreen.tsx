@@ -5,7 +5,7 @@ import Monitor from 'lucide-react-native/icons/monitor';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
-import { useApiMutation } from '@/api/mutations';
+import { useApiMutation } from '@/ui/actions';
 import { useApiQuery } from '@/api/queries';
 import { Badge, Button, Column, ListRow, QueryView, Text } from '@/ui';
 import { AccountScreen } from './AccountScreen';

@@ -2,7 +2,7 @@ import { downloadMyData } from '@flipwright/core/api/account';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
-import { useDownload } from '@/api/mutations';
+import { useDownload } from '@/ui/actions';
 import { ListRow } from '@/ui';
 
 export function DownloadDataRow(): ReactNode {

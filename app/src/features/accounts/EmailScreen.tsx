@@ -1,7 +1,7 @@
 import { cancelEmailChange, changeEmail, getSecurity } from '@flipwright/core/api/account';
 import type { ReactNode } from 'react';
 import { call } from '@/api/client';
-import { useApiMutation } from '@/api/mutations';
+import { useApiMutation } from '@/ui/actions';
 import { refresh, useApiQuery } from '@/api/queries';
 import { rememberUser, useUser } from '@/api/session';
 import { Badge, ListRow, Notice, Section, showToast, useForm } from '@/ui';

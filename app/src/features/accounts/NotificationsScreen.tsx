@@ -2,7 +2,7 @@ import { NOTIFICATION_TOPICS, type NotificationTopic } from '@flipwright/core/ac
 import { setNotification } from '@flipwright/core/api/account';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
-import { useApiMutation } from '@/api/mutations';
+import { useApiMutation } from '@/ui/actions';
 import { rememberUser, useUser } from '@/api/session';
 import { Checkbox, Section, Text } from '@/ui';
 import { AccountScreen } from './AccountScreen';

@@ -2,7 +2,7 @@ import { getSecondFactorPolicy, getSecurity, setSecondFactorPolicy } from '@flip
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
-import { useApiMutation } from '@/api/mutations';
+import { useApiMutation } from '@/ui/actions';
 import { useApiQuery } from '@/api/queries';
 import { Checkbox, Column, Notice, QueryView } from '@/ui';
 

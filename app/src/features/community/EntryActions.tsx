@@ -14,7 +14,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
 import { call } from '@/api/client';
 import { useIsOnline } from '@/api/connection';
-import { useAction, useApiMutation } from '@/api/mutations';
+import { useAction, useApiMutation } from '@/ui/actions';
 import { useUser } from '@/api/session';
 import { Button, confirm, goBack, IconButton, Row, space, Text } from '@/ui';
 import { EditCommentSheet, EditPostSheet, ReportSheet } from './entry-sheets';

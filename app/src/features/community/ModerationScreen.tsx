@@ -12,7 +12,7 @@ import { router } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
-import { useApiMutation } from '@/api/mutations';
+import { useApiMutation } from '@/ui/actions';
 import { useApiQuery } from '@/api/queries';
 import { AdminScreen } from '@/features/staff/AdminScreen';
 import { Button, confirm, EmptyState, ListRow, Notice, QueryView, Row, Section, Text } from '@/ui';

@@ -1,6 +1,6 @@
 import { getMembership, getThread, listPosts, setBlocked, type Membership } from '@flipwright/core/api/community';
 import type { ReactNode } from 'react';
-import { useApiMutation } from '@/api/mutations';
+import { useApiMutation } from '@/ui/actions';
 import { Button, ListRow, Section } from '@/ui';
 import { MembershipSheet } from './MembershipSheet';
 

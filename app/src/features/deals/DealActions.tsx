@@ -15,7 +15,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
-import { useApiMutation } from '@/api/mutations';
+import { useApiMutation } from '@/ui/actions';
 import { newId } from '@/api/new-id';
 import { forget } from '@/api/queries';
 import { confirm, ListRow, showToast } from '@/ui';

@@ -5,7 +5,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactNode } from 'react';
 import { ApiError, call } from '@/api/client';
 import { useIsOnline } from '@/api/connection';
-import { useAction } from '@/api/mutations';
+import { useAction } from '@/ui/actions';
 import { remember } from '@/api/queries';
 import { useUser } from '@/api/session';
 import type { PickedFile } from '@/platform/contracts';

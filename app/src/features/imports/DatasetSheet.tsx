@@ -5,7 +5,7 @@ import { formatNumber } from '@flipwright/core/money';
 import type { Dataset } from '@flipwright/core/properties';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
-import { useApiMutation } from '@/api/mutations';
+import { useApiMutation } from '@/ui/actions';
 import { queryClient } from '@/api/queries';
 import { useUser } from '@/api/session';
 import { Button, Column, confirm, LedgerRow, Notice, Sheet, showToast } from '@/ui';

@@ -2,7 +2,7 @@ import { chooseForUpload, confirmUpload, discardUpload, getMarketData, getUpload
 import { isAtWork, type ImportChoices, type Upload } from '@flipwright/core/imports';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useApiMutation } from '@/api/mutations';
+import { useApiMutation } from '@/ui/actions';
 import { apiQuery, queryClient, queryKeyOf, remember } from '@/api/queries';
 
 const POLL_MS = 400;

@@ -5,7 +5,7 @@ import { formatNumber } from '@flipwright/core/money';
 import Radar from 'lucide-react-native/icons/radar';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
-import { useApiMutation } from '@/api/mutations';
+import { useApiMutation } from '@/ui/actions';
 import { useApiQuery } from '@/api/queries';
 import { useUser } from '@/api/session';
 import { Badge, Button, EmptyState, LedgerRow, ListRow, Notice, QueryView, Section, showToast } from '@/ui';

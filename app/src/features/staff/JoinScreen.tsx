@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useSnapshot } from 'valtio';
 import { call, hasErrorCode } from '@/api/client';
 import { useIsOnline } from '@/api/connection';
-import { useAction, useApiMutation } from '@/api/mutations';
+import { useAction, useApiMutation } from '@/ui/actions';
 import { useApiQuery } from '@/api/queries';
 import { endSession, reloadUser } from '@/api/session';
 import { session, useOptionalUser } from '@/api/session-state';

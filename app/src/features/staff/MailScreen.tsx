@@ -10,7 +10,7 @@ import { formatCount, formatNumber } from '@flipwright/core/money';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
-import { useApiMutation } from '@/api/mutations';
+import { useApiMutation } from '@/ui/actions';
 import { useApiQuery } from '@/api/queries';
 import {
   Badge,

@@ -3,7 +3,7 @@ import { formatTimestamp } from '@flipwright/core/calendar';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
-import { useApiMutation } from '@/api/mutations';
+import { useApiMutation } from '@/ui/actions';
 import { useApiQuery } from '@/api/queries';
 import { useUser } from '@/api/session';
 import { StaffSecondFactorSwitch } from '@/features/accounts/StaffSecondFactorSwitch';

@@ -3,7 +3,7 @@ import { listAssignees } from '@flipwright/core/api/loan-staff';
 import { listStaff, setStaffActive, setStaffRole, type StaffMember } from '@flipwright/core/api/staff';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
-import { useApiMutation } from '@/api/mutations';
+import { useApiMutation } from '@/ui/actions';
 import { reloadUser } from '@/api/session';
 import { Button, Choice, Columns, confirm, Sheet, showToast, Text } from '@/ui';
 import { ROLE_LABELS, ROLE_SUMMARIES, STAFF_ROLE_OPTIONS } from './roles';

@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
-import { useAction } from '@/api/mutations';
+import { useAction } from '@/ui/actions';
 import { Button, showToast } from '@/ui';
 
 export function CopyButton({ label, text }: { label: string; text: string }): ReactNode {

@@ -1,6 +1,6 @@
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
-import { useAction } from '@/api/mutations';
+import { useAction } from '@/ui/actions';
 import { saveFile } from '@/platform/files';
 import { textSize } from '@/platform/text-size';
 import { Button, makeStyles, radius, Row, Section, space, Text } from '@/ui';

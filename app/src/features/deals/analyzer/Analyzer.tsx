@@ -2,7 +2,7 @@ import { addressLabel } from '@flipwright/core/properties';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { BackHandler, ScrollView } from 'react-native';
-import { CAN_SHOW_MAP } from '@/platform/PinMap';
+import { CAN_SHOW_MAP } from '@/ui/map/PinMap';
 import { Column, Row, Screen, space, useIsCramped, useIsWide } from '@/ui';
 import { AnalyzerMenu } from './AnalyzerMenu';
 import { AllComps } from './comps/AllComps';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import { memo, type ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
-import { useAction } from '@/api/mutations';
+import { useAction } from '@/ui/actions';
 import { Button, showToast, useLeaveGuard } from '@/ui';
 import { differs, useProgress, useWorksheet } from './store';
 import { useSave } from './use-save';

@@ -8,7 +8,7 @@ import Download from 'lucide-react-native/icons/download';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState, type ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
-import { useDownload } from '@/api/mutations';
+import { useDownload } from '@/ui/actions';
 import { apiQuery, useApiQuery } from '@/api/queries';
 import { Button, Column, EmptyState, ListRow, QueryView, Screen, Section, Text, useIsCramped, WideTable } from '@/ui';
 import { CompareHeader, CompareTable } from './CompareTable';

@@ -12,7 +12,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { call } from '@/api/client';
 import { useIsOnline } from '@/api/connection';
-import { useAction, useApiMutation } from '@/api/mutations';
+import { useAction, useApiMutation } from '@/ui/actions';
 import { newId } from '@/api/new-id';
 import type { PickedFile } from '@/platform/contracts';
 import { pickPhoto } from '@/platform/pick-photo';

@@ -6,7 +6,7 @@ import { useLocalSearchParams } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import { useMemo, type ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
-import { useDownload } from '@/api/mutations';
+import { useDownload } from '@/ui/actions';
 import { useApiQuery } from '@/api/queries';
 import {
   Button,

@@ -3,7 +3,7 @@ import { analyzeWorksheet, assumptionsSchema } from '@flipwright/core/deals';
 import { formatMoney, formatPercent } from '@flipwright/core/money';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
-import { useAction } from '@/api/mutations';
+import { useAction } from '@/ui/actions';
 import { useApiQuery } from '@/api/queries';
 import { Button, Columns, Figure, Notice, Sheet } from '@/ui';
 import { LiveNumberField } from '@/ui/LiveNumberField';

@@ -4,7 +4,7 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
-import { useDownload } from '@/api/mutations';
+import { useDownload } from '@/ui/actions';
 import { Button, Notice, Sheet, Text } from '@/ui';
 import { MissingInput } from './parts';
 import type { ToolSheetProps } from './worksheet-props';

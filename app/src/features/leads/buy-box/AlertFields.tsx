@@ -1,7 +1,7 @@
 import { setNotification } from '@flipwright/core/api/account';
 import type { BuyBox } from '@flipwright/core/leads';
 import type { ReactNode } from 'react';
-import { useApiMutation } from '@/api/mutations';
+import { useApiMutation } from '@/ui/actions';
 import { reloadUser, useUser } from '@/api/session';
 import { Checkbox, Notice, Section, type Form } from '@/ui';
 import { ConfirmEmailNotice } from '../../accounts/ConfirmEmailNotice';

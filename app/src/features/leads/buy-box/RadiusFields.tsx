@@ -1,8 +1,8 @@
 import type { Point } from '@flipwright/core/geo';
 import { MAX_RADIUS_MILES, type BuyBox } from '@flipwright/core/leads';
 import { useMemo, useState, type ReactNode } from 'react';
-import type { MapPin } from '@/platform/contracts';
-import { CAN_SHOW_MAP, PinMap } from '@/platform/PinMap';
+import type { MapPin } from '@/ui/map/types';
+import { CAN_SHOW_MAP, PinMap } from '@/ui/map/PinMap';
 import { Checkbox, Field, NumberField, Text, type Form } from '@/ui';
 import { CenterSearch } from './CenterSearch';
 

@@ -4,8 +4,8 @@ import { leadLabel, type BuyBox, type Lead } from '@flipwright/core/leads';
 import { formatMoney, formatMoneyShort, formatNumber } from '@flipwright/core/money';
 import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
-import type { MapPin, PinMapProps } from '@/platform/contracts';
-import { PinMap } from '@/platform/PinMap';
+import type { MapPin, PinMapProps } from '@/ui/map/types';
+import { PinMap } from '@/ui/map/PinMap';
 import { space, Text } from '@/ui';
 import { LeadCard } from './LeadCard';
 

@@ -3,7 +3,7 @@ import { dismissLead, listLeads, saveLead, undoDismissal } from '@flipwright/cor
 import type { Lead } from '@flipwright/core/leads';
 import { router } from 'expo-router';
 import { call } from '@/api/client';
-import { showFailure } from '@/api/mutations';
+import { showFailure } from '@/ui/actions';
 import { refresh } from '@/api/queries';
 import { showToast } from '@/ui';
 import { changeHeldLead } from './use-leads';

@@ -3,7 +3,7 @@ import type { AnswerName, Answers } from '@flipwright/core/loans';
 import { useEffect, useState } from 'react';
 import { proxy, useSnapshot } from 'valtio';
 import { ApiError, call } from '@/api/client';
-import { showFailure } from '@/api/mutations';
+import { showFailure } from '@/ui/actions';
 import { refresh } from '@/api/queries';
 import { warnBeforeClosing } from '@/platform/startup';
 import { useLeaveGuard } from '@/ui';

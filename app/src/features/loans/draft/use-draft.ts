@@ -10,7 +10,7 @@ import {
 } from '@flipwright/core/loans';
 import { useEffect } from 'react';
 import { ApiError, call } from '@/api/client';
-import { useAction } from '@/api/mutations';
+import { useAction } from '@/ui/actions';
 import { confirm, goBack, showToast, useForm, type FieldBinding, type Form } from '@/ui';
 import { showApplication } from '../use-applications';
 import { useAutosave, type SaveState } from './use-autosave';

@@ -11,7 +11,7 @@ import {
 import { formatMoney } from '@flipwright/core/money';
 import { call } from '@/api/client';
 import { useIsOnline } from '@/api/connection';
-import { useAction } from '@/api/mutations';
+import { useAction } from '@/ui/actions';
 import { remember } from '@/api/queries';
 import { showToast, type ButtonProps } from '@/ui';
 

@@ -15,7 +15,7 @@ import {
 } from '@flipwright/core/loans';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { useApiMutation } from '@/api/mutations';
+import { useApiMutation } from '@/ui/actions';
 import { newId } from '@/api/new-id';
 import { onSessionEnd, useUser } from '@/api/session';
 import { showToast, useForm, type Form } from '@/ui';

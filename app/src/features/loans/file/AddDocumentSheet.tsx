@@ -2,7 +2,7 @@ import { DOCUMENT_KIND_LABELS, MAX_DOCUMENT_MEGABYTES, type DocumentKind } from 
 import FileText from 'lucide-react-native/icons/file-text';
 import Image from 'lucide-react-native/icons/image';
 import { useState, type ReactNode } from 'react';
-import { useAction } from '@/api/mutations';
+import { useAction } from '@/ui/actions';
 import { pickFile } from '@/platform/files';
 import { pickPhoto } from '@/platform/pick-photo';
 import { Button, Choice, optionsOf, Sheet, Text } from '@/ui';

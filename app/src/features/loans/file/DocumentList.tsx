@@ -7,7 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
-import { useApiMutation, useDownload } from '@/api/mutations';
+import { useApiMutation, useDownload } from '@/ui/actions';
 import { Button, Column, confirm, IconButton, ListRow, Row, space, Text } from '@/ui';
 import { formatDay } from '../wording';
 import { AddDocumentSheet } from './AddDocumentSheet';

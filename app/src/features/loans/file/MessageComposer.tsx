@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useSnapshot } from 'valtio';
 import { proxyMap } from 'valtio/utils';
 import { useIsOnline } from '@/api/connection';
-import { useApiMutation } from '@/api/mutations';
+import { useApiMutation } from '@/ui/actions';
 import { newId } from '@/api/new-id';
 import { onSessionEnd } from '@/api/session';
 import { Button, Column, Row, TextField } from '@/ui';

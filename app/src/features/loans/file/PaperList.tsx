@@ -4,7 +4,7 @@ import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
-import { useDownload } from '@/api/mutations';
+import { useDownload } from '@/ui/actions';
 import { Column, ListRow } from '@/ui';
 
 function PaperRow({ id, title, endpoint }: { id: string; title: string; endpoint: typeof getLetter }): ReactNode {

@@ -1,7 +1,7 @@
 import { assignApplication, listAssignees } from '@flipwright/core/api/loan-staff';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { useApiMutation } from '@/api/mutations';
+import { useApiMutation } from '@/ui/actions';
 import { useApiQuery } from '@/api/queries';
 import { ROLE_LABELS } from '@/features/staff/roles';
 import { Column, ListRow, QueryView, Sheet, showToast } from '@/ui';

@@ -13,7 +13,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { call } from '@/api/client';
 import { useIsOnline } from '@/api/connection';
-import { useApiMutation } from '@/api/mutations';
+import { useApiMutation } from '@/ui/actions';
 import { newId } from '@/api/new-id';
 import {
   Button,

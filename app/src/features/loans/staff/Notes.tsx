@@ -4,7 +4,7 @@ import { MAX_MESSAGE_LENGTH } from '@flipwright/core/loans';
 import type { ReactNode } from 'react';
 import { proxy, useSnapshot } from 'valtio';
 import { useIsOnline } from '@/api/connection';
-import { useApiMutation } from '@/api/mutations';
+import { useApiMutation } from '@/ui/actions';
 import { newId } from '@/api/new-id';
 import { onSessionEnd } from '@/api/session';
 import { Button, Column, ListRow, Row, TextField } from '@/ui';

@@ -3,7 +3,7 @@ import { DEFAULT_RETENTION_MONTHS } from '@flipwright/core/loans';
 import { formatCount, formatNumber } from '@flipwright/core/money';
 import { useState, type ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
-import { useApiMutation } from '@/api/mutations';
+import { useApiMutation } from '@/ui/actions';
 import { useApiQuery } from '@/api/queries';
 import { Button, Column, confirm, LedgerRow, NumberField, QueryView, Row, Section, showToast, Text } from '@/ui';
 

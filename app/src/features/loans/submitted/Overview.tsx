@@ -7,7 +7,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { useIsOnline } from '@/api/connection';
-import { showFailure, useApiMutation } from '@/api/mutations';
+import { showFailure, useApiMutation } from '@/ui/actions';
 import { useUser } from '@/api/session';
 import { ConfirmEmailNotice } from '@/features/accounts/ConfirmEmailNotice';
 import { Button, Column, confirm, Disclosure, IconButton, Row, Section, Text } from '@/ui';

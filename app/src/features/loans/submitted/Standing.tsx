@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
-import { useDownload } from '@/api/mutations';
+import { useDownload } from '@/ui/actions';
 import { Button, Column, Notice, Row, SampleBadge, space, Text, type ButtonProps } from '@/ui';
 import { letterName } from '../file/PaperList';
 

@@ -1,6 +1,6 @@
 import { hasPoint } from '@flipwright/core/geo';
 import { useMemo, type ReactNode } from 'react';
-import { PinMap } from '@/platform/PinMap';
+import { PinMap } from '@/ui/map/PinMap';
 import { useAnalyzer, useProgress, useWorksheet } from '../store';
 import { compPins } from './comp-pins';
 import type { ListedComp } from './use-comps';

@@ -1,6 +1,6 @@
 import { hasPoint, milesBetween, type Point } from '@flipwright/core/geo';
 import { formatMoney, formatMoneyShort } from '@flipwright/core/money';
-import type { MapPin } from '@/platform/contracts';
+import type { MapPin } from '@/ui/map/types';
 import { compName, type ListedComp } from './use-comps';
 
 const MAX_PRICED_PINS = 12;

@@ -1,7 +1,7 @@
 import { HOME_TYPE_LABELS } from '@flipwright/core/properties';
 import { useMemo, useState, type ReactNode } from 'react';
-import type { MapPin } from '@/platform/contracts';
-import { CAN_SHOW_MAP, PinMap } from '@/platform/PinMap';
+import type { MapPin } from '@/ui/map/types';
+import { CAN_SHOW_MAP, PinMap } from '@/ui/map/PinMap';
 import { Choice, Column, Columns, NumberField, optionsOf, Text, TextField } from '@/ui';
 import { useMapStart, type FactsForm } from './use-facts-form';
 

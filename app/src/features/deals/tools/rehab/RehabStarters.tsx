@@ -12,7 +12,7 @@ import { formatCount, formatMoney, formatNumber } from '@flipwright/core/money';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
-import { useApiMutation } from '@/api/mutations';
+import { useApiMutation } from '@/ui/actions';
 import { useApiQuery } from '@/api/queries';
 import { Column, confirm, IconButton, ListRow, QueryView, Row, Section, Text } from '@/ui';
 

@@ -1,9 +1,9 @@
 import type { Endpoint, InputOf, OutputOf } from '@flipwright/core/api/endpoint';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { ApiError, call, errorMessage } from '@/api/client';
+import { refresh } from '@/api/queries';
 import { saveFile } from '@/platform/files';
-import { showToast } from '@/ui/toast';
-import { ApiError, call, errorMessage } from './client';
-import { refresh } from './queries';
+import { showToast } from './toast';
 
 /** Shows a failure as a toast, with Retry where that may help. */
 export function showFailure(error: unknown, retry?: () => void): void {

@@ -1,7 +1,7 @@
 import { lazy, Suspense, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useTheme } from '@/ui/theme';
-import type { PinMapProps } from './contracts';
+import { useTheme } from '../theme';
+import type { PinMapProps } from './types';
 
 // If its code cannot be fetched, the screen goes on without a map.
 const LeafletMap = lazy<(props: PinMapProps) => ReactNode>(() =>

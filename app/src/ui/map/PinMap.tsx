@@ -3,8 +3,8 @@ import Constants from 'expo-constants';
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { Platform, Text, View } from 'react-native';
 import MapView, { Circle, Marker } from 'react-native-maps';
-import { radius, useTheme } from '@/ui/theme';
-import type { PinMapProps } from './contracts';
+import { radius, useTheme } from '../theme';
+import type { PinMapProps } from './types';
 import { METERS_PER_MILE, pinStyle } from './pin-style';
 
 /** Google's map crashes the app when the build has no key. */

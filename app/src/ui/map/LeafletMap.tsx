@@ -5,8 +5,8 @@ import { boundsAround } from '@flipwright/core/geo';
 import * as L from 'leaflet';
 import { useCallback, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useApiQuery } from '@/api/queries';
-import { useTheme } from '@/ui/theme';
-import type { MapPin, PinMapProps } from './contracts';
+import { useTheme } from '../theme';
+import type { MapPin, PinMapProps } from './types';
 import { METERS_PER_MILE, pinStyle, type PinStyle } from './pin-style';
 
 const DOT_REACH = 12;

@@ -1,5 +1,5 @@
-import type { Colors } from '@/ui/theme';
-import type { MapPin } from './contracts';
+import type { Colors } from '../theme';
+import type { MapPin } from './types';
 
 export const METERS_PER_MILE = 1609.344;
 
