@@ -32,12 +32,13 @@ export const sharedDealSchema = z.object({
   address: z.string().nullable(),
   city: z.string().nullable(),
   state: z.string().nullable(),
-  homeType: homeTypeSchema,
-  beds: z.int(),
+  /** These three, and all about the comps, are null for a home that is for sale, unless exact. */
+  homeType: homeTypeSchema.nullable(),
+  beds: z.int().nullable(),
+  sqft: z.int().nullable(),
   /** Both are null unless exact: with them, most homes for sale in a city are the only one of their kind. */
   baths: z.number().nullable(),
   yearBuilt: z.int().nullable(),
-  sqft: z.int(),
   isSample: z.boolean(),
   /** The valuation date of old data; only its year, unless exact. */
   datedAsOf: z.string().nullable(),
@@ -49,7 +50,7 @@ export const sharedDealSchema = z.object({
   otherCosts: z.int(),
   profit: z.int(),
   roiPct: z.number().nullable(),
-  compCount: z.int(),
+  compCount: z.int().nullable(),
   compPricePerSqft: z.object({ low: z.number(), high: z.number() }).nullable(),
   comps: z.array(sharedCompSchema),
 });
@@ -79,6 +80,9 @@ function pricePerSqftRange(comps: { pricePerSqft: number }[], step: number): Sha
   const steps = comps.map((comp) => comp.pricePerSqft / step);
   return { low: Math.floor(Math.min(...steps)) * step, high: Math.ceil(Math.max(...steps)) * step };
 }
+
+/** Even rounded, these and the price would find a home on a listing site. Price per sqft would give the size away. */
+const KEPT_BACK_WHILE_FOR_SALE = { homeType: null, beds: null, sqft: null, compCount: null, compPricePerSqft: null };
 
 /** Null until the deal has a purchase price and an ARV. */
 export function shareDeal(worksheet: Worksheet, isExact: boolean): SharedDeal | null {
@@ -111,5 +115,6 @@ export function shareDeal(worksheet: Worksheet, isExact: boolean): SharedDeal | 
     compCount: comps.length,
     compPricePerSqft: pricePerSqftRange(comps, isExact ? 1 : PRICE_PER_SQFT_STEP),
     comps: isExact ? comps.slice(0, MAX_SHARED_COMPS).map((comp) => sharedCompSchema.parse(comp)) : [],
+    ...(subject.listing && !isExact && KEPT_BACK_WHILE_FOR_SALE),
   };
 }

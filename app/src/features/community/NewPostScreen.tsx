@@ -105,7 +105,7 @@ export function NewPostScreen(): ReactNode {
         {dealId !== '' && (
           <Checkbox
             label="Show the address, exact figures and comps"
-            hint="Any member could then find the home and bid on it. Even without this, an unusual home that is listed can be guessed. Your loan is never shown."
+            hint="Any member could then find the home and bid on it. Even without this, a price that is rare in its city can give a home away. Your loan is never shown."
             value={isExact}
             onChange={setIsExact}
           />

@@ -6,10 +6,11 @@ import { Column, Disclosure, LedgerRow, Row, SampleBadge, Text, toneOfAmount } f
 import { factsOf, placeOf } from './wording';
 
 function arvBasis({ compCount, compPricePerSqft: range, isOwnArv, isExact, datedAsOf }: SharedDeal): string {
+  const dated = datedAsOf ? `, as of ${isExact ? formatDate(datedAsOf) : datedAsOf}` : '';
+  if (compCount === null) return `${isOwnArv ? 'The author’s own figure' : 'From comps'}${dated}`;
   const comps = range
     ? `${formatCount(compCount, 'comp')} at ${formatMoney(range.low)}–${formatMoney(range.high)} per sqft`
     : 'no comps';
-  const dated = datedAsOf ? `, as of ${isExact ? formatDate(datedAsOf) : datedAsOf}` : '';
   return `${isOwnArv ? 'The author’s own figure, beside' : 'From'} ${comps}${dated}`;
 }
 

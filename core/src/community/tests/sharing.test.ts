@@ -28,6 +28,17 @@ test('homes that round alike make the very same post, so no figure can be worked
   fc.assert(fc.property(homes, (home) => void expect(shareDeal(worksheet(...home), false)).toEqual(expected)));
 });
 
+test('homes for sale at a like price make the same post, whatever their type, beds and size', () => {
+  const listed = (facts: Partial<Subject>, isExact = false) => {
+    const sheet = worksheet(200_000, 40_000, 320_000);
+    const listing = { price: 200_000 } as Subject['listing'];
+    return shareDeal({ ...sheet, subject: { ...sheet.subject, listing, ...facts } }, isExact);
+  };
+  expect(listed({})).toMatchObject({ city: 'Mesa', profit: 42_400, beds: null, compCount: null });
+  expect(listed({ homeType: 'condo', beds: 6, sqft: 4100 })).toEqual(listed({}));
+  expect(listed({}, true)).toMatchObject({ homeType: 'single_family', beds: 3, sqft: 1480 });
+});
+
 test('the shown lines add up, and no price rounds to nothing', () => {
   const price = fc.integer({ min: 1, max: 50_000_000 });
   fc.assert(
