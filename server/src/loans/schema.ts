@@ -90,6 +90,8 @@ export const applications = table(
     consent: json().$type<Application['consent']>(),
     pricing: json().$type<Application['pricing']>(),
     decline: json().$type<Decline>(),
+    /** The application's words, each after a space. Empty in a draft. */
+    searchText: text().notNull().default(''),
   },
   (row) => [
     check(
@@ -103,15 +105,16 @@ export const applications = table(
     index('applications_by_user').on(row.userId),
     index('applications_by_deal').on(row.dealId),
     index('applications_by_closed').on(row.closedAt),
-    index('queue_by_age').on(row.status, row.submittedAt, row.id),
-    index('queue_by_closing').on(row.status, row.closingDate, row.id),
-    index('expert_queue_by_age').on(row.expertId, row.status, row.submittedAt, row.id),
-    index('expert_queue_by_closing').on(row.expertId, row.status, row.closingDate, row.id),
+    // These end with all that the queue filters by, so that counting and searching read no row.
+    index('queue_by_age').on(row.status, row.submittedAt, row.id, row.userId, row.searchText),
+    index('queue_by_closing').on(row.status, row.closingDate, row.id, row.userId, row.searchText),
+    index('expert_queue_by_age').on(row.expertId, row.status, row.submittedAt, row.id, row.userId, row.searchText),
+    index('expert_queue_by_closing').on(row.expertId, row.status, row.closingDate, row.id, row.userId, row.searchText),
     index('queue_unread')
-      .on(row.status, row.submittedAt, row.id)
+      .on(row.status, row.submittedAt, row.id, row.userId, row.searchText)
       .where(sql`staff_unread > 0`),
     index('expert_queue_unread')
-      .on(row.expertId, row.status, row.submittedAt, row.id)
+      .on(row.expertId, row.status, row.submittedAt, row.id, row.userId, row.searchText)
       .where(sql`staff_unread > 0`),
   ],
 );
@@ -130,7 +133,7 @@ export const applicationSnapshots = table('application_snapshots', {
   worksheet: json().$type<Worksheet>().notNull(),
 });
 
-/** For the queue's search. */
+/** Finds the few applications with a rare word. */
 export const applicationWords = table(
   'application_words',
   { applicationId: ofApplication(), word: text().notNull() },

@@ -3,7 +3,7 @@ import { getTableColumns } from 'drizzle-orm';
 import { users } from '../accounts/schema';
 import { applications, NO_CLOSING_DATE, type ApplicationRow } from './schema';
 
-const { answers, consent, pricing, decline, ...lightColumns } = getTableColumns(applications);
+const { answers, consent, pricing, decline, searchText, ...lightColumns } = getTableColumns(applications);
 
 /** Needs a left join of `users` on the expert. */
 export const summaryColumns = { ...lightColumns, expertName: users.name };

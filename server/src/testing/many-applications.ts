@@ -4,7 +4,7 @@ import { HOUR_MS } from '../infra/clock';
 import type { Services } from '../infra/services';
 import { answerColumns } from '../loans/applying/drafts';
 import { applications, applicationWords } from '../loans/schema';
-import { searchRowsOf } from '../loans/review/search';
+import { searchRowsOf, searchTextOf } from '../loans/review/search';
 import { INVENTED_LENDER, inventedAnswers } from './loans';
 
 const NAMES = ['Ana Reyes', "Tom O'Neil", 'José Núñez', 'Mei Chen', 'Sam Okafor'];
@@ -20,10 +20,11 @@ function inventedRow(index: number, userId: string, expertIds: string[]) {
     address: `${1000 + index} ${STREETS[index % STREETS.length]}, Mesa AZ`,
     closingDate: index % 11 === 0 ? null : addDays('2027-01-01', (index * 37) % 90),
   });
+  const columns = { ...answerColumns({ ...BLANK_ANSWERS, ...answers }), reference: `R${index}` };
   return {
-    ...answerColumns({ ...BLANK_ANSWERS, ...answers }),
+    ...columns,
+    searchText: searchTextOf(columns),
     id: `invented-${index}`,
-    reference: `R${index}`,
     userId,
     expertId: status === 'submitted' ? null : expertIds[index % expertIds.length],
     kind: 'full' as const,

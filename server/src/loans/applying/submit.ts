@@ -29,7 +29,7 @@ import { findProduct } from '../products/catalog';
 import { readApplication } from '../read';
 import { recordMove } from '../record';
 import { applicationSnapshots, type ApplicationRow } from '../schema';
-import { indexWords } from '../review/search';
+import { indexWords, searchTextOf } from '../review/search';
 
 const SUBMIT_LIMIT: RateLimit = { name: 'submit-application', max: 50, windowMs: DAY_MS };
 
@@ -83,6 +83,7 @@ async function submitDraft(
   await spend(context, tx, SUBMIT_LIMIT, user.id);
   const submitted = await recordMove(context, tx, draft, {
     ...answerColumns(answers),
+    searchText: searchTextOf({ reference: draft.reference, answers }),
     status: 'submitted',
     actorId: user.id,
     loanAmount: answers.loanAmount ?? pricing?.eligibility.maxLoan ?? null,

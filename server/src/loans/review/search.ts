@@ -1,10 +1,12 @@
-import { and, eq, exists, gte, inArray, lt, type SQL } from 'drizzle-orm';
+import { and, gte, inArray, like, lt, sql, type SQL } from 'drizzle-orm';
 import type { Reader, Transaction } from '../../infra/database/database';
 import { applications, applicationWords, type ApplicationRow } from '../schema';
 
 const MAX_SEARCH_WORDS = 6;
 /** Up to this many matches are fetched by id. More are found sooner by walking the queue in its order. */
 const FEW_MATCHES = 200;
+/** At 4 bytes a character, it fits the 2,704 bytes of a PostgreSQL index entry. */
+const MAX_TEXT_LENGTH = 600;
 const LAST_CHARACTER = '\u{10FFFF}';
 
 /** "O'Neil" is found by "oneil", and "José" by "jose". */
@@ -16,11 +18,18 @@ function wordsOf(text: string): string[] {
   return [...new Set(plain.match(/[\p{L}\p{N}]+/gu))];
 }
 
-export function searchRowsOf(
-  row: Pick<ApplicationRow, 'id' | 'reference' | 'answers'>,
-): (typeof applicationWords.$inferInsert)[] {
-  const { name, entityName, address } = row.answers;
-  return wordsOf([row.reference, name, entityName, address].join(' ')).map((word) => ({ applicationId: row.id, word }));
+type Searched = Pick<ApplicationRow, 'reference' | 'answers'>;
+
+function searchedWords({ reference, answers: { name, address, entityName } }: Searched): string[] {
+  return wordsOf([reference, name, address, entityName].join(' '));
+}
+
+export function searchTextOf(row: Searched): string {
+  return [...` ${searchedWords(row).join(' ')}`].slice(0, MAX_TEXT_LENGTH).join('');
+}
+
+export function searchRowsOf(row: Searched & { id: string }): (typeof applicationWords.$inferInsert)[] {
+  return searchedWords(row).map((word) => ({ applicationId: row.id, word }));
 }
 
 export async function indexWords(tx: Transaction, row: ApplicationRow): Promise<void> {
@@ -40,14 +49,8 @@ export interface Search {
 export async function planSearch(db: Reader, text: string): Promise<Search> {
   const id = applicationWords.applicationId;
   const words = wordsOf(text).slice(0, MAX_SEARCH_WORDS);
-  const hasEveryWord = words.map((word) =>
-    exists(
-      db
-        .select({ id })
-        .from(applicationWords)
-        .where(and(eq(id, applications.id), startsWith(word))),
-    ),
-  );
+  // A word is only letters and digits, so it holds no wildcard. SQLite would compile a bound pattern twice.
+  const hasEveryWord = words.map((word) => like(applications.searchText, sql`'% ' || ${word} || '%'`));
   for (const word of words) {
     const matches = await db
       .select({ id })

@@ -3,6 +3,7 @@ import { getQueue } from '@flipwright/core/api/loan-staff';
 import { isOpen } from '@flipwright/core/loans';
 import { expect, test } from 'vitest';
 import type { TestClient } from '../../testing/client';
+import { submitInvented } from '../../testing/loans';
 import { addManyApplications } from '../../testing/many-applications';
 import { startLender } from './lending';
 
@@ -50,4 +51,14 @@ test('the queue pages, filters, searches and counts as a plain scan would', asyn
   expect((await admin.call(getQueue, {})).counts).toMatchObject({ funded: 100, unread: 56 });
   expect((await expert.call(getQueue, {})).counts).toMatchObject({ submitted: 0, funded: 52 });
   expect((await admin.attempt(getQueue, { cursor: 'nonsense' })).status).toBe(400);
+});
+
+test('an application with the longest answers is submitted and found', async () => {
+  const { owner, admin } = await startLender();
+  // Each of these syllables is searched as three letters of three bytes.
+  const syllables = (count: number) =>
+    Array.from({ length: count }, (_, at) => String.fromCodePoint(0xac01 + ((at * 7919 + count) % 11_000))).join('');
+  const answers = { name: syllables(100), address: `9 Elm ${syllables(414)}` };
+  const { id } = await submitInvented(owner, answers);
+  expect((await admin.call(getQueue, { q: `elm ${answers.name.slice(0, 3)}` })).applications).toMatchObject([{ id }]);
 });

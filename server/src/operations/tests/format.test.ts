@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { signIn } from '@flipwright/core/api/auth';
 import { getDeal, listDeals } from '@flipwright/core/api/deals';
 import { getBuyBox } from '@flipwright/core/api/leads';
-import { getLoanFile } from '@flipwright/core/api/loan-staff';
+import { getLoanFile, getQueue } from '@flipwright/core/api/loan-staff';
 import { getDocument, listApplications, listMessages } from '@flipwright/core/api/loans';
 import { geocode } from '@flipwright/core/api/properties';
 import { describe, expect, test } from 'vitest';
@@ -40,7 +40,8 @@ async function expectFixtureIn(settings: Settings) {
   const { id } = applications[0]!;
   expect((await member.call(getDocument, { id, documentId: FIXTURE.documentId })).bytes).toEqual(TINY_PDF);
   expect(JSON.stringify(await member.call(listMessages, { id }))).toContain(FIXTURE.message);
-  await admin.call(getLoanFile, { id });
+  const { reference, borrowerName } = await admin.call(getLoanFile, { id });
+  expect((await admin.call(getQueue, { q: `${borrowerName} ${reference}` })).applications).toMatchObject([{ id }]);
   await submitInvented(member, { address: '5 Later Ln, Mesa AZ' });
 }
 
