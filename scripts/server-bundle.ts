@@ -6,7 +6,11 @@ import { buildIfStale, ROOT } from './stale';
 
 export const SERVER_BUNDLE: BuildOptions = {
   absWorkingDir: ROOT,
-  entryPoints: { cli: 'server/src/cli/main.ts', worker: 'server/src/worker.ts' },
+  entryPoints: {
+    cli: 'server/src/cli/main.ts',
+    worker: 'server/src/worker.ts',
+    'pdf-worker': 'server/src/pdf-worker.ts',
+  },
   outdir: 'server/dist',
   bundle: true,
   splitting: true,

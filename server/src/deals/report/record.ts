@@ -6,7 +6,7 @@ import type { ReportedDeal } from './reported-deal';
 
 export interface ReportedRecord extends RecordInput {
   /** JPEGs in 4:3. */
-  photos: Buffer[];
+  photos: Uint8Array[];
 }
 
 const PHOTOS_ACROSS = 3;
@@ -25,7 +25,7 @@ export function writeRecord(pdf: PdfWriter, { flip }: ReportedDeal, { notes, act
   for (let first = 0; first < photos.length; first += PHOTOS_ACROSS) {
     pdf.makeRoom(PHOTO_HEIGHT);
     photos.slice(first, first + PHOTOS_ACROSS).forEach((photo, column) => {
-      pdf.doc.image(photo, PAGE.left + column * (PHOTO_WIDTH + GAP), pdf.y, { width: PHOTO_WIDTH });
+      pdf.doc.image(Buffer.from(photo), PAGE.left + column * (PHOTO_WIDTH + GAP), pdf.y, { width: PHOTO_WIDTH });
     });
     pdf.space(PHOTO_HEIGHT + GAP);
   }

@@ -1,9 +1,9 @@
 import { Worker } from 'node:worker_threads';
 import { WORKER_BUNDLE } from '../../paths';
-import { AppError } from '../errors';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
 import type { Task } from './job';
+import { outputOf, type WorkResult } from './work-result';
 
 export interface WorkOrder {
   taskName: string;
@@ -11,8 +11,6 @@ export interface WorkOrder {
   settings: Settings;
   clockOffsetMs: number;
 }
-
-export type WorkResult = { output: unknown } | { refusal: Pick<AppError, 'code' | 'message' | 'details'> };
 
 /** The task must be among a feature's `jobs` or `tasks`. It gets services, and a database connection, of its own. */
 export function runInWorker<Input, Output>(
@@ -22,19 +20,16 @@ export function runInWorker<Input, Output>(
   signal?: AbortSignal,
 ): Promise<Output> {
   const workerData: WorkOrder = { taskName: task.name, input, settings, clockOffsetMs: clock.offsetMs };
-  return new Promise((resolve, reject) => {
+  return new Promise<WorkResult<Output>>((resolve, reject) => {
     signal?.throwIfAborted();
     const worker = new Worker(WORKER_BUNDLE, { workerData, execArgv: [] });
     const terminate = (): void => void worker.terminate();
     signal?.addEventListener('abort', terminate);
-    worker.once('message', (result: WorkResult) => {
-      if ('output' in result) resolve(result.output as Output);
-      else reject(new AppError(result.refusal.code, result.refusal.message, result.refusal.details));
-    });
+    worker.once('message', resolve);
     worker.once('error', reject);
     worker.once('exit', () => {
       signal?.removeEventListener('abort', terminate);
       reject(new Error(`${task.name} was stopped before it finished`));
     });
-  });
+  }).then(outputOf);
 }

@@ -3,14 +3,13 @@ import type { Application } from '@flipwright/core/loans';
 import { eq } from 'drizzle-orm';
 import { MINUTE_MS } from '../../infra/clock';
 import type { UserContext } from '../../infra/http/route';
+import { drawOffThread } from '../../infra/pdf/thread';
 import { spend, type RateLimit } from '../../infra/throttle';
 import { asParticipant } from '../access';
 import { readLender } from '../lender';
 import { readApplication } from '../read';
 import { applicationSnapshots as snapshots } from '../schema';
-import { renderDeclineNotice } from './decline-notice';
-import { renderLetter } from './letter';
-import { renderValuationCopy } from './valuation-copy';
+import { LOAN_PAPERS } from '.';
 
 const PAPER_LIMIT: RateLimit = { name: 'loan-paper', max: 30, windowMs: MINUTE_MS };
 
@@ -22,15 +21,15 @@ async function applicationToPrint(context: UserContext, id: string): Promise<App
 }
 
 export async function getLetter(context: UserContext, { id }: { id: string }): Promise<FileDownload> {
-  return renderLetter(await applicationToPrint(context, id), await readLender(context.db.read));
+  return drawOffThread(LOAN_PAPERS.letter, await applicationToPrint(context, id), await readLender(context.db.read));
 }
 
 export async function getDeclineNotice(context: UserContext, { id }: { id: string }): Promise<FileDownload> {
-  return renderDeclineNotice(await applicationToPrint(context, id));
+  return drawOffThread(LOAN_PAPERS.declineNotice, await applicationToPrint(context, id));
 }
 
 export async function getValuationCopy(context: UserContext, { id }: { id: string }): Promise<FileDownload> {
   const application = await applicationToPrint(context, id);
   const [snapshot] = await context.db.read.select().from(snapshots).where(eq(snapshots.applicationId, id));
-  return renderValuationCopy(application, await readLender(context.db.read), snapshot);
+  return drawOffThread(LOAN_PAPERS.valuationCopy, application, await readLender(context.db.read), snapshot);
 }

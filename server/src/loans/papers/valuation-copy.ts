@@ -15,7 +15,7 @@ import { AppError } from '../../infra/errors';
 import { renderPdf, type PdfWriter } from '../../infra/pdf';
 import { footerOf, writeLetterhead } from './letterhead';
 
-/** Of each group. Drawing more would hold up the server; "Download my data" has them all. */
+/** Of each group. Drawing more would keep others' PDFs waiting; "Download my data" has them all. */
 const MAX_PRINTED_COMPS = 150;
 
 export interface Snapshot {
