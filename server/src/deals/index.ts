@@ -12,7 +12,7 @@ import { deleteDeal } from './delete';
 import { fillDemo } from './demo';
 import { exportData } from './export-data';
 import { addPhoto, deletePhoto, discardPhotos, downloadPhoto } from './photos';
-import { listDeals, readDeal } from './read';
+import { listDeals, openDeal } from './read';
 import { readRecord, saveRecord } from './record';
 import { reportDealRecord, reportWorksheet } from './report';
 import { duplicateDeal, saveDeal, setDealStatus } from './save';
@@ -22,7 +22,7 @@ import { deleteTemplate, listTemplates, saveTemplate } from './templates';
 export const dealsFeature: Feature = {
   routes: [
     route(api.listDeals, async ({ db, user }) => ({ deals: await listDeals(db.read, user.id) })),
-    route(api.getDeal, ({ db, user }, { id }) => readDeal(db.read, user.id, id)),
+    route(api.getDeal, ({ db, user }, { id }) => openDeal(db.read, user.id, id)),
     route(api.saveDeal, saveDeal),
     route(api.setDealStatus, setDealStatus),
     route(api.duplicateDeal, duplicateDeal),

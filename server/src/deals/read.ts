@@ -3,6 +3,7 @@ import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Reader } from '../infra/database/database';
 import { prepared } from '../infra/database/prepared';
 import { found } from '../infra/errors';
+import { withPresentIds } from './present-ids';
 import { deals, dealWorksheets } from './schema';
 
 const { userId: ownerId, ...summaryColumns } = getTableColumns(deals);
@@ -32,6 +33,13 @@ export async function findDeal(db: Reader, userId: string, id: string): Promise<
 /** 404 unless the deal is this member's. */
 export async function readDeal(db: Reader, userId: string, id: string): Promise<Deal> {
   return found(await findDeal(db, userId, id), 'deal');
+}
+
+/** The deal for its owner to work on. */
+export async function openDeal(db: Reader, userId: string, id: string): Promise<Deal> {
+  const deal = await readDeal(db, userId, id);
+  const worksheet = await withPresentIds(db, userId, deal.worksheet);
+  return { ...deal, propertyId: worksheet.subject.propertyId, worksheet };
 }
 
 /** 404 unless the deal is this member's. */

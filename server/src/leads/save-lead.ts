@@ -4,8 +4,9 @@ import { createDeal } from '../deals/create';
 import type { Reader } from '../infra/database/database';
 import { AppError } from '../infra/errors';
 import type { UserContext } from '../infra/http/route';
+import { identityOf } from '../properties/renamed-homes';
 import { analyzeListing } from './analyze-listing';
-import { isEntry } from './history';
+import { readHistory } from './history';
 import { leads } from './schema';
 import { readSearch } from './searches';
 
@@ -23,7 +24,7 @@ async function worksheetOf(context: UserContext, propertyId: string): Promise<Wo
 }
 
 async function savedDealId(db: Reader, userId: string, propertyId: string): Promise<string | null> {
-  return (await db.select().from(leads).where(isEntry(userId, propertyId)))[0]?.dealId ?? null;
+  return (await readHistory(db, userId)).get(propertyId)?.dealId ?? null;
 }
 
 export async function saveLead(
@@ -34,13 +35,14 @@ export async function saveLead(
   const earlier = await savedDealId(context.db.read, userId, propertyId);
   if (earlier) return { dealId: earlier };
   const worksheet = await worksheetOf(context, propertyId);
+  const home = identityOf(worksheet.subject);
   return context.db.transaction(async (tx) => {
     const dealId =
       (await savedDealId(tx, userId, propertyId)) ?? (await createDeal(context, tx, { userId, worksheet })).id;
     await tx
       .insert(leads)
-      .values({ userId, propertyId, dealId })
-      .onConflictDoUpdate({ target: [leads.userId, leads.propertyId], set: { dealId } });
+      .values({ userId, propertyId, dealId, home })
+      .onConflictDoUpdate({ target: [leads.userId, leads.propertyId], set: { dealId, home } });
     return { dealId };
   });
 }

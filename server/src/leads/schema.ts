@@ -37,8 +37,8 @@ export const leads = table(
     /** When the job offered it as a lead. */
     foundAt: text(),
     dismissedAt: text(),
-    /** How a dismissed home is known again when a later file gives it another id. */
-    dismissedHome: json().$type<HomeIdentity>(),
+    /** How the home is known again when a later file gives it another id. Null for a shared one that was only offered. */
+    home: json().$type<HomeIdentity>(),
     dealId: text().references(() => deals.id, { onDelete: 'set null' }),
   },
   (row) => [
@@ -57,6 +57,8 @@ export const leadScopes = table('lead_scopes', {
     .references(() => users.id, owned),
   /** Names the day and the datasets that the valuations stand for. Null while they are being rewritten. */
   stamp: text(),
+  /** Rises with each write to the scope's valuations, so that a server can tell whether those it holds are current. */
+  revision: integer().notNull().default(0),
   zips: json().$type<ListedZip[]>().notNull(),
 });
 

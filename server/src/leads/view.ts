@@ -13,7 +13,7 @@ import { analyzeListing } from './analyze-listing';
 import { readHistory } from './history';
 import { areValued, scopesOf, type MemberScopes } from './scopes';
 import { readSearch, type StoredSearch } from './searches';
-import { readScopeValues, renovatedOf, SharedValues, type OpenValue } from './stored-values';
+import { keptSharedValues, readScopeValues, renovatedOf, type OpenValue } from './stored-values';
 
 export interface AreaListings {
   scopes: MemberScopes;
@@ -26,7 +26,7 @@ export async function readArea(context: UserContext, area: Area): Promise<AreaLi
   const db = context.db.read;
   const scopes = await scopesOf(context, context.user.id);
   const isValued = await areValued(db, [scopes.shared, scopes.own]);
-  const listings = await new SharedValues(db).listingsIn(area, await readScopeValues(db, scopes.own));
+  const listings = await (await keptSharedValues(db)).listingsIn(area, await readScopeValues(db, scopes.own));
   return { scopes, listings, isValued };
 }
 

@@ -1,4 +1,11 @@
-import { groupBy, isSameAddress, isSampleId, type HomeIdentity } from '@flipwright/core/properties';
+import {
+  groupBy,
+  homeKeys,
+  isSameAddress,
+  isSampleId,
+  type HomeIdentity,
+  type HomeKeys,
+} from '@flipwright/core/properties';
 import { and, inArray } from 'drizzle-orm';
 import type { Reader } from '../infra/database/database';
 import { preparedForKeys } from './batches';
@@ -11,6 +18,12 @@ const selectAtAddresses = preparedForKeys(16, (db, keys) =>
     .from(homeRecords)
     .where(and(inArray(homeRecords.addressKey, keys), inVisibleDataset(homeRecords.datasetId))),
 );
+
+/** What `findRenamedHomes` knows a home by. */
+export function identityOf(home: Omit<HomeIdentity, keyof HomeKeys> & { address: string }): HomeIdentity {
+  const { address, city, state, zip, lat, lng, homeType, sqft } = home;
+  return { ...homeKeys({ parcelId: null, address }), city, state, zip, lat, lng, homeType, sqft };
+}
 
 /** For homes remembered under ids that the member's records no longer hold: each present id, with the old one. */
 export async function findRenamedHomes(

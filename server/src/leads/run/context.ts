@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Transaction } from '../../infra/database/database';
 import type { Services } from '../../infra/services';
 import { currentScope, type LeadScope } from '../scopes';
+import { raiseRevision } from '../stored-values';
 
 export interface Run extends Services {
   runId: number;
@@ -22,4 +23,12 @@ export async function writeBatch(
   });
   // A request that waits for SQLite's write lock looks once a millisecond.
   await sleep(1);
+}
+
+/** A batch that changes the scope's valuations. */
+export function writeValues(run: Run, scope: LeadScope, write: (tx: Transaction) => Promise<unknown>): Promise<void> {
+  return writeBatch(run, scope, async (tx) => {
+    await write(tx);
+    await raiseRevision(tx, scope);
+  });
 }

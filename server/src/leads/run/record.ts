@@ -4,9 +4,10 @@ import { notify } from '../../accounts/notify';
 import type { Transaction } from '../../infra/database/database';
 import { prepared } from '../../infra/database/prepared';
 import { readLender } from '../../loans/lender';
+import { identityOf } from '../../properties/renamed-homes';
 import { digestLetter } from '../digest';
 import { buyBoxes, leads } from '../schema';
-import type { MemberScopes } from '../scopes';
+import { SHARED_KEY, type MemberScopes } from '../scopes';
 import type { StoredSearch } from '../searches';
 import { renovatedOf, type OpenValue } from '../stored-values';
 import { writeBatch, type Run } from './context';
@@ -31,7 +32,12 @@ const markScanned = prepared((tx: Transaction) =>
 const offerLead = prepared((tx: Transaction) =>
   tx
     .insert(leads)
-    .values({ userId: given('userId'), propertyId: given('propertyId'), foundAt: given('foundAt') })
+    .values({
+      userId: given('userId'),
+      propertyId: given('propertyId'),
+      foundAt: given('foundAt'),
+      home: sql`${given('home')}`,
+    })
     .onConflictDoUpdate({
       target: [leads.userId, leads.propertyId],
       set: { foundAt: sql`excluded.found_at` },
@@ -56,8 +62,12 @@ export async function recordFindings(run: Run, scopes: MemberScopes, findings: r
       const [scanned] = await markScanned(tx, { userId, revision, stamp: scope.stamp });
       if (!scanned) continue;
       const offered: OpenValue[] = [];
-      for (const value of news)
-        if ((await offerLead(tx, { userId, propertyId: value.propertyId, foundAt })).length > 0) offered.push(value);
+      for (const value of news) {
+        // It is the homes in a member's own files that take other ids, when a shared file comes later.
+        const home = value.scopeKey === SHARED_KEY ? null : JSON.stringify(identityOf(value.home));
+        if ((await offerLead(tx, { userId, propertyId: value.propertyId, foundAt, home })).length > 0)
+          offered.push(value);
+      }
       counts.boxesScanned++;
       counts.leadsFound += offered.length;
       if (!scanned.alertsOn || offered.length === 0) continue;

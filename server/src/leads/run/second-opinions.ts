@@ -6,7 +6,7 @@ import { inOrderOfMarket, openValuer } from '../../valuation/valuer';
 import { listingValues } from '../schema';
 import type { LeadScope } from '../scopes';
 import type { OpenValue } from '../stored-values';
-import { writeBatch, type Run } from './context';
+import { writeValues, type Run } from './context';
 
 const ROWS_PER_BATCH = 250;
 const given = sql.placeholder;
@@ -32,7 +32,7 @@ export async function addSecondOpinions(run: Run, scope: LeadScope, values: Iter
       value.renovated = (await valueHome(value.home))?.renovated.value ?? null;
       value.checkedStamp = scope.stamp;
     }
-    await writeBatch(run, scope, async (tx) => {
+    await writeValues(run, scope, async (tx) => {
       for (const value of batch) await storeOpinion(tx, value);
     });
   }

@@ -9,7 +9,7 @@ import { areValued, type LeadScope } from '../scopes';
 import { readScopeValues, type SharedValues } from '../stored-values';
 import { busiestZips } from '../zips';
 import { openAppraiser } from './appraiser';
-import { writeBatch, type Run } from './context';
+import { writeBatch, writeValues, type Run } from './context';
 import { homesOfScope } from './listings';
 import { logProgress } from './log';
 
@@ -66,14 +66,14 @@ export async function valueScope(run: Run, scope: LeadScope, shared: SharedValue
           changed.push({ key, id, json, zip: home?.zip ?? null, cell: home && hasPoint(home) ? cellOf(home) : null });
         unseen.delete(id);
       }
-      await writeBatch(run, scope, async (tx) => {
+      await writeValues(run, scope, async (tx) => {
         for (const row of changed) await upsertValue(tx, row);
         await logProgress(tx, run.runId, { listingsValued: homes.length - valuedBefore });
       });
     }
 
   for (const ids of chunksOf(unseen.keys(), ROWS_PER_BATCH))
-    await writeBatch(run, scope, (tx) =>
+    await writeValues(run, scope, (tx) =>
       tx.delete(listingValues).where(and(eq(listingValues.scopeKey, key), inArray(listingValues.propertyId, ids))),
     );
   const zips = busiestZips(homes);
