@@ -83,9 +83,9 @@ export interface Analysis {
   result: FlipResult | null;
 }
 
-export function analyzeWorksheet(worksheet: Worksheet): Analysis {
+/** A caller that holds the comps' ARV passes it, which saves sorting them again. */
+export function analyzeWorksheet(worksheet: Worksheet, arvComputed: number | null = compArvOf(worksheet)): Analysis {
   const { purchasePrice, holdMonths, financing, assumptions } = worksheet;
-  const arvComputed = compArvOf(worksheet);
   const arv = worksheet.arvOverride ?? arvComputed;
   const rehabTotal = rehabTotalOf(worksheet.rehab);
   const flip =

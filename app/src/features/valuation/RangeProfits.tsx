@@ -11,9 +11,7 @@ const ENDS = [
 ] as const;
 
 export function RangeProfits({ worksheet, renovated }: { worksheet: Worksheet; renovated: ValueRange }): ReactNode {
-  // Without its comps, since this runs at each keystroke and needs no ARV from them.
-  const compSet = { ...worksheet.compSet, comps: [] };
-  const { flip } = analyzeWorksheet({ ...worksheet, compSet, arvOverride: renovated.value });
+  const { flip } = analyzeWorksheet(worksheet, renovated.value);
   if (!flip) return <Text variant="note">Enter a purchase price to see the profit at each end of the range.</Text>;
   return (
     <Column gap="xs">

@@ -1,4 +1,3 @@
-import { compArvOf } from '@flipwright/core/deals';
 import { MAX_PRICE } from '@flipwright/core/money';
 import { comparisonLine, NO_ESTIMATE_MESSAGES, placeInRange, type Estimate } from '@flipwright/core/valuation';
 import Check from 'lucide-react-native/icons/check';
@@ -6,6 +5,7 @@ import type { ReactNode } from 'react';
 import { errorMessage } from '@/api/client';
 import { useIsOnline } from '@/api/connection';
 import type { WorksheetProps } from '@/features/deals/tools/worksheet-props';
+import { useCompArv } from '@/features/deals/use-analysis';
 import { Button, Column, Loading, Notice, Row, Section, Text, useDebounced } from '@/ui';
 import { Basis } from './Basis';
 import { EstimateDetails } from './EstimateDetails';
@@ -24,7 +24,7 @@ function Verdict({
 }: WorksheetProps & { estimate: Estimate; isCurrent: boolean }): ReactNode {
   const { asIs, renovated } = estimate;
   const { arvOverride } = worksheet;
-  const compArv = compArvOf(worksheet);
+  const compArv = useCompArv(worksheet);
   const isInUse = arvOverride === renovated.value;
   const [name, arv] = arvOverride === null || isInUse ? ['The comp ARV', compArv] : ['Your ARV', arvOverride];
   const comparison = arv === null ? null : comparisonLine(name, arv, renovated);

@@ -2,6 +2,7 @@ import { addressLabel } from '@flipwright/core/properties';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 import { BackHandler, ScrollView } from 'react-native';
+import { LONG_PAGE } from '@/platform/long-page';
 import { CAN_SHOW_MAP } from '@/ui/map/PinMap';
 import { Column, Row, Screen, space, useIsCramped, useIsWide } from '@/ui';
 import { AnalyzerMenu } from './AnalyzerMenu';
@@ -19,7 +20,7 @@ import { AnalyzerContext, useWorksheet, type AnalyzerStore } from './store';
 
 function DealPane({ children: comps }: { children?: ReactNode }): ReactNode {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled">
+    <ScrollView keyboardShouldPersistTaps="handled" style={LONG_PAGE}>
       <Column gap="lg" style={{ padding: space.lg, paddingTop: space.sm }}>
         {useIsCramped() && <ResultBar />}
         <SubjectFacts />

@@ -1,9 +1,13 @@
-import { analyzeWorksheet, costLines, type Flip, type FlipResult } from '@flipwright/core/deals';
+import { costLines, type Flip, type FlipResult } from '@flipwright/core/deals';
 import { formatMoney, formatPercent } from '@flipwright/core/money';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Column, LedgerRow, Section, toneOfAmount } from '@/ui';
+import { useAnalysis } from '../use-analysis';
 import { CostBar } from './CostBar';
 import { useFollowingWorksheet } from './use-following-worksheet';
+
+// A keystroke changes only some of the lines.
+const Line = memo(LedgerRow);
 
 function Ledger({ flip, result }: { flip: Flip; result: FlipResult }): ReactNode {
   const { arv, totalCosts, profit, cashInvested, roiPct } = result;
@@ -11,23 +15,23 @@ function Ledger({ flip, result }: { flip: Flip; result: FlipResult }): ReactNode
   return (
     <Column gap="none">
       {costLines(flip, result).map(({ label, basis, amount }) => (
-        <LedgerRow key={label} label={label} note={basis} value={formatMoney(amount)} />
+        <Line key={label} label={label} note={basis} value={formatMoney(amount)} />
       ))}
-      <LedgerRow isTotal label="Total costs" value={formatMoney(totalCosts)} testID="total-costs" />
-      <LedgerRow
+      <Line isTotal label="Total costs" value={formatMoney(totalCosts)} testID="total-costs" />
+      <Line
         label={profit < 0 ? 'Loss' : 'Profit'}
         note={`ARV of ${formatMoney(arv)} less total costs`}
         value={formatMoney(profit)}
         tone={toneOfAmount(profit)}
       />
-      <LedgerRow label="Cash invested" note={invested} value={formatMoney(cashInvested)} />
-      <LedgerRow label="ROI" note="Profit ÷ cash invested" value={formatPercent(roiPct)} />
+      <Line label="Cash invested" note={invested} value={formatMoney(cashInvested)} />
+      <Line label="ROI" note="Profit ÷ cash invested" value={formatPercent(roiPct)} />
     </Column>
   );
 }
 
 export function Costs(): ReactNode {
-  const { flip, result } = analyzeWorksheet(useFollowingWorksheet());
+  const { flip, result } = useAnalysis(useFollowingWorksheet());
   if (!flip || !result) return null;
   return (
     <Section title="Where the money goes">

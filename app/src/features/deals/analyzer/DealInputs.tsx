@@ -1,9 +1,10 @@
-import { compArvOf, holdMonthsSchema } from '@flipwright/core/deals';
+import { holdMonthsSchema } from '@flipwright/core/deals';
 import { formatMoney, formatNumber, priceSchema } from '@flipwright/core/money';
 import type { ReactNode } from 'react';
 import { Column, Columns } from '@/ui';
 import { LiveNumberField } from '@/ui/LiveNumberField';
 import { RehabEditor } from '../tools';
+import { useCompArv } from '../use-analysis';
 import { LoanTerms } from './LoanTerms';
 import { roughStart } from './rough-start';
 import { useAnalyzer, useWorksheet } from './store';
@@ -46,7 +47,7 @@ function ArvField(): ReactNode {
   const { change } = useAnalyzer();
   const worksheet = useWorksheet();
   const { arvOverride } = worksheet;
-  const compArv = compArvOf(worksheet);
+  const compArv = useCompArv(worksheet);
   const hint =
     compArv === null ? undefined : arvOverride === null ? 'Blank uses the comps' : `Comps say ${formatMoney(compArv)}`;
   return (

@@ -1,5 +1,5 @@
 import { formatDate } from '@flipwright/core/calendar';
-import { analyzeWorksheet, cashNeeded, usesSampleData } from '@flipwright/core/deals';
+import { cashNeeded, usesSampleData, type Analysis } from '@flipwright/core/deals';
 import { formatMoney, formatPercent } from '@flipwright/core/money';
 import type { ReactNode } from 'react';
 import {
@@ -15,26 +15,52 @@ import {
   useIsCramped,
   useIsWide,
 } from '@/ui';
+import { useAnalysis, useCompArv } from '../use-analysis';
 import { useWorksheet } from './store';
 
 const NO_FIGURE = '—';
 
+function Returns(): ReactNode {
+  const { result } = useAnalysis(useWorksheet());
+  return (
+    <>
+      <Figure
+        testID="profit"
+        label={result && result.profit < 0 ? 'Loss' : 'Profit'}
+        value={result ? formatMoney(result.profit) : NO_FIGURE}
+        tone={toneOfAmount(result?.profit ?? null)}
+      />
+      <Figure testID="roi" label="ROI" value={result ? formatPercent(result.roiPct) : NO_FIGURE} />
+    </>
+  );
+}
+
+function noteOn({ arv, flip, result }: Analysis): string {
+  if (arv === null) return 'Select at least one comp.';
+  if (!flip || !result) return 'Enter a purchase price.';
+  if (flip.financing.loanAmount === 0) return `Total costs ${formatMoney(result.totalCosts)}`;
+  const cash = cashNeeded(flip, result);
+  return `${formatPercent(cash.returnPct)} on all ${formatMoney(cash.total)} of cash needed`;
+}
+
+function Note(): ReactNode {
+  const analysis = useAnalysis(useWorksheet());
+  return (
+    <Text variant="note" tone={analysis.arv === null ? 'caution' : undefined}>
+      {noteOn(analysis)}
+    </Text>
+  );
+}
+
+/** Only `Returns` and `Note` read the price, so a keystroke redraws nothing else of the bar. */
 export function ResultBar(): ReactNode {
   const styles = useStyles();
   const isWide = useIsWide();
   const isCramped = useIsCramped();
   const worksheet = useWorksheet();
-  const { arv, flip, result } = analyzeWorksheet(worksheet);
+  const compArv = useCompArv(worksheet);
+  const arv = worksheet.arvOverride ?? compArv;
   const { isDated, asOf } = worksheet.compSet;
-  const cash = flip && result && flip.financing.loanAmount > 0 ? cashNeeded(flip, result) : null;
-  const note =
-    arv === null
-      ? 'Select at least one comp.'
-      : !result
-        ? 'Enter a purchase price.'
-        : cash
-          ? `${formatPercent(cash.returnPct)} on all ${formatMoney(cash.total)} of cash needed`
-          : `Total costs ${formatMoney(result.totalCosts)}`;
 
   return (
     <Column gap="xs" style={styles.bar}>
@@ -44,13 +70,7 @@ export function ResultBar(): ReactNode {
         wrap
         style={{ columnGap: isWide ? 64 : space.sm, rowGap: 0 }}
       >
-        <Figure
-          testID="profit"
-          label={result && result.profit < 0 ? 'Loss' : 'Profit'}
-          value={result ? formatMoney(result.profit) : NO_FIGURE}
-          tone={toneOfAmount(result?.profit ?? null)}
-        />
-        <Figure testID="roi" label="ROI" value={result ? formatPercent(result.roiPct) : NO_FIGURE} />
+        <Returns />
         <Figure
           testID="arv"
           label={worksheet.arvOverride === null ? 'ARV' : 'Your ARV'}
@@ -59,9 +79,7 @@ export function ResultBar(): ReactNode {
         />
       </Row>
       <Row justify={isWide ? 'flex-start' : 'space-between'} wrap style={{ rowGap: space.xs }}>
-        <Text variant="note" tone={arv === null ? 'caution' : undefined}>
-          {note}
-        </Text>
+        <Note />
         {usesSampleData(worksheet) && <SampleBadge />}
         {isDated && <Badge label={`As of ${formatDate(asOf)}`} mood="caution" />}
       </Row>
