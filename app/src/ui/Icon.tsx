@@ -1,11 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme, type Tone } from './theme';
 
 export type IconShape = LucideIcon;
 
-export function Icon({
+export const Icon = memo(function Icon({
   shape: Shape,
   tone = 'ink',
   size = 20,
@@ -19,4 +19,4 @@ export function Icon({
       <Shape color={useTheme().colors[tone]} size={size} strokeWidth={1.75} />
     </View>
   );
-}
+});

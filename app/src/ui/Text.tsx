@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { headingFont } from '@/platform/startup';
 import { textSize } from '@/platform/text-size';
@@ -33,7 +33,7 @@ export interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-export function Text({ variant = 'body', tone, align, style, ...props }: TextProps): ReactNode {
+export const Text = memo(function Text({ variant = 'body', tone, align, style, ...props }: TextProps): ReactNode {
   const color = useTheme().colors[tone ?? (variant === 'note' ? 'inkMuted' : 'ink')];
   const level = HEADING_LEVELS[variant];
   const [size, height] = VARIANTS[variant];
@@ -45,4 +45,4 @@ export function Text({ variant = 'body', tone, align, style, ...props }: TextPro
       {...props}
     />
   );
-}
+});
