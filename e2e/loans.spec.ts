@@ -173,6 +173,18 @@ test('a pre-approval with no home gets terms, takes a document on the second try
   await photoChooser.setFiles({ name: 'Porch.png', mimeType: 'image/png', buffer });
   await expect(button(page, 'Open Porch.jpg')).toBeVisible();
   await checkScreen(page, 'application-files');
+  await button(page, 'Open Porch.jpg').click();
+  await expect(page.getByRole('dialog').locator('img')).toHaveAttribute('src', /^data:image\/jpeg/);
+  await checkScreen(page, 'application-photo');
+  await button(page, 'Close').click();
+
+  await button(page, 'Add a document').click();
+  const [lateChooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Choose a PDF').click()]);
+  await page.context().setOffline(true);
+  await lateChooser.setFiles({ name: 'April.pdf', mimeType: 'application/pdf', buffer: Buffer.from(TINY_PDF) });
+  await expect(page.getByText('It will be sent when you are back online.')).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(button(page, 'Open April.pdf')).toBeVisible();
 });
 
 test('the Loans tab counts unread messages, and a decline keeps its reasons through a withdrawal', async ({

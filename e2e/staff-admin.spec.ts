@@ -1,5 +1,9 @@
+import { deleteAccount } from '@flipwright/core/api/account';
 import { getLender, listProducts } from '@flipwright/core/api/loan-products';
-import { inviteStaff } from '@flipwright/core/api/staff';
+import { getQueue } from '@flipwright/core/api/loan-staff';
+import { inviteStaff, previewInvitation } from '@flipwright/core/api/staff';
+import { DAY_MS } from '@flipwright/core/calendar';
+import { submitInvented } from '@flipwright/server/testing/loans';
 import { TEST_PASSWORD } from '@flipwright/server/testing/server';
 import { firstAdminLink } from '../server/src/staff/first-admin';
 import { press, see, type } from './support/actions';
@@ -55,6 +59,50 @@ test('the first admin signs up by the printed link, invites a member to the staf
   await see(admin, 'Deactivated');
   expect((await member.attempt(listProducts, {})).status).toBe(401);
   await admin.close();
+});
+
+test('an admin revokes an invitation, changes a role, and purges what is past retention', async ({
+  server,
+  openAs,
+}) => {
+  const applyAndLeave = async () => {
+    const member = await server.addUser();
+    const { id } = await submitInvented(member, { closingDate: server.services.clock.today() });
+    await member.call(deleteAccount, { password: TEST_PASSWORD });
+    return id;
+  };
+  await applyAndLeave();
+  server.advanceClock(800 * DAY_MS);
+  const keptId = await applyAndLeave();
+  const admin = await server.addUser({ role: 'admin' });
+  const expert = await server.addUser({ role: 'expert', name: 'Dana Whitlock' });
+  const { link } = await admin.call(inviteStaff, { email: 'late@example.com', role: 'expert' });
+  const page = await openAs(admin, '/staff/queue');
+  await page.setViewportSize({ width: 1280, height: 860 });
+  await page.getByRole('tab', { name: 'Admin' }).click();
+  await page.getByRole('tab', { name: 'People' }).click();
+
+  await press(page, 'Revoke late@example.com');
+  await see(page, 'Invitation revoked.');
+  const token = new URL(link).searchParams.get('token')!;
+  expect((await admin.attempt(previewInvitation, { token })).status).toBe(404);
+  await press(page, /Dana Whitlock/);
+  await page.getByRole('radio', { name: 'Administrator' }).click();
+  await press(page, 'Change role');
+  await see(page, `Administrator · ${expert.user.email}`);
+  await press(page, /Dana Whitlock/);
+  await press(page, 'Remove from staff');
+  await press(page, 'Remove');
+  await expect(page.getByText('Dana Whitlock')).toHaveCount(0);
+  expect((await expert.attempt(getQueue, {})).status).toBe(403);
+
+  await page.getByRole('tab', { name: 'Lender' }).click();
+  await press(page, 'Delete those past retention');
+  await see(page, 'Delete 1 application for good?');
+  await checkScreen(page, 'staff-purge');
+  await press(page, 'Delete');
+  await see(page, '1 application deleted.');
+  expect((await admin.call(getQueue, { status: 'all' })).applications).toMatchObject([{ id: keptId }]);
 });
 
 test.describe('with a relay that is down', () => {

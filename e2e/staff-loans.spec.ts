@@ -1,12 +1,13 @@
 import { saveLender } from '@flipwright/core/api/loan-products';
-import { getLoanFile } from '@flipwright/core/api/loan-staff';
+import { getLoanFile, getQueue } from '@flipwright/core/api/loan-staff';
 import { getApplication, sendMessage } from '@flipwright/core/api/loans';
 import { addProduct, INVENTED_LENDER, submitInvented, TINY_PDF } from '@flipwright/server/testing/loans';
 import { addManyApplications } from '@flipwright/server/testing/many-applications';
 import { home, seedMarket, soldHome } from '@flipwright/server/testing/market';
 import { saveInventedDeal } from '@flipwright/server/testing/worksheets';
 import type { Page } from '@playwright/test';
-import { press } from './support/actions';
+import { press, see } from './support/actions';
+import { button } from './support/analyzer';
 import { checkScreen, expect, test } from './support/fixtures';
 import { applyThroughScreens } from './support/loans';
 
@@ -39,6 +40,7 @@ test('a loan goes from a saved deal to funded, with the member and the expert in
   await expect(heading(desk)).toContainText('Ana ReyesIn review');
   await expect(desk.getByTestId('Loan to cost')).toHaveText('90.0%');
   await expect(desk.getByTestId('Loan to ARV')).toHaveText('62.6%');
+  await see(desk, 'The ARV is 7.8% above the $320,000 from the shared records.');
   await openTab(desk, 'Value');
   await expect(desk.getByRole('main').last()).toContainText(
     /\$345,000.*\$328,000.*7\.8% higher.*\$320,000.*Comps they excluded \(1\)100 Quillon St/s,
@@ -49,7 +51,7 @@ test('a loan goes from a saved deal to funded, with the member and the expert in
   await desk.getByLabel('Private note').fill('The ARV is on the hopeful side.');
   await openTab(desk, 'Messages');
   await desk.getByRole('textbox', { name: 'Message' }).fill('Please send proof of insurance.');
-  await press(desk, 'Send');
+  await desk.keyboard.press('Control+Enter');
   await openTab(desk, 'Notes');
   await press(desk, 'Add note');
   await expect(desk.getByRole('tab', { name: 'Notes (1)' })).toBeVisible();
@@ -176,4 +178,37 @@ test('on a phone, an admin finds an unread file, reassigns it and sees that in t
   await press(page, 'Back');
   await press(page, 'Back');
   await expect(page.getByRole('checkbox', { name: 'Unread (1)' })).toBeChecked();
+});
+
+test('an admin shares out the applications whose decision is due, and can only read while offline', async ({
+  server,
+  openAs,
+}) => {
+  const [member, admin] = [await server.addUser(), await server.addUser({ role: 'admin' })];
+  const away = await server.addUser({ role: 'expert', name: 'Dana Whitlock' });
+  const cover = await server.addUser({ role: 'expert', name: 'Lee Marsh' });
+  await addManyApplications(server.services, 87, member.user.id, [away.user.id]);
+  const page = await openAs(admin, '/staff/queue');
+  await page.setViewportSize(DESK);
+  await expect(page.getByRole('button', { name: 'Status: Open (51)' })).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Decision due (26)' }).click();
+  await expect(page.getByText('Pre-approved')).toHaveCount(0);
+  await press(page, 'Assign several');
+  await press(page, 'Select these 26');
+  await page.getByRole('checkbox', { name: /1001 Quillon St/ }).click();
+  await checkScreen(page, 'staff-selecting');
+  await press(page, 'Assign 25');
+  await checkScreen(page, 'staff-assign');
+  await press(page, /Share them out/);
+  await see(page, 'Shared out.');
+  expect((await cover.call(getQueue, {})).counts).toMatchObject({ submitted: 0, in_review: 25 });
+
+  await press(page, /1001 Quillon St.*Dana Whitlock/);
+  await see(page, 'must hear of a decision within 30 days');
+  await page.context().setOffline(true);
+  await expect(button(page, 'Issue terms')).toBeDisabled();
+  await expect(page.getByTestId('Loan to cost')).toHaveText('90.0%');
+  await checkScreen(page, 'staff-offline');
+  await page.context().setOffline(false);
+  await expect(button(page, 'Issue terms')).toBeEnabled();
 });

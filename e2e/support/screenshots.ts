@@ -43,6 +43,7 @@ async function saveContactSheet(page: Page, name: string, pictures: Buffer[]) {
       body, div { display: flex; align-items: start; gap: 8px; margin: 0; background: gray }
       div { flex-wrap: wrap; width: 776px }
       img { max-width: 100% }
+      div img:nth-child(n + 3) { zoom: 0.55 }
     </style>
     ${images.slice(0, 3).join('')}<div>${images.slice(3).join('')}</div>`);
   await sheet.screenshot({ path: `${FOLDER}/${name}.png`, fullPage: true });
@@ -59,6 +60,7 @@ export async function takeScreenshots(page: Page, name: string) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(300);
   };
+  await page.mouse.move(0, 0);
   const pictures = [];
   for (const [lookName, look] of Object.entries(LOOKS)) {
     await apply(look);

@@ -49,7 +49,7 @@ export interface Startup {
 
 export interface TextSize {
   /** For every `fontSize` and `lineHeight`, so that it follows the reader's text-size setting. */
-  textSize(points: number, maxScale?: number | null): number;
+  textSize(points: number, maxScale?: number): number;
   /** That setting, where 1 is the usual size. */
   textScale(): number;
   /** Gives the function that stops listening. */

@@ -1,16 +1,17 @@
-import { isStaff } from '@flipwright/core/accounts';
+import type { Role } from '@flipwright/core/accounts';
 import { router, usePathname } from 'expo-router';
 import Calculator from 'lucide-react-native/icons/calculator';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Radar from 'lucide-react-native/icons/radar';
+import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUser } from '@/api/session';
 import { useUnreadMessageCount } from '@/features/loans/use-applications';
-import { Icon, makeStyles, radius, space, Tappable, Text, type IconShape } from '@/ui';
+import { Icon, makeStyles, radius, space, Tappable, Text, useTextScale, type IconShape } from '@/ui';
 import { UnreadCount } from '@/ui/UnreadCount';
 
 interface Destination {
@@ -21,21 +22,19 @@ interface Destination {
   owns: RegExp;
 }
 
+const RAIL_WIDTH = 184;
 const TABS: Destination[] = [
   { label: 'Analyze', path: '/', icon: Calculator, owns: /^\/($|analyzer|compare|deal-record|community)/ },
   { label: 'Leads', path: '/leads', icon: Radar, owns: /^\/(leads|buy-box)/ },
   { label: 'Loans', path: '/loans', icon: Landmark, owns: /^\/(loans|eligibility|application)/ },
-  {
-    label: 'Profile',
-    path: '/profile',
-    icon: CircleUser,
-    owns: /^\/(profile|account|assumptions|data|staff\/(?!queue))/,
-  },
+  { label: 'Profile', path: '/profile', icon: CircleUser, owns: /^\/(profile|account|assumptions|data)/ },
 ];
 const STAFF_QUEUE: Destination = { label: 'Staff queue', path: '/staff/queue', icon: Inbox, owns: /^\/staff\/queue/ };
+const ADMIN: Destination = { label: 'Admin', path: '/staff/products', icon: Settings, owns: /^\/staff\/(?!queue)/ };
+const RAIL_EXTRAS: Record<Role, Destination[]> = { member: [], expert: [STAFF_QUEUE], admin: [STAFF_QUEUE, ADMIN] };
 
 function open({ path }: Destination): void {
-  if (path !== STAFF_QUEUE.path && router.canDismiss()) router.dismissTo(path);
+  if (!path.startsWith('/staff') && router.canDismiss()) router.dismissTo(path);
   else router.navigate(path);
 }
 
@@ -88,9 +87,12 @@ export function TabBar(): ReactNode {
 
 export function NavigationRail(): ReactNode {
   const styles = useStyles();
-  const destinations = isStaff(useUser().role) ? [...TABS, STAFF_QUEUE] : TABS;
+  const destinations = [...TABS, ...RAIL_EXTRAS[useUser().role]];
   return (
-    <View role="navigation" style={[styles.rail, { paddingTop: useSafeAreaInsets().top }]}>
+    <View
+      role="navigation"
+      style={[styles.rail, { width: RAIL_WIDTH * useTextScale(), paddingTop: useSafeAreaInsets().top }]}
+    >
       <Text variant="figure" style={styles.wordmark}>
         Flipwright
       </Text>
@@ -116,7 +118,6 @@ const useStyles = makeStyles((colors) => ({
   },
   barTabOn: { borderTopColor: colors.accent },
   rail: {
-    width: 184,
     paddingHorizontal: space.md,
     backgroundColor: colors.surface,
     borderRightWidth: 1,

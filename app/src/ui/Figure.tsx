@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Column } from './layout';
 import { Text } from './Text';
-import type { Tone } from './theme';
+import { useIsCramped, type Tone } from './theme';
 
 interface FigureProps {
   label: string;
@@ -15,7 +15,9 @@ interface FigureProps {
 }
 
 /** A headline number under its label. */
-export function Figure({ label, value, note, tone, isSmall, align, testID }: FigureProps): ReactNode {
+export function Figure({ label, value, note, tone, isSmall, testID, ...props }: FigureProps): ReactNode {
+  // Figures then wrap, and each starts a line.
+  const align = useIsCramped() ? undefined : props.align;
   return (
     <Column gap="none">
       <Text variant="note" align={align}>

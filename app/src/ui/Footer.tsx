@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import type { ViewProps } from 'react-native';
+import { View, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ButtonsFill } from './Button';
 import { Row } from './layout';
-import { useIsWide } from './theme';
+import { makeStyles, space, useIsWide } from './theme';
 
 /** The buttons under a screen or a sheet. They fill the width of a phone, and keep to the right on a desktop. */
 export function Footer(props: ViewProps): ReactNode {
@@ -12,3 +13,19 @@ export function Footer(props: ViewProps): ReactNode {
     </ButtonsFill>
   );
 }
+
+/** The ruled strip at the foot of a pane, clear of the home bar. */
+export function BottomBar({ style, ...props }: ViewProps): ReactNode {
+  const paddingBottom = space.sm + useSafeAreaInsets().bottom;
+  return <View style={[useStyles().bar, { paddingBottom }, style]} {...props} />;
+}
+
+const useStyles = makeStyles((colors) => ({
+  bar: {
+    paddingTop: space.sm,
+    paddingHorizontal: space.lg,
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderTopColor: colors.rule,
+  },
+}));

@@ -1,9 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useTheme, type Tone } from './theme';
+import { useTextScale, useTheme, type Tone } from './theme';
 
 export type IconShape = LucideIcon;
+
+const MAX_SCALE = 1.25;
 
 export const Icon = memo(function Icon({
   shape: Shape,
@@ -16,7 +18,7 @@ export const Icon = memo(function Icon({
 }): ReactNode {
   return (
     <View aria-hidden>
-      <Shape color={useTheme().colors[tone]} size={size} strokeWidth={1.75} />
+      <Shape color={useTheme().colors[tone]} size={size * Math.min(useTextScale(), MAX_SCALE)} strokeWidth={1.75} />
     </View>
   );
 });

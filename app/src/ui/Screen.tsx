@@ -6,11 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScreenFocus } from '@/platform/screen-focus';
 import { showTitle } from '@/platform/startup';
 import { IconButton } from './Button';
-import { Footer } from './Footer';
+import { BottomBar, Footer } from './Footer';
 import { Column, Row } from './layout';
 import { OfflineBanner } from './OfflineBanner';
 import { Text } from './Text';
-import { COLUMN_WIDTH, makeStyles, space, useIsCramped, useTheme, WIDE_COLUMN_WIDTH } from './theme';
+import { COLUMN_WIDTH, makeStyles, space, useIsCramped, useTextScale, useTheme, WIDE_COLUMN_WIDTH } from './theme';
 
 export interface ScreenProps {
   title: string;
@@ -67,7 +67,7 @@ export function Screen({
   const [isScrolled, setIsScrolled] = useState(false);
   const pull = usePullToRefresh(onRefresh);
   useFocusEffect(useCallback(() => showTitle(title), [title]));
-  const column = [styles.column, { maxWidth: WIDTHS[width] }];
+  const column = [styles.column, { maxWidth: WIDTHS[width] * useTextScale() }];
   // Under a tab, the tab bar keeps clear of the home bar.
   const bottomInset = backTo ? insets.bottom : 0;
 
@@ -124,9 +124,9 @@ export function Screen({
         <View style={[column, styles.fill]}>{children}</View>
       )}
       {footer && (
-        <View style={[styles.footer, { paddingBottom: space.sm + bottomInset }]}>
+        <BottomBar style={{ paddingHorizontal: 0, paddingBottom: space.sm + bottomInset }}>
           <Footer style={[column, styles.padded]}>{footer}</Footer>
-        </View>
+        </BottomBar>
       )}
     </KeyboardAvoidingView>
   );
@@ -147,6 +147,5 @@ const useStyles = makeStyles((colors) => ({
     paddingTop: space.md,
     paddingBottom: space.xs,
   },
-  headerWithBack: { minHeight: 56, paddingLeft: space.xs, paddingTop: space.xs },
-  footer: { paddingTop: space.sm, backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.rule },
+  headerWithBack: { minHeight: 56, paddingLeft: space.xs, paddingTop: space.sm },
 }));

@@ -12,6 +12,7 @@ import { Sheet } from './Sheet';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { TextField } from './TextField';
+import { space } from './theme';
 
 export const STATE_OPTIONS = optionsOf(STATE_NAMES);
 const SEARCHABLE_FROM = 12;
@@ -55,7 +56,7 @@ export function Select<Value extends string | number>({
         onPress={() => setSearch('')}
         style={[control.box, !!field.error && control.invalid]}
       >
-        <Text tone={chosen ? 'ink' : 'inkMuted'} style={{ flexGrow: 1 }}>
+        <Text tone={chosen ? 'ink' : 'inkMuted'} style={{ flexGrow: 1, paddingVertical: space.xs }}>
           {chosen?.label ?? 'Choose'}
         </Text>
         <Icon shape={ChevronDown} tone="inkMuted" size={18} />

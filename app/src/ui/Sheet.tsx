@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { ConfirmHost } from './confirm';
-import { Footer } from './Footer';
+import { BottomBar, Footer } from './Footer';
 import { InterruptionHost } from './interruption';
 import { Column, Row } from './layout';
 import { Text } from './Text';
@@ -38,7 +38,7 @@ export function Sheet({ title, onClose, footer, pinned, children }: SheetProps):
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />
-        <View style={[styles.sheet, isWide && styles.dialog, { paddingBottom: insets.bottom }]}>
+        <View style={[styles.sheet, isWide && styles.dialog, { paddingBottom: footer ? 0 : insets.bottom }]}>
           <Row justify="space-between" style={styles.header}>
             <Text variant="heading">{title}</Text>
             <IconButton label="Close" icon={X} onPress={onClose} />
@@ -50,12 +50,16 @@ export function Sheet({ title, onClose, footer, pinned, children }: SheetProps):
               {children}
             </Column>
           </ScrollView>
-          {footer && <Footer style={styles.footer}>{footer}</Footer>}
+          {footer && (
+            <BottomBar>
+              <Footer>{footer}</Footer>
+            </BottomBar>
+          )}
         </View>
       </KeyboardAvoidingView>
       <ConfirmHost />
       <InterruptionHost />
-      <ToastHost />
+      <ToastHost isAtTop />
     </Modal>
   );
 }
@@ -68,18 +72,12 @@ const useStyles = makeStyles((colors) => ({
     flexShrink: 1,
     overflow: 'hidden',
     backgroundColor: colors.paper,
+    borderColor: colors.rule,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
-  dialog: { borderRadius: radius.sheet, marginBottom: space.xl },
+  dialog: { borderRadius: radius.sheet, borderWidth: 1, marginBottom: space.xl },
   header: { paddingLeft: space.lg, padding: space.xs, borderBottomWidth: 1, borderBottomColor: colors.rule },
   pinned: { paddingHorizontal: space.lg, paddingTop: space.md },
   content: { padding: space.lg },
-  footer: {
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-    backgroundColor: colors.surface,
-    borderTopWidth: 1,
-    borderTopColor: colors.rule,
-  },
 }));

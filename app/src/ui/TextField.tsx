@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { textSize } from '@/platform/text-size';
 import { Button, type ButtonProps } from './Button';
 import { Field, useControlStyles, type FieldProps } from './Field';
@@ -18,6 +18,8 @@ export interface TextFieldProps
   suffix?: ReactNode;
   /** Offered while the field is blank, and fills it in one tap. */
   suggestion?: Pick<ButtonProps, 'label' | 'onPress'>;
+  /** With `multiline`: one line high until more is typed. */
+  startsShort?: boolean;
   disabled?: boolean;
   ref?: Ref<TextInput>;
 }
@@ -34,6 +36,7 @@ export function TextField({
   prefix,
   suffix,
   suggestion,
+  startsShort,
   disabled,
   ...input
 }: TextFieldProps): ReactNode {
@@ -73,7 +76,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.();
           }}
-          style={[styles.input, input.multiline && styles.multiline]}
+          style={[styles.input, input.multiline && [styles.multiline, !startsShort && styles.tall]]}
           {...input}
         />
         {typeof suffix === 'string' ? (
@@ -102,7 +105,14 @@ const useStyles = makeStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 96, paddingVertical: space.md, textAlignVertical: 'top' },
+  // A phone's field grows with its text by itself.
+  multiline: {
+    maxHeight: 200,
+    paddingVertical: space.md,
+    textAlignVertical: 'top',
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  },
+  tall: { minHeight: 96 },
   suggestion: { marginRight: -space.md },
   affix: { flexShrink: 0 },
 }));

@@ -1,12 +1,15 @@
 import type { Endpoint, InputOf, OutputOf } from '@flipwright/core/api/endpoint';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { ApiError, call, errorMessage } from '@/api/client';
+import { ApiError, call, errorMessage, hasErrorCode } from '@/api/client';
 import { refresh } from '@/api/queries';
+import { session } from '@/api/session-state';
 import { saveFile } from '@/platform/files';
 import { showToast } from './toast';
 
 /** Shows a failure as a toast, with Retry where that may help. */
 export function showFailure(error: unknown, retry?: () => void): void {
+  // Sign-in has just covered the screen, and says why.
+  if (hasErrorCode(error, 'unauthenticated') && session.status === 'expired') return;
   const action = retry && error instanceof ApiError && error.isPassing ? { label: 'Retry', onPress: retry } : undefined;
   showToast(errorMessage(error), { tone: 'loss', action });
 }

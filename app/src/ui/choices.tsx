@@ -6,7 +6,9 @@ import { Icon } from './Icon';
 import { Column, Row } from './layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { makeStyles, radius, space, TOUCH_SIZE } from './theme';
+import { makeStyles, radius, space, TOUCH_SIZE, useTextScale } from './theme';
+
+const BODY_LINE = 22;
 
 export interface Option<Value> {
   value: Value;
@@ -141,13 +143,29 @@ export function ViewTabs<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.tab, isOn && styles.tabOn]}
           >
-            <Text variant="label" align="center" tone={isOn ? 'accent' : 'inkMuted'} style={styles.bold}>
+            <Text
+              variant="label"
+              align="center"
+              tone={isOn ? 'accent' : 'inkMuted'}
+              maxFontSizeMultiplier={1.35}
+              style={styles.bold}
+            >
               {option.label}
             </Text>
           </Tappable>
         );
       })}
     </Row>
+  );
+}
+
+/** The box alone, for a row that is a checkbox as a whole. */
+export function CheckMark({ isOn }: { isOn: boolean }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.checkBox, isOn && styles.checkBoxOn]}>
+      {isOn && <Icon shape={Check} tone="onAccent" size={16} />}
+    </View>
   );
 }
 
@@ -169,11 +187,11 @@ export function Checkbox({ label, hidesLabel, hint, error, value, onChange, disa
         onPress={() => onChange(!value)}
         style={[styles.checkRow, hidesLabel && styles.checkAlone]}
       >
-        <View style={[styles.checkBox, value && styles.checkBoxOn]}>
-          {value && <Icon shape={Check} tone="onAccent" size={16} />}
+        <View style={[styles.firstLine, { height: BODY_LINE * useTextScale() }]}>
+          <CheckMark isOn={value} />
         </View>
         {!hidesLabel && (
-          <Column gap="none" grow>
+          <Column gap="none" style={{ flexShrink: 1 }}>
             <Text>{label}</Text>
             {hint ? <Text variant="note">{hint}</Text> : null}
           </Column>
@@ -212,11 +230,11 @@ const useStyles = makeStyles((colors) => ({
   tabOn: { borderBottomColor: colors.accent },
   checkRow: {
     flexDirection: 'row',
-    alignItems: 'center',
     gap: space.md,
-    paddingVertical: space.xs,
+    paddingVertical: (TOUCH_SIZE - BODY_LINE) / 2,
     borderRadius: radius.control,
   },
+  firstLine: { justifyContent: 'center' },
   checkAlone: { width: TOUCH_SIZE, justifyContent: 'center' },
   checkBox: {
     width: 22,

@@ -1,5 +1,5 @@
 import { useEffect, useId, type ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
 import { proxy, ref, useSnapshot } from 'valtio';
 import { Button } from './Button';
 import { Column, Row } from './layout';
@@ -45,18 +45,20 @@ export function ConfirmHost(): ReactNode {
   return (
     <Modal transparent statusBarTranslucent aria-label={question.title} onRequestClose={() => question.answer(false)}>
       <View style={styles.backdrop}>
-        <Column style={styles.dialog}>
-          <Text variant="heading">{question.title}</Text>
-          <Text tone="inkMuted">{question.message}</Text>
-          <Row justify="flex-end" wrap>
-            <Button kind="quiet" label={question.cancelLabel ?? 'Cancel'} onPress={() => question.answer(false)} />
-            <Button
-              kind={question.isDestructive ? 'danger' : 'primary'}
-              label={question.confirmLabel}
-              onPress={() => question.answer(true)}
-            />
-          </Row>
-        </Column>
+        <ScrollView style={styles.dialog}>
+          <Column style={{ padding: 20 }}>
+            <Text variant="heading">{question.title}</Text>
+            <Text tone="inkMuted">{question.message}</Text>
+            <Row justify="flex-end" wrap>
+              <Button kind="quiet" label={question.cancelLabel ?? 'Cancel'} onPress={() => question.answer(false)} />
+              <Button
+                kind={question.isDestructive ? 'danger' : 'primary'}
+                label={question.confirmLabel}
+                onPress={() => question.answer(true)}
+              />
+            </Row>
+          </Column>
+        </ScrollView>
       </View>
     </Modal>
   );
@@ -70,5 +72,5 @@ const useStyles = makeStyles((colors) => ({
     padding: space.lg,
     backgroundColor: colors.scrim,
   },
-  dialog: { width: '100%', maxWidth: 400, padding: 20, borderRadius: radius.sheet, backgroundColor: colors.surface },
+  dialog: { width: '100%', maxWidth: 400, flexGrow: 0, borderRadius: radius.sheet, backgroundColor: colors.surface },
 }));

@@ -20,19 +20,22 @@ interface LedgerRowProps {
   testID?: string;
 }
 
+/** Such as an email or an address, which takes a line of its own sooner than break. */
+const LONG_VALUE = 19;
+
 /** A label and its figure. */
 export function LedgerRow({ label, note, value, tone, isTotal, testID }: LedgerRowProps): ReactNode {
   const styles = useStyles();
-  const isCramped = useIsCramped();
+  const wraps = useIsCramped() || value.length >= LONG_VALUE;
   const variant = isTotal ? 'strong' : 'body';
   return (
     <View>
       {isTotal && <View style={styles.doubleRule} />}
       <Row
-        gap="md"
+        gap="none"
         align="flex-start"
         justify="space-between"
-        wrap={isCramped}
+        wrap={wraps}
         style={[styles.ledger, isTotal && styles.unruled]}
       >
         <Column gap="none" style={styles.ledgerLabel}>
@@ -44,7 +47,7 @@ export function LedgerRow({ label, note, value, tone, isTotal, testID }: LedgerR
           tone={tone}
           align="right"
           testID={testID}
-          style={isCramped ? styles.wrappedValue : styles.ledgerValue}
+          style={wraps ? styles.wrappedValue : styles.ledgerValue}
         >
           {value}
         </Text>
@@ -59,6 +62,8 @@ interface ListRowProps {
   icon?: IconShape;
   /** Text or a badge at the right. */
   trailing?: ReactNode;
+  /** A small button, which stays at the right even with large text. */
+  action?: ReactNode;
   tone?: Tone;
   onPress?(): void;
   disabled?: boolean;
@@ -73,6 +78,7 @@ export function ListRow({
   detail,
   icon,
   trailing,
+  action,
   tone,
   onPress,
   disabled,
@@ -99,6 +105,7 @@ export function ListRow({
         {isCramped && <Row wrap>{extra}</Row>}
       </Column>
       {!isCramped && extra}
+      {action && <View style={styles.action}>{action}</View>}
       {onPress && endIcon && <Icon shape={endIcon} tone="inkMuted" size={18} />}
     </>
   );
@@ -136,13 +143,14 @@ export function Disclosure({ startsOpen = false, children, ...row }: DisclosureP
 const useStyles = makeStyles((colors) => {
   const ruled = { borderBottomWidth: 1, borderBottomColor: colors.rule };
   return {
-    ledger: { ...ruled, paddingVertical: space.sm, rowGap: 0 },
+    ledger: { ...ruled, paddingVertical: space.sm, columnGap: space.md },
     wrappedValue: { marginLeft: 'auto' },
     ledgerLabel: { flexShrink: 1 },
     ledgerValue: { flexShrink: 0, maxWidth: '62%' },
     unruled: { borderBottomWidth: 0 },
     doubleRule: { height: 4, marginTop: -1, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.ink },
     list: { ...ruled, flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
+    action: { marginVertical: -space.sm, marginRight: -space.sm },
     selected: { backgroundColor: colors.accentWash },
     unfolded: { ...ruled, paddingVertical: space.md },
   };

@@ -72,10 +72,17 @@ function handOver(): void {
     setTimeout(() => latest === toast && showToast(toast.message, toast.choices));
 }
 
-/** One at the root, and one in each sheet, which would cover the root's. */
-export function ToastHost(): ReactNode {
+/** One at the root, and one in each sheet, which would cover the root's. A sheet's is at the top, clear of its content. */
+export function ToastHost({ isAtTop }: { isAtTop?: boolean }): ReactNode {
+  const insets = useSafeAreaInsets();
   useEffect(() => handOver, []);
   return (
-    <Toast config={CONFIG} type="ledger" position="bottom" bottomOffset={ABOVE_BARS + useSafeAreaInsets().bottom} />
+    <Toast
+      config={CONFIG}
+      type="ledger"
+      position={isAtTop ? 'top' : 'bottom'}
+      topOffset={space.sm + insets.top}
+      bottomOffset={ABOVE_BARS + insets.bottom}
+    />
   );
 }

@@ -17,7 +17,7 @@ import {
   SUBMITTED_STATUSES,
   termsInputSchema,
 } from '../loans';
-import { byId, defineEndpoint, idSchema, noInput } from './endpoint';
+import { byId, defineEndpoint, idSchema, noInput, noOutput } from './endpoint';
 
 export const QUEUE_PAGE_SIZE = 50;
 /** Counting stops here, so that it costs the same at any size. Show it as "99+". */
@@ -28,7 +28,8 @@ export const queueFilterSchema = z.object({
   /** The starts of words in the borrower's or entity's name, the address or the reference. */
   q: z.string().max(200).default(''),
   sort: z.enum(['oldest', 'newest', 'closing']).default('oldest'),
-  show: z.enum(['all', 'unread']).default('all'),
+  /** `due` is those whose deadline for a decision is near or past. */
+  show: z.enum(['all', 'unread', 'due']).default('all'),
   /** For admins: one person's applications, or "none" for those that wait for someone. */
   expertId: idSchema.optional(),
 });
@@ -44,7 +45,7 @@ export const getQueue = defineEndpoint({
     applications: z.array(applicationSummarySchema),
     nextCursor: z.string().nullable(),
     /** These heed `expertId`, but not the other filters. */
-    counts: z.record(z.enum([...SUBMITTED_STATUSES, 'unread']), z.int()),
+    counts: z.record(z.enum([...SUBMITTED_STATUSES, 'unread', 'due']), z.int()),
   }),
 });
 
@@ -128,13 +129,19 @@ export const listAssignees = defineEndpoint({
   }),
 });
 
-export const assignApplication = defineEndpoint({
+export const MAX_ASSIGNED_AT_ONCE = 100;
+
+export const assignApplications = defineEndpoint({
   method: 'put',
-  path: '/staff/applications/{id}/expert',
-  summary: 'Assign an application to an active expert or admin',
+  path: '/staff/assignments',
+  summary: 'Assign applications to an active expert or admin, or share them out. All of them move, or none',
   access: 'admin',
-  input: byId.extend({ expertId: idSchema }),
-  output: loanFileSchema,
+  input: z.object({
+    ids: z.array(idSchema).min(1).max(MAX_ASSIGNED_AT_ONCE),
+    /** Null gives each to the least busy expert who holds none of them. */
+    expertId: idSchema.nullable(),
+  }),
+  output: noOutput,
 });
 
 const MONTHS_MESSAGE = `Enter ${MIN_RETENTION_MONTHS} to 600 months.`;

@@ -27,6 +27,8 @@ export const applicationSummarySchema = z.object({
   /** That of the latest terms, or else the amount asked for. */
   loanAmount: z.int().nullable(),
   closingDate: calendarDateSchema.nullable(),
+  /** The last day for telling the applicant of a decision. Null unless one is awaited. */
+  decideBy: calendarDateSchema.nullable(),
   isSample: z.boolean(),
   expertId: z.string().nullable(),
   expertName: z.string().nullable(),

@@ -1,6 +1,7 @@
 export * from './answers';
 export * from './application';
 export * from './costs';
+export * from './deadline';
 export * from './decline';
 export * from './documents';
 export * from './eligibility';

@@ -5,7 +5,9 @@ import { quoteProducts } from '@flipwright/core/loans';
 import type { Feature } from '../infra/feature';
 import { route } from '../infra/http/route';
 import { asParticipant, asStaff } from './access';
-import { assignApplication, readWorkloads } from './review/assign';
+import { readWorkloads } from './review/assign';
+import { assignApplications } from './review/assign-by-hand';
+import { remindOfDecisionsJob } from './review/reminders';
 import { assignWaitingJob, followStaffChange } from './review/share-out';
 import { addNote, deleteCondition, saveCondition } from './review/checklist';
 import { changeStatus, issueTerms } from './review/decide';
@@ -75,14 +77,14 @@ const staffRoutes = [
   route(staffApi.listAssignees, async ({ db }) => ({
     assignees: (await readWorkloads(db.read)).map(({ turn, ...assignee }) => assignee),
   })),
-  route(staffApi.assignApplication, assignApplication),
+  route(staffApi.assignApplications, assignApplications),
   route(staffApi.previewPurge, previewPurge),
   route(staffApi.purgeApplications, purgeApplications),
 ];
 
 export const loansFeature: Feature = {
   routes: [...productRoutes, ...applicationRoutes, ...staffRoutes],
-  jobs: [estimateApplicationJob, assignWaitingJob],
+  jobs: [estimateApplicationJob, assignWaitingJob, remindOfDecisionsJob],
   on: { staffChanged: followStaffChange, accountDeleting: closeApplications },
   prepare: addSampleProducts,
   exportData: exportApplications,

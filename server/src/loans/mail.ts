@@ -1,5 +1,7 @@
 import type { NotificationTopic } from '@flipwright/core/accounts';
-import { STATUS_LABELS, VALUATION_RIGHT, type Side } from '@flipwright/core/loans';
+import { formatDate, type CalendarDate } from '@flipwright/core/calendar';
+import { DECISION_DAYS, STATUS_LABELS, VALUATION_RIGHT, type Side } from '@flipwright/core/loans';
+import { formatCount } from '@flipwright/core/money';
 import { notify } from '../accounts/notify';
 import { activeAdminIds } from '../accounts/users';
 import type { Transaction } from '../infra/database/database';
@@ -35,6 +37,18 @@ export async function tell(
   for (const userId of await recipients(tx, row, side)) await notify(services, tx, userId, topic, letter);
 }
 
+/** For news of several applications at once. `filter` is the queue's query string. */
+export async function tellOfQueue(
+  services: Services,
+  tx: Transaction,
+  userId: string,
+  { topic, ...letter }: Notice,
+  filter = '',
+): Promise<void> {
+  const action = { label: 'Open the queue', url: publicLink(services.settings, `/staff/queue${filter}`) };
+  await notify(services, tx, userId, topic, { ...letter, action });
+}
+
 const update = (subject: string, ...paragraphs: string[]): Notice => ({ subject, paragraphs, topic: 'loanStatus' });
 
 export function receiptNotice({ status }: ApplicationRow): Notice {
@@ -52,6 +66,17 @@ export function statusNotice({ status }: ApplicationRow): Notice {
   }
   const label = STATUS_LABELS[status].toLowerCase();
   return update(`Your application is ${label}`, `Your application is now ${label}. Sign in to see the details.`);
+}
+
+export function manyAssignedNotice(count: number): Notice {
+  return update(`${count} applications were assigned to you`, 'They are waiting in your queue.');
+}
+
+export function decisionsDueNotice(count: number, earliest: CalendarDate): Notice {
+  const paragraphs = [
+    `An applicant must hear of a decision within ${DECISION_DAYS} days. The earliest deadline is ${formatDate(earliest)}.`,
+  ];
+  return { subject: `A decision is due on ${formatCount(count, 'application')}`, paragraphs, topic: null };
 }
 
 export const NOTICES = {

@@ -1,4 +1,4 @@
-import type { ApplicationStatus, TimelineEvent } from '@flipwright/core/loans';
+import { decisionDeadline, type ApplicationStatus, type TimelineEvent } from '@flipwright/core/loans';
 import { eq } from 'drizzle-orm';
 import { audit } from '../infra/audit';
 import type { Transaction } from '../infra/database/database';
@@ -42,7 +42,8 @@ export async function recordMove(
   row: ApplicationRow,
   { actorId, personId, ...changes }: Move,
 ): Promise<ApplicationRow> {
-  const moved = await updateApplication(services, tx, row, changes);
+  const decideBy = decisionDeadline(changes.status, row.decideBy, services.clock.today());
+  const moved = await updateApplication(services, tx, row, { ...changes, decideBy });
   await addEvent(services, tx, moved, 'status', personId ?? actorId);
   const details = { from: row.status, to: moved.status };
   await audit(services, tx, { actorId, action: 'application.status', subjectId: row.id, details });

@@ -92,6 +92,8 @@ export const applications = table(
     decline: json().$type<Decline>(),
     /** The application's words, each after a space. Empty in a draft. */
     searchText: text().notNull().default(''),
+    /** Null unless a decision is awaited. */
+    decideBy: text(),
   },
   (row) => [
     check(
@@ -110,6 +112,12 @@ export const applications = table(
     index('queue_by_closing').on(row.status, row.closingDate, row.id, row.userId, row.searchText),
     index('expert_queue_by_age').on(row.expertId, row.status, row.submittedAt, row.id, row.userId, row.searchText),
     index('expert_queue_by_closing').on(row.expertId, row.status, row.closingDate, row.id, row.userId, row.searchText),
+    index('queue_due')
+      .on(row.decideBy, row.userId)
+      .where(sql`decide_by is not null`),
+    index('expert_queue_due')
+      .on(row.expertId, row.decideBy, row.userId)
+      .where(sql`decide_by is not null`),
     index('queue_unread')
       .on(row.status, row.submittedAt, row.id, row.userId, row.searchText)
       .where(sql`staff_unread > 0`),

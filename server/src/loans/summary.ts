@@ -20,6 +20,7 @@ export function summaryOf(row: SummaryRow, side: Side): ApplicationSummary {
     address: row.address,
     loanAmount: row.loanAmount,
     closingDate: row.closingDate === NO_CLOSING_DATE ? null : row.closingDate,
+    decideBy: row.decideBy,
     isSample: row.isSampleHome || row.isSampleProduct,
     expertId: row.expertId,
     expertName: row.expertName,

@@ -1,5 +1,5 @@
 import { addDays } from '@flipwright/core/calendar';
-import { BLANK_ANSWERS, SUBMITTED_STATUSES } from '@flipwright/core/loans';
+import { BLANK_ANSWERS, decisionDeadline, SUBMITTED_STATUSES } from '@flipwright/core/loans';
 import { HOUR_MS } from '../infra/clock';
 import type { Services } from '../infra/services';
 import { answerColumns } from '../loans/applying/drafts';
@@ -35,6 +35,7 @@ function inventedRow(index: number, userId: string, expertIds: string[]) {
       status === 'declined'
         ? { reasons: ['The application is incomplete'], lender: INVENTED_LENDER, declinedAt: at }
         : null,
+    decideBy: decisionDeadline(status, null, at.slice(0, 10)),
     createdAt: at,
     submittedAt: at,
     updatedAt: at,

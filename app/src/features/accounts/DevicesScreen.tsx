@@ -29,7 +29,8 @@ function DeviceRow({ device: { id, name, isCurrent, signedInAt, lastSeenAt } }: 
       title={name}
       detail={`Since ${formatTimestamp(signedInAt)}${lastUse}`}
       icon={/iOS|Android/.test(name) ? Smartphone : Monitor}
-      trailing={isCurrent ? <Badge label="This device" mood="accent" /> : action}
+      trailing={isCurrent && <Badge label="This device" mood="accent" />}
+      action={!isCurrent && action}
     />
   );
 }

@@ -33,7 +33,7 @@ export function NotificationsScreen(): ReactNode {
   return (
     <AccountScreen title="Notifications">
       <ConfirmEmailNotice />
-      <Section title="Email me about">
+      <Section title="Email me about" gap="none">
         {NOTIFICATION_TOPICS.map((topic) => (
           <Topic key={topic} topic={topic} />
         ))}

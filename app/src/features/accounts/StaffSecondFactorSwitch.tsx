@@ -1,4 +1,5 @@
 import { getSecondFactorPolicy, getSecurity, setSecondFactorPolicy } from '@flipwright/core/api/account';
+import { formatCount } from '@flipwright/core/money';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
@@ -20,7 +21,7 @@ export function StaffSecondFactorSwitch(): ReactNode {
             hint={
               staffWithout === 0
                 ? 'Everyone has set it up.'
-                : `Not set up yet: ${staffWithout}. While it is required, they can do nothing else until they have.`
+                : `${formatCount(staffWithout, 'person has', 'people have')} not set it up. Once it is required, they must before they can go on.`
             }
             value={requiredOfStaff}
             disabled={!isOnline || !hasOwn || change.isPending}

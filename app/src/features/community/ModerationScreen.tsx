@@ -83,7 +83,7 @@ export function ModerationScreen(): ReactNode {
                   <ListRow
                     key={id}
                     title={displayName}
-                    trailing={
+                    action={
                       <Button
                         kind="quiet"
                         label="Lift"

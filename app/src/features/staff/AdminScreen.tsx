@@ -26,7 +26,7 @@ export function AdminScreen({ pinned, ...screen }: ScreenProps): ReactNode {
   );
   return (
     <StaffOnly isForAdmins>
-      <Screen backTo="/profile" pinned={top} {...screen} />
+      <Screen backTo={isWide ? undefined : '/profile'} pinned={top} {...screen} />
     </StaffOnly>
   );
 }

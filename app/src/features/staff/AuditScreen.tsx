@@ -65,7 +65,12 @@ export function AuditScreen(): ReactNode {
     </>
   );
   return (
-    <AdminScreen title="Audit log" scrolls={false} pinned={filters}>
+    <AdminScreen
+      {...(subjectId && { backTo: `/staff/queue?id=${subjectId}` })}
+      title="Audit log"
+      scrolls={false}
+      pinned={filters}
+    >
       <PagedList
         query={log}
         items={log.data?.flatMap(({ entries }) => entries) ?? []}

@@ -23,7 +23,7 @@ function InvitationRow({ invitation: { id, email, role, expiresAt } }: { invitat
     <ListRow
       title={email ?? 'Any address'}
       detail={`${ROLE_LABELS[role]} · expires ${formatTimestamp(expiresAt)}`}
-      trailing={
+      action={
         <Button
           kind="quiet"
           label="Revoke"

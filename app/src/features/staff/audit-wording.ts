@@ -48,7 +48,7 @@ export function actionLabel(action: string): string {
 
 export function describeDetails({ details: { from, to, ...rest } }: AuditEntry, names: Record<string, string>): string {
   function shown(name: string, value: AuditEntry['details'][string] | undefined): string {
-    const text = String(value ?? 'none');
+    const text = String(value ?? (name === 'from' || name === 'to' ? 'Nobody' : 'none'));
     if (name === 'name') return text;
     if (MONEY_DETAILS.test(name)) return text.replace(/\d+/g, (digits) => formatMoney(Number(digits)));
     if (UUID.test(text)) return names[text] ?? 'a deleted account';

@@ -1,17 +1,11 @@
-import type { ParsedInputOf } from '@flipwright/core/api/endpoint';
-import type * as api from '@flipwright/core/api/loan-staff';
 import { OPEN_STATUSES } from '@flipwright/core/loans';
 import { and, eq, inArray, max } from 'drizzle-orm';
 import { users } from '../../accounts/schema';
 import { isActiveStaff } from '../../accounts/users';
 import { audit } from '../../infra/audit';
 import type { Reader, Transaction } from '../../infra/database/database';
-import { invalidField } from '../../infra/errors';
-import type { UserContext } from '../../infra/http/route';
 import type { Services } from '../../infra/services';
-import { asStaff, refuseIfClosed } from '../access';
 import { NOTICES, statusNotice, tell } from '../mail';
-import { readLoanFile } from '../read';
 import { addEvent, recordMove, updateApplication } from '../record';
 import { applications, expertTurns, type ApplicationRow } from '../schema';
 
@@ -68,7 +62,8 @@ async function handOver(
   if (row.status === 'submitted')
     assigned = await recordMove(services, tx, assigned, { status: 'in_review', actorId, personId: expert.id });
   else await addEvent(services, tx, assigned, 'assigned', expert.id);
-  if (actorId !== expert.id) await tell(services, tx, assigned, 'staff', NOTICES.assigned);
+  // What an admin assigns is told in one email for all of it.
+  if (actorId === null) await tell(services, tx, assigned, 'staff', NOTICES.assigned);
   return assigned;
 }
 
@@ -90,19 +85,4 @@ export async function reassign(
   const notice = assigned.status === row.status ? NOTICES.newExpert : statusNotice(assigned);
   if (expert) await tell(services, tx, assigned, 'borrower', notice);
   return assigned;
-}
-
-export function assignApplication(
-  context: UserContext,
-  { id, expertId }: ParsedInputOf<typeof api.assignApplication>,
-): Promise<api.LoanFile> {
-  return context.db.transaction(async (tx) => {
-    const row = await asStaff(tx, context.user, id);
-    if (row.expertId === expertId) return readLoanFile(context, tx, row);
-    refuseIfClosed(row);
-    if (expertId === row.userId) throw invalidField('expertId', 'Nobody can handle their own application.');
-    const expert = (await readWorkloads(tx)).find((person) => person.id === expertId);
-    if (!expert) throw invalidField('expertId', 'Choose an active expert or admin.');
-    return readLoanFile(context, tx, await reassign(context, tx, row, expert, context.user.id));
-  });
 }

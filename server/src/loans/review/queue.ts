@@ -1,8 +1,14 @@
 import type { User } from '@flipwright/core/accounts';
 import type { OutputOf, ParsedInputOf } from '@flipwright/core/api/endpoint';
 import { QUEUE_COUNT_LIMIT, QUEUE_PAGE_SIZE, type getQueue, type QueueFilter } from '@flipwright/core/api/loan-staff';
-import { OPEN_STATUSES, SUBMITTED_STATUSES, type SubmittedStatus } from '@flipwright/core/loans';
-import { and, asc, desc, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import {
+  OPEN_STATUSES,
+  SUBMITTED_STATUSES,
+  UNDECIDED_STATUSES,
+  warnedThrough,
+  type SubmittedStatus,
+} from '@flipwright/core/loans';
+import { and, asc, desc, eq, inArray, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import { users } from '../../accounts/schema';
 import type { Reader } from '../../infra/database/database';
 import { prepared } from '../../infra/database/prepared';
@@ -16,6 +22,8 @@ type Queue = OutputOf<typeof getQueue>;
 
 // Written out, not bound, so that the database can tell that its partial index applies.
 const isUnread = sql`${applications.staffUnread} > 0`;
+const isDue = lte(applications.decideBy, sql.placeholder('warnedThrough'));
+const SHOWN = { all: undefined, unread: isUnread, due: isDue };
 const [VIEWER, EXPERT] = [sql.placeholder('viewerId'), sql.placeholder('expertId')];
 const isNotViewersOwn = sql`${applications.userId} is distinct from ${VIEWER}`;
 
@@ -39,6 +47,7 @@ function countsIn(scope: SQL | undefined): (db: Reader, values: Record<string, u
   const columns = {
     ...(Object.fromEntries(byStatus) as Record<SubmittedStatus, SQL<number>>),
     unread: count(isUnread),
+    due: count(isDue),
   };
   return prepared((db: Reader) => db.select(columns).from(sql`(select 1) as once`));
 }
@@ -49,8 +58,9 @@ const COUNTS = {
   expert: countsIn(SCOPES.expert),
 };
 
-function statusesOf(status: QueueFilter['status']): readonly SubmittedStatus[] {
-  return status === 'all' ? SUBMITTED_STATUSES : status === 'open' ? OPEN_STATUSES : [status];
+function statusesOf({ status, show }: QueueFilter): readonly SubmittedStatus[] {
+  if (status !== 'all' && status !== 'open') return [status];
+  return show === 'due' ? UNDECIDED_STATUSES : status === 'all' ? SUBMITTED_STATUSES : OPEN_STATUSES;
 }
 
 /** A place in the queue's order is the sort key and the id, which together compare as text. */
@@ -62,18 +72,22 @@ function afterCursor(key: SQL, cursor: string, isDescending: boolean): SQL {
   return sql`(${key}, ${applications.id}) ${sql.raw(isDescending ? '<' : '>')} (${lastKey}, ${lastId})`;
 }
 
-export async function readQueue({ db, user }: UserContext, filter: ParsedInputOf<typeof getQueue>): Promise<Queue> {
+export async function readQueue(
+  { db, user, clock }: UserContext,
+  filter: ParsedInputOf<typeof getQueue>,
+): Promise<Queue> {
   const scope = scopeOf(user, filter.expertId);
-  const values = { viewerId: user.id, expertId: user.role === 'admin' ? filter.expertId : user.id };
+  const expertId = user.role === 'admin' ? filter.expertId : user.id;
+  const values = { viewerId: user.id, expertId, warnedThrough: warnedThrough(clock.today()) };
   const key = sql<string>`${filter.sort === 'closing' ? applications.closingDate : applications.submittedAt}`;
   const isDescending = filter.sort === 'newest';
   const order = [key, applications.id].map((column) => (isDescending ? desc(column) : asc(column)));
   const search = await planSearch(db.read, filter.q);
-  const statuses = statusesOf(filter.status);
+  const statuses = statusesOf(filter);
   const where = and(
     SCOPES[scope],
     search.condition,
-    filter.show === 'unread' ? isUnread : undefined,
+    SHOWN[filter.show],
     filter.cursor === undefined ? undefined : afterCursor(key, filter.cursor, isDescending),
   );
 

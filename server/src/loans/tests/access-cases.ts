@@ -72,8 +72,8 @@ export const accessCases = [
   accessCase(staffApi.deleteCondition, submittedWith({ conditionId: 'title' })),
   accessCase(staffApi.addNote, submittedWith({ noteId: 'call', body: 'Called the title company' })),
   accessCase(staffApi.listAssignees, () => ({})),
-  accessCase(staffApi.assignApplication, async (cast) => ({
-    ...(await submitted(cast)),
+  accessCase(staffApi.assignApplications, async (cast) => ({
+    ids: [(await submitted(cast)).id],
     expertId: cast.admin.user.id,
   })),
   accessCase(staffApi.previewPurge, () => ({})),

@@ -1,4 +1,10 @@
-import { assignApplication, changeStatus, getLoanFile, getQueue, listAssignees } from '@flipwright/core/api/loan-staff';
+import {
+  assignApplications,
+  changeStatus,
+  getLoanFile,
+  getQueue,
+  listAssignees,
+} from '@flipwright/core/api/loan-staff';
 import { getApplication, sendMessage, submitApplication, withdrawApplication } from '@flipwright/core/api/loans';
 import { setStaffActive, setStaffRole } from '@flipwright/core/api/staff';
 import { OPEN_STATUSES } from '@flipwright/core/loans';
@@ -65,8 +71,8 @@ test("a departing expert's open applications move on with their status", async (
 
 test('an admin can take an application, and the earlier expert loses it', async () => {
   const { expert, otherMember, admin, id } = await startReview();
-  expect((await admin.attempt(assignApplication, { id, expertId: otherMember.user.id })).status).toBe(400);
-  await admin.call(assignApplication, { id, expertId: admin.user.id });
+  expect((await admin.attempt(assignApplications, { ids: [id], expertId: otherMember.user.id })).status).toBe(400);
+  await admin.call(assignApplications, { ids: [id], expertId: admin.user.id });
   expect((await expert.attempt(getLoanFile, { id })).status).toBe(404);
 });
 
@@ -74,12 +80,12 @@ test('nobody handles their own file', async () => {
   const { expert, admin } = await startLender();
   const experts = await submitInvented(expert);
   expect(experts).toMatchObject({ status: 'submitted', expertId: null });
-  expect((await admin.attempt(assignApplication, { id: experts.id, expertId: expert.user.id })).status).toBe(400);
+  expect((await admin.attempt(assignApplications, { ids: [experts.id], expertId: expert.user.id })).status).toBe(400);
 
   const { id } = await submitInvented(admin);
   expect((await admin.attempt(getLoanFile, { id })).status).toBe(403);
   expect((await admin.attempt(changeStatus, { id, status: 'funded' })).status).toBe(403);
-  expect((await admin.attempt(assignApplication, { id, expertId: admin.user.id })).status).toBe(403);
+  expect((await admin.attempt(assignApplications, { ids: [id], expertId: admin.user.id })).status).toBe(403);
   expect((await admin.call(getQueue, {})).applications).toMatchObject([{ id: experts.id }]);
 });
 
@@ -92,7 +98,8 @@ test("a message on a departed expert's funded loan reaches the admins", async ()
   await server.runJobs();
   expect((await owner.call(getApplication, { id })).expert).toBeNull();
   expect(server.sentMail.find(({ to }) => to === admin.user.email)?.subject).toContain('new message');
-  expect((await admin.call(assignApplication, { id, expertId: admin.user.id })).status).toBe('funded');
+  await admin.call(assignApplications, { ids: [id], expertId: admin.user.id });
+  expect(await owner.call(getApplication, { id })).toMatchObject({ status: 'funded', expertId: admin.user.id });
 });
 
 test("a leaver's many applications are all handed on: the first at once, the rest by a job", async () => {
@@ -105,4 +112,28 @@ test("a leaver's many applications are all handed on: the first at once, the res
   expect(await workload()).toBe(HANDED_ON_AT_ONCE);
   await server.runJobs();
   expect(await workload()).toBe(open.length);
+});
+
+test('an admin shares one expert’s applications among the others, who each get one email', async () => {
+  const { server, owner, expert, admin } = await startLender();
+  const rows = await addManyApplications(server.services, 21, owner.user.id, [expert.user.id]);
+  const ids = rows.filter(({ status }) => status === 'in_review' || status === 'pre_approved').map(({ id }) => id);
+  expect((await admin.attempt(assignApplications, { ids, expertId: null })).status).toBe(409);
+  const others = [await server.addUser({ role: 'expert' }), await server.addUser({ role: 'expert' })];
+  await admin.call(assignApplications, { ids: [...ids, ...ids], expertId: null });
+  await server.runJobs();
+  for (const other of others) {
+    const { applications } = await other.call(getQueue, {});
+    expect(applications.filter(({ id }) => ids.includes(id))).toHaveLength(3);
+    const subjects = server.sentMail.filter(({ to }) => to === other.user.email).map(({ subject }) => subject);
+    expect(subjects.filter((subject) => subject.includes('assigned'))).toEqual(['3 applications were assigned to you']);
+  }
+});
+
+test('when one of several applications cannot be assigned, none is', async () => {
+  const { server, expert, admin, id } = await startReview();
+  const other = await server.addUser({ role: 'expert' });
+  const ids = [id, (await submitInvented(other)).id];
+  expect((await admin.attempt(assignApplications, { ids, expertId: other.user.id })).status).toBe(400);
+  expect((await expert.call(getLoanFile, { id })).expertId).toBe(expert.user.id);
 });

@@ -2,7 +2,7 @@ import { calculateFlip, costLines, DEFAULT_ASSUMPTIONS, NO_FINANCING, type Flip 
 import { formatMoney } from '@flipwright/core/money';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Column, LedgerRow, makeStyles, Section, space, Text, useIsWide } from '@/ui';
+import { Column, LedgerRow, makeStyles, Section, space, Text, useIsWide, useTextScale } from '@/ui';
 
 const ROOMY_FROM = 700;
 const EXAMPLE: Flip = {
@@ -31,7 +31,8 @@ function ExampleLedger(): ReactNode {
 export function Masthead(): ReactNode {
   const styles = useStyles();
   const isWide = useIsWide();
-  if (useWindowDimensions().height < ROOMY_FROM && !isWide) return null;
+  const textScale = useTextScale();
+  if (useWindowDimensions().height / textScale < ROOMY_FROM && !isWide) return null;
   return (
     <Column gap="lg">
       <Text variant="display" tone="accent" style={styles.promise}>

@@ -1,6 +1,5 @@
 import type { resetPassword, signIn, signUp } from '@flipwright/core/api/auth';
 import type { InputOf } from '@flipwright/core/api/endpoint';
-import Toast from 'react-native-toast-message';
 import { call } from '@/api/client';
 import { beginSession } from '@/api/session';
 import { thisDeviceKey } from '../device-key';
@@ -16,8 +15,5 @@ export interface Credentials {
 export type FinishWithCode = (secondFactorCode: string) => Promise<void>;
 
 export async function enter<E extends Entrance>(endpoint: E, input: InputOf<E>): Promise<void> {
-  const session = await call(endpoint, { ...input, deviceKey: await thisDeviceKey() });
-  // It may still say that the session has ended.
-  Toast.hide();
-  await beginSession(session);
+  await beginSession(await call(endpoint, { ...input, deviceKey: await thisDeviceKey() }));
 }

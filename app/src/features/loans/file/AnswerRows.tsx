@@ -33,7 +33,7 @@ export const ANSWER_LABELS: Record<Exclude<AnswerName, 'consent'>, string> = {
   exit: 'Plan',
   holdMonths: 'Hold',
   loanAmount: 'Loan amount',
-  productId: 'Loan',
+  productId: 'Product',
   plan: 'The work',
 };
 

@@ -1,6 +1,7 @@
 import { deleteDocument, getApplication, getDocument } from '@flipwright/core/api/loans';
 import { DOCUMENT_KIND_LABELS, type Application, type LoanDocument, type Side } from '@flipwright/core/loans';
 import Download from 'lucide-react-native/icons/download';
+import Eye from 'lucide-react-native/icons/eye';
 import FileText from 'lucide-react-native/icons/file-text';
 import Image from 'lucide-react-native/icons/image';
 import Plus from 'lucide-react-native/icons/plus';
@@ -8,7 +9,8 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
 import { useApiMutation, useDownload } from '@/ui/actions';
-import { Button, Column, confirm, IconButton, ListRow, Row, space, Text } from '@/ui';
+import { Button, Column, confirm, IconButton, ListRow, Row, Sheet, space, Text } from '@/ui';
+import { ApiImage } from '@/ui/ApiImage';
 import { formatDay } from '../wording';
 import { AddDocumentSheet } from './AddDocumentSheet';
 import { UploadRows } from './UploadRows';
@@ -28,17 +30,20 @@ function DocumentRow({
   const removal = useApiMutation(deleteDocument, { refreshes: [getApplication] });
   const { id: documentId, kind, fileName, contentType, side, uploadedAt } = document;
   const target = { id: application.id, documentId };
+  const isPdf = contentType === 'application/pdf';
+  const [isViewing, setIsViewing] = useState(false);
+  const save = (): void => download.mutate(target);
   const remove = async (): Promise<void> => {
     const question = { title: 'Remove this document?', message: fileName, confirmLabel: 'Remove', isDestructive: true };
     if (await confirm(question)) removal.mutate(target);
   };
   const buttons = (
-    <Row gap="none" style={{ marginVertical: -space.xs }}>
+    <Row gap="none">
       <IconButton
         label={`Open ${fileName}`}
-        icon={Download}
+        icon={isPdf ? Download : Eye}
         disabled={!isOnline || download.isPending}
-        onPress={() => download.mutate(target)}
+        onPress={isPdf ? save : () => setIsViewing(true)}
       />
       {application.status === 'draft' && (
         <IconButton
@@ -48,14 +53,29 @@ function DocumentRow({
           onPress={() => void remove()}
         />
       )}
+      {isViewing && (
+        <Sheet
+          title={DOCUMENT_KIND_LABELS[kind]}
+          onClose={() => setIsViewing(false)}
+          footer={<Button label="Save a copy" icon={Download} busy={download.isPending} onPress={save} />}
+        >
+          <ApiImage
+            endpoint={getDocument}
+            input={target}
+            label={fileName}
+            resizeMode="contain"
+            style={{ aspectRatio: 1 }}
+          />
+        </Sheet>
+      )}
     </Row>
   );
   return (
     <ListRow
-      icon={contentType === 'application/pdf' ? FileText : Image}
+      icon={isPdf ? FileText : Image}
       title={DOCUMENT_KIND_LABELS[kind]}
       detail={`${fileName} · ${formatDay(uploadedAt)}${side === 'staff' ? ' · from the lender' : ''}`}
-      trailing={buttons}
+      action={buttons}
     />
   );
 }

@@ -14,6 +14,9 @@ import { Button, Column, Row, TextField } from '@/ui';
 const unsent = proxyMap<string, { body: string; messageId: string }>();
 onSessionEnd(() => unsent.clear());
 
+const isSendKey = ({ key, ctrlKey, metaKey }: Partial<KeyboardEvent>): boolean =>
+  key === 'Enter' && !!(ctrlKey || metaKey);
+
 export function MessageComposer({ applicationId }: { applicationId: string }): ReactNode {
   const isOnline = useIsOnline();
   const draft = useSnapshot(unsent, { sync: true }).get(applicationId);
@@ -26,18 +29,22 @@ export function MessageComposer({ applicationId }: { applicationId: string }): R
       if (typed.startsWith(body)) write(typed.slice(body.length).trimStart());
     },
   });
+  const canSend = isOnline && !!draft?.body.trim();
+  const submit = (): void => void (canSend && draft && !send.isPending && send.mutate({ id: applicationId, ...draft }));
   return (
     <Row align="flex-end" justify="flex-end" wrap style={{ width: '100%' }}>
       <Column grow style={{ minWidth: 140 }}>
         <TextField
           label="Message"
           hidesLabel
-          placeholder={isOnline ? 'Write a message' : 'Messaging needs a connection'}
+          placeholder={isOnline ? 'Write a message' : 'Needs a connection'}
           multiline
+          startsShort
           maxLength={MAX_MESSAGE_LENGTH}
           disabled={!isOnline}
           value={draft?.body ?? ''}
           onChange={write}
+          onKeyPress={({ nativeEvent }) => isSendKey(nativeEvent) && submit()}
         />
       </Column>
       <Button
@@ -45,8 +52,8 @@ export function MessageComposer({ applicationId }: { applicationId: string }): R
         grow={false}
         icon={SendHorizontal}
         busy={send.isPending}
-        disabled={!isOnline || !draft?.body.trim()}
-        onPress={() => draft && send.mutate({ id: applicationId, ...draft })}
+        disabled={!canSend}
+        onPress={submit}
       />
     </Row>
   );

@@ -2,9 +2,8 @@ import type { DocumentKind, Need } from '@flipwright/core/loans';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useIsOnline } from '@/api/connection';
-import { Button, Column, ListRow, space } from '@/ui';
+import { Button, Column, ListRow } from '@/ui';
 import { AddDocumentSheet } from './AddDocumentSheet';
 
 export function NeedRows({ applicationId, needs }: { applicationId: string; needs: Need[] }): ReactNode {
@@ -18,17 +17,15 @@ export function NeedRows({ applicationId, needs }: { applicationId: string; need
           icon={isSent ? Clock : CircleDashed}
           title={text}
           detail={isSent ? 'Sent. Your expert will check it.' : undefined}
-          trailing={
+          action={
             documentKind && (
-              <View style={{ marginVertical: -space.sm }}>
-                <Button
-                  kind="quiet"
-                  label="Add"
-                  spokenLabel={`Add: ${text}`}
-                  disabled={!isOnline}
-                  onPress={() => setAdding(documentKind)}
-                />
-              </View>
+              <Button
+                kind="quiet"
+                label="Add"
+                spokenLabel={`Add: ${text}`}
+                disabled={!isOnline}
+                onPress={() => setAdding(documentKind)}
+              />
             )
           }
         />

@@ -15,7 +15,6 @@ function PaperRow({ id, title, endpoint }: { id: string; title: string; endpoint
       icon={FileText}
       endIcon={Download}
       title={title}
-      trailing="PDF"
       disabled={disabled}
       onPress={() => download.mutate({ id })}
     />

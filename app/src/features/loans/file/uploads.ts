@@ -2,7 +2,9 @@ import { MEGABYTE } from '@flipwright/core/api/endpoint';
 import { uploadDocument } from '@flipwright/core/api/loans';
 import { MAX_DOCUMENT_MEGABYTES, type DocumentKind } from '@flipwright/core/loans';
 import { proxy, ref, useSnapshot } from 'valtio';
+import { subscribeKey } from 'valtio/utils';
 import { ApiError, call, errorMessage } from '@/api/client';
+import { connection } from '@/api/connection';
 import { newId } from '@/api/new-id';
 import { refresh } from '@/api/queries';
 import { onSessionEnd } from '@/api/session';
@@ -48,10 +50,16 @@ export async function sendUpload(documentId: string): Promise<void> {
     dropUpload(documentId);
   } catch (error) {
     const isFilesFault = error instanceof ApiError && ['too_large', 'unsupported_file'].includes(error.code);
-    upload.failure = { message: errorMessage(error), canRetry: !isFilesFault };
-    showToast(`${file.name} was not added.`, { tone: 'loss' });
+    const message = connection.isOnline ? errorMessage(error) : 'It will be sent when you are back online.';
+    upload.failure = { message, canRetry: !isFilesFault };
+    showToast(`${file.name} was not added${isFilesFault ? '' : ' yet'}.`, { tone: 'loss' });
   }
 }
+
+subscribeKey(connection, 'isOnline', (isOnline) => {
+  for (const { documentId, failure } of Object.values(uploads))
+    if (isOnline && failure?.canRetry) void sendUpload(documentId);
+});
 
 export function startUpload({ file, ...target }: Pick<Upload, 'applicationId' | 'kind' | 'file'>): void {
   const documentId = newId();

@@ -110,7 +110,7 @@ export function Conditions({ file }: FileProps): ReactNode {
     >
       {file.conditions.map((condition) => (
         <Column key={condition.id} gap="none">
-          <Row style={{ paddingVertical: space.xs }}>
+          <Row>
             <Column grow>
               <Checkbox
                 label={condition.text}

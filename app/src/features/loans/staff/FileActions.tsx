@@ -33,7 +33,7 @@ export function FileActions({ file }: FileProps): ReactNode {
       )}
       <Button kind="primary" label={likeliest.label} disabled={disabled} onPress={() => setStep(likeliest.step)} />
       {step === 'assign' ? (
-        <AssignSheet {...sheet} />
+        <AssignSheet applications={[file]} onClose={sheet.onClose} />
       ) : step === 'terms' ? (
         <TermsSheet {...sheet} />
       ) : (

@@ -1,11 +1,11 @@
 import { getLoanFile, type LoanFile } from '@flipwright/core/api/loan-staff';
 import FolderX from 'lucide-react-native/icons/folder-x';
 import { useRef, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView } from 'react-native';
 import { hasErrorCode } from '@/api/client';
 import { useApiQuery } from '@/api/queries';
-import { Column, EmptyState, makeStyles, QueryView, Section, space, useIsWide, ViewTabs } from '@/ui';
+import { Column, EmptyState, QueryView, Section, space, useIsCramped, useIsWide, ViewTabs } from '@/ui';
+import { BottomBar } from '@/ui/Footer';
 import { DocumentList } from '../file/DocumentList';
 import { MessageComposer } from '../file/MessageComposer';
 import { MessageList } from '../file/MessageList';
@@ -61,17 +61,16 @@ interface TabProps {
 }
 
 function OpenFile({ file, tab, onChangeTab }: FileProps & TabProps): ReactNode {
-  const styles = useStyles();
   const isWide = useIsWide();
-  const paddingBottom = space.sm + useSafeAreaInsets().bottom;
+  const isCramped = useIsCramped();
   const scroller = useRef<ScrollView>(null);
   const labels = tabLabels(file, isWide);
   const TabView = TAB_VIEWS[tab];
   const isMessaging = tab === 'messages' && !file.closedAt;
   return (
     <>
-      <Column gap="xs" style={styles.padded}>
-        <FileHeader file={file} />
+      <Column gap="xs" style={{ paddingHorizontal: space.lg }}>
+        {!isCramped && <FileHeader file={file} />}
         <ViewTabs
           label="Parts of the application"
           options={FILE_TABS.map((value) => ({ value, label: labels[value] }))}
@@ -86,14 +85,13 @@ function OpenFile({ file, tab, onChangeTab }: FileProps & TabProps): ReactNode {
         keyboardShouldPersistTaps="handled"
         onContentSizeChange={() => tab === 'messages' && scroller.current?.scrollToEnd({ animated: false })}
       >
-        <Column gap="xl" style={styles.content}>
+        <Column gap="xl" style={{ padding: space.lg, paddingBottom: space.xl }}>
+          {isCramped && <FileHeader file={file} />}
           <TabView file={file} />
         </Column>
       </ScrollView>
       {(isMessaging || hasActions(file)) && (
-        <View style={[styles.footer, styles.padded, { paddingBottom }]}>
-          {isMessaging ? <MessageComposer applicationId={file.id} /> : <FileActions file={file} />}
-        </View>
+        <BottomBar>{isMessaging ? <MessageComposer applicationId={file.id} /> : <FileActions file={file} />}</BottomBar>
       )}
     </>
   );
@@ -111,9 +109,3 @@ export function LoanFilePane({ id, ...tabs }: TabProps & { id: string }): ReactN
     );
   return <QueryView query={query}>{(file) => <OpenFile file={file} {...tabs} />}</QueryView>;
 }
-
-const useStyles = makeStyles((colors) => ({
-  padded: { paddingHorizontal: space.lg },
-  content: { padding: space.lg, paddingBottom: space.xl },
-  footer: { paddingTop: space.sm, backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.rule },
-}));

@@ -1,6 +1,5 @@
-import type { LoanFile } from '@flipwright/core/api/loan-staff';
 import { formatDate, formatTimestamp } from '@flipwright/core/calendar';
-import { isOpen } from '@flipwright/core/loans';
+import { DECISION_DAYS, isOpen } from '@flipwright/core/loans';
 import { formatMoney, formatPercent } from '@flipwright/core/money';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -10,9 +9,10 @@ import { Button, Column, Columns, Figure, LedgerRow, ListRow, Notice, Section, s
 import { AnswerRows } from '../file/AnswerRows';
 import { Timeline } from '../file/Timeline';
 import { AssignSheet } from './AssignSheet';
+import { concernsOf } from './concerns';
 import type { FileProps } from './file-changes';
 import { IssuedTerms } from './IssuedTerms';
-import { closingCountdown } from './timing';
+import { closingCountdown, decisionCountdown } from './timing';
 
 function Ratio({ label, percent, limit }: { label: string; percent?: number; limit?: number }): ReactNode {
   const isOver = percent !== undefined && limit !== undefined && percent > limit + 1e-9;
@@ -52,18 +52,6 @@ function KeyFigures({ file }: FileProps): ReactNode {
   );
 }
 
-function concernsOf({ pricing, answers: { cashAvailable } }: LoanFile): string[] {
-  if (!pricing) return [];
-  const { shortfalls, cashToClose } = pricing.eligibility;
-  const isShortOfCash = cashAvailable !== null && cashAvailable < cashToClose;
-  return [
-    ...shortfalls.map(({ reason }) => reason),
-    ...(isShortOfCash
-      ? [`Cash to close is ${formatMoney(cashToClose)}, and ${formatMoney(cashAvailable)} is available.`]
-      : []),
-  ];
-}
-
 function Handling({ file }: FileProps): ReactNode {
   const isAdmin = useUser().role === 'admin';
   const isOnline = useIsOnline();
@@ -81,25 +69,34 @@ function Handling({ file }: FileProps): ReactNode {
   );
   return (
     <Section title="Progress" gap="none" action={auditLink}>
-      <ListRow title={file.expertName ?? 'Nobody yet'} detail="Lending expert" trailing={reassign} />
+      <ListRow title={file.expertName ?? 'Nobody yet'} detail="Lending expert" action={reassign} />
+      {file.decideBy && <LedgerRow label="Decide by" value={formatDate(file.decideBy)} />}
       <Column style={{ paddingTop: space.lg }}>
         <Timeline application={file} />
       </Column>
-      {isAssigning && <AssignSheet file={file} onClose={() => setIsAssigning(false)} />}
+      {isAssigning && <AssignSheet applications={[file]} onClose={() => setIsAssigning(false)} />}
     </Section>
   );
 }
 
 export function Overview({ file }: FileProps): ReactNode {
   const { decline, consent, pricing, borrowerEmail } = file;
+  const deadline = decisionCountdown(file);
   const concerns = isOpen(file.status) ? concernsOf(file) : [];
   return (
     <>
       <Column gap="lg">
+        {deadline?.tone && (
+          <Notice
+            mood={deadline.tone}
+            title={deadline.text}
+            message={`The applicant must hear of a decision within ${DECISION_DAYS} days.`}
+          />
+        )}
         <KeyFigures file={file} />
         {decline && <Notice mood="loss" title="Declined for these reasons" message={decline.reasons.join('\n')} />}
         {concerns.length > 0 && (
-          <Notice mood="caution" title={`As submitted, on ${pricing?.product.name}`} message={concerns.join('\n')} />
+          <Notice mood="caution" title="Worth a second look, as submitted" message={concerns.join('\n')} />
         )}
       </Column>
       <Columns minWidth={300} gap="xl">

@@ -17,6 +17,8 @@ const SORTS = optionsOf<QueueFilter['sort']>({
   closing: 'Closing soonest',
 });
 
+const SHORTLISTS = optionsOf({ unread: 'Unread', due: 'Decision due' });
+
 function counted(label: string, count: number | undefined): string {
   return count === undefined ? label : `${label} (${count < QUEUE_COUNT_LIMIT ? count : `${QUEUE_COUNT_LIMIT - 1}+`})`;
 }
@@ -76,23 +78,22 @@ export function QueueFilters({ queue, onSearch }: { queue: Queue; onSearch(): vo
           onPress={() => setShowsMore(!showsMore)}
         />
       </Row>
-      <Row gap="md" align="flex-start" wrap>
-        <Column grow style={{ minWidth: 128 }}>
-          <Select
-            label="Status"
-            hidesLabel
-            options={statuses}
-            value={filter.status}
-            onChange={(status) => changeFilter({ status })}
-          />
-        </Column>
-        <Column style={{ width: 140 }}>
+      <Select
+        label="Status"
+        hidesLabel
+        options={statuses}
+        value={filter.status}
+        onChange={(status) => changeFilter({ status })}
+      />
+      <Row wrap style={{ columnGap: space.lg, rowGap: 0, marginVertical: -space.xs }}>
+        {SHORTLISTS.map(({ value, label }) => (
           <Checkbox
-            label={counted('Unread', counts?.unread)}
-            value={filter.show === 'unread'}
-            onChange={(isOn) => changeFilter({ show: isOn ? 'unread' : 'all' })}
+            key={value}
+            label={counted(label, counts?.[value])}
+            value={filter.show === value}
+            onChange={(isOn) => changeFilter({ show: isOn ? value : 'all' })}
           />
-        </Column>
+        ))}
       </Row>
       {showsMore && (
         <Choice

@@ -2,25 +2,29 @@ import { router, useLocalSearchParams } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import Settings from 'lucide-react-native/icons/settings';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useUser } from '@/api/session';
 import { StaffOnly } from '@/features/staff/StaffOnly';
 import { useShortcuts } from '@/platform/shortcuts';
-import { Button, EmptyState, IconButton, makeStyles, Row, Screen, space, useIsWide } from '@/ui';
+import { Button, EmptyState, IconButton, makeStyles, Row, Screen, space, useIsWide, useTextScale } from '@/ui';
 import { FILE_TABS, LoanFilePane, type FileTab } from './LoanFilePane';
 import { QueueList } from './QueueList';
+import { useSelection } from './SelectionBar';
 import { useQueue } from './use-queue';
 
+const LIST_WIDTH = 344;
 const KEYS_HINT = 'J and K move through the queue, / searches it, and 1 to 5 switch between a file’s tabs.';
 
 function StaffQueue(): ReactNode {
   const styles = useStyles();
   const isWide = useIsWide();
+  const textScale = useTextScale();
   const isAdmin = useUser().role === 'admin';
   const { id: openId, ...startingFilter } = useLocalSearchParams<{ id?: string }>();
   const queue = useQueue(startingFilter, openId);
+  const selection = useSelection();
   const [tab, setTab] = useState<FileTab>('overview');
 
   function open(id: string | undefined): void {
@@ -36,12 +40,18 @@ function StaffQueue(): ReactNode {
     ...Object.fromEntries(FILE_TABS.map((each, index) => [index + 1, () => setTab(each)])),
   });
 
-  const list = <QueueList queue={queue} openId={openId} onOpen={open} />;
+  const showsList = isWide || !openId;
+  const list = <QueueList queue={queue} selection={selection} openId={openId} onOpen={open} />;
   const file = openId && <LoanFilePane key={openId} id={openId} tab={tab} onChangeTab={setTab} />;
   const actions = (
     <>
-      {isAdmin && isWide && (
-        <Button kind="quiet" icon={Settings} label="Administration" onPress={() => router.push('/staff/products')} />
+      {isAdmin && showsList && (
+        <Button
+          kind="quiet"
+          icon={isWide ? ListChecks : undefined}
+          label={selection.ids ? 'Stop selecting' : 'Assign several'}
+          onPress={() => selection.set(selection.ids ? null : [])}
+        />
       )}
       {openId && (
         <IconButton label="Previous application" icon={ChevronUp} disabled={!queue.previousId} onPress={openPrevious} />
@@ -60,7 +70,6 @@ function StaffQueue(): ReactNode {
   );
 
   // One tree for both widths, so that turning a tablet keeps an open form.
-  const showsList = isWide || !openId;
   return (
     <Screen
       title={showsList ? 'Staff queue' : 'Application'}
@@ -70,7 +79,9 @@ function StaffQueue(): ReactNode {
       scrolls={false}
     >
       <Row grow gap="none" align="stretch" style={isWide && styles.desk}>
-        {showsList && <View style={isWide ? styles.sideList : styles.pane}>{list}</View>}
+        {showsList && (
+          <View style={isWide ? [styles.sideList, { width: LIST_WIDTH * textScale }] : styles.pane}>{list}</View>
+        )}
         {(isWide || !showsList) && <View style={[styles.pane, isWide && styles.sideFile]}>{file || nothingOpen}</View>}
       </Row>
     </Screen>
@@ -88,6 +99,6 @@ export function QueueScreen(): ReactNode {
 const useStyles = makeStyles((colors) => ({
   desk: { borderTopWidth: 1, borderTopColor: colors.rule },
   pane: { flex: 1, minWidth: 0 },
-  sideList: { width: 344, paddingTop: space.md, borderRightWidth: 1, borderRightColor: colors.rule },
+  sideList: { paddingTop: space.md, borderRightWidth: 1, borderRightColor: colors.rule },
   sideFile: { paddingTop: space.md },
 }));

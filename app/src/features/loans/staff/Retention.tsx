@@ -51,9 +51,9 @@ export function Retention(): ReactNode {
         When a member deletes their account, their submitted applications are kept until you delete them here.
       </Text>
       <NumberField
-        label="Keep for"
+        label="Find those closed more than"
         kind="whole"
-        suffix="months"
+        suffix="months ago"
         value={months}
         onChange={setMonths}
         error={error?.issues[0]?.message}

@@ -5,16 +5,27 @@ import { formatCount, formatMoney, formatNumber, formatPercent } from '@flipwrig
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { EstimateSummary } from '@/features/valuation/EstimateSummary';
-import { Badge, Button, Column, Disclosure, EmptyState, ListRow, Notice, Section, Text, type Tone } from '@/ui';
+import {
+  Badge,
+  Button,
+  Column,
+  Disclosure,
+  EmptyState,
+  ListRow,
+  Notice,
+  Section,
+  Text,
+  useIsCramped,
+  type Tone,
+} from '@/ui';
+import { arvGapPct, NOTABLE_GAP_PCT } from './concerns';
 import type { FileProps } from './file-changes';
 
 const COMPS_SHOWN_AT_FIRST = 8;
-/** A borrower's ARV this far above another value is marked for a second look. */
-const NOTABLE_GAP_PCT = 5;
 
 function Amount({ value, note, tone }: { value: string; note: string; tone?: Tone }): ReactNode {
   return (
-    <Column gap="none" align="flex-end">
+    <Column gap="none" align={useIsCramped() ? 'flex-start' : 'flex-end'}>
       <Text variant="strong">{value}</Text>
       <Text variant="note" tone={tone}>
         {note}
@@ -30,7 +41,7 @@ function ValueRow({
   value,
 }: FileProps & { title: string; basis: string; value: number | null }): ReactNode {
   if (!value) return <ListRow title={title} detail={basis} trailing="None" />;
-  const gapPct = (((file.answers.arv ?? value) - value) * 100) / value;
+  const gapPct = arvGapPct(file, value);
   const gap =
     Math.abs(gapPct) >= 0.05 &&
     `The borrower’s is ${formatPercent(Math.abs(gapPct))} ${gapPct > 0 ? 'higher' : 'lower'}.`;

@@ -55,7 +55,6 @@ export function Standing({ application }: { application: Application }): ReactNo
       {kind === 'pre_approval' && isApproved(status) && (
         <Button label="Offer accepted? Apply in full" onPress={checkLoans} />
       )}
-      {status === 'withdrawn' && <Button label="Check eligibility again" onPress={checkLoans} />}
       {decline && (
         <>
           <Notice title="Why it was declined" message={decline.reasons.map((reason) => `• ${reason}`).join('\n')} />
@@ -64,6 +63,9 @@ export function Standing({ application }: { application: Application }): ReactNo
             <Button grow label="Valuation" {...download(valuation)} />
           </Row>
         </>
+      )}
+      {(status === 'withdrawn' || status === 'declined') && (
+        <Button label="Check eligibility again" onPress={checkLoans} />
       )}
     </Column>
   );
