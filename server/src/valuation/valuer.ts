@@ -26,26 +26,26 @@ async function placeOf(
   return { scope, market: marketAt(await marketsOfScope(services, scope), home) };
 }
 
-/** The order in which a valuer is fastest. */
-export async function inOrderOfMarket<Item extends { home: ValuedHome }>(
+export async function groupedByMarket<Item extends { home: ValuedHome }>(
   services: Services,
   userId: string | null,
   items: readonly Item[],
-): Promise<Item[]> {
+): Promise<Item[][]> {
   const visible = await visibleDatasets(services, userId);
   const markets = new Map<Item, string | undefined>();
   for (const item of items)
     if (hasPoint(item.home)) markets.set(item, (await placeOf(services, visible, item.home)).market?.key);
-  return [...groupBy(items, (item) => markets.get(item)).values()].flat();
+  return [...groupBy(items, (item) => markets.get(item)).values()];
 }
 
-export type Valuer = (home: ValuedHome) => Promise<HomeValues | null>;
+type Valuer = (home: ValuedHome) => Promise<HomeValues | null>;
 
 /**
- * The values of `estimateHome`, for many homes. It keeps the sales of the markets that it is asked about most.
+ * The values of `estimateHome`, for many homes. It keeps the sales of the markets that it is asked about most,
+ * and from the first home if told that there will be many.
  * It fits a missing model, so it is for worker threads and commands.
  */
-export function openValuer(services: Services, userId: string | null): Valuer {
+export function openValuer(services: Services, userId: string | null, homesPerMarket = 0): Valuer {
   let visible: VisibleDataset[] | undefined;
   const models = new Map<string, StoredModel>();
   const valuedApart = new Map<string, number>();
@@ -67,7 +67,8 @@ export function openValuer(services: Services, userId: string | null): Valuer {
     if (!wholeMarkets.has(key)) {
       const count = ((valuedApart.get(key) ?? 0) + 1) % HOMES_VALUED_APART;
       valuedApart.set(key, count);
-      if (count === 0) wholeMarkets.set(key, await loadAppraiser(services, scope, model, bounds));
+      if (count === 0 || homesPerMarket >= HOMES_VALUED_APART)
+        wholeMarkets.set(key, await loadAppraiser(services, scope, model, bounds));
     }
     const whole = wholeMarkets.get(key);
     if (whole && isEnough(whole, bounds, home)) return valueHome(whole, home);

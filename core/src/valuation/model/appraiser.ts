@@ -6,7 +6,7 @@ import type { Kernel } from './kernel';
 import { Kriging, mostAlike } from './kriging';
 import { indexByPlace, isSimilar, type SalesAround } from './nearby';
 import { expectedLogPrice, levelAt, setResidual, type Regression } from './regression';
-import { observe, traitsOf, type Observation, type PlacedHome, type Traits } from './traits';
+import { observeEach, traitsOf, type Observation, type PlacedHome, type Traits } from './traits';
 
 export const NEIGHBORS = 50;
 const FEWEST_SIMILAR_SALES = 3;
@@ -48,7 +48,7 @@ export class Appraiser<Model extends PriceModel = PriceModel> {
     this.kernel = Float64Array.from(model.kernel);
     const known = sales.filter(({ saleDate }) => saleDate >= model.from && saleDate <= asOf);
     this.saleCount = known.length;
-    this.salesAround = indexByPlace(observe(known, model.origin));
+    this.salesAround = indexByPlace(observeEach(known, model.origin));
   }
 
   /** How far from the home the sales that it needs lie. */

@@ -1,4 +1,4 @@
-import { quantiles } from './numbers';
+import { quantilesOf } from './numbers';
 import type { Axis, Term } from './terms';
 import type { Traits } from './traits';
 
@@ -19,16 +19,15 @@ const GRID_STIFFNESS = 0.5;
 /** The share of its stiffness that holds each knot of a curve to zero. */
 const CURVE_SHRINKAGE = 0.02;
 
-function knotsFor(homes: readonly Traits[], axis: Axis, cuts: Term['cuts'] = { pieces: 1 }): number[] {
+function knotsFor(valueAt: (share: number) => number, cuts: Term['cuts'] = { pieces: 1 }): number[] {
   if ('at' in cuts) return cuts.at;
-  const values = homes.map((home) => home[axis]);
   if ('width' in cuts) {
-    const [first = 0, last = 0] = quantiles(values, [0, 1]);
+    const [first, last] = [valueAt(0), valueAt(1)];
     const pieces = Math.max(1, Math.ceil((last - first) / cuts.width));
     return Array.from({ length: pieces + 1 }, (_, index) => last - (pieces - index) * cuts.width);
   }
   const shares = Array.from({ length: cuts.pieces + 1 }, (_, index) => 0.002 + (0.996 * index) / cuts.pieces);
-  const knots = [...new Set(quantiles(values, shares))];
+  const knots = [...new Set(shares.map(valueAt))];
   return knots.length > 1 ? knots : [knots[0]!, knots[0]! + 1];
 }
 
@@ -36,12 +35,15 @@ function knotsFor(homes: readonly Traits[], axis: Axis, cuts: Term['cuts'] = { p
 export function layOut(terms: readonly Term[], homes: readonly Traits[]): Layout {
   const [firstDay, lastDay] = [homes[0]?.day ?? 0, homes.at(-1)?.day ?? 0];
   const pieces = Math.min(MOST_GRID_PIECES, Math.ceil(Math.sqrt(homes.length / SALES_PER_GRID_CELL)));
+  const axes = new Set<Axis>(['east', 'north', ...terms.flatMap(({ along }) => along ?? [])]);
+  const sorted = new Map([...axes].map((axis) => [axis, quantilesOf(homes.map((home) => home[axis]))]));
+  const knotsOn = (axis: Axis, cuts: Term['cuts']): number[] => knotsFor(sorted.get(axis)!, cuts);
   return {
     lastDay,
     knots: terms.map(({ along, cuts, needsDays = 0 }) =>
-      lastDay - firstDay < needsDays ? null : along ? knotsFor(homes, along, cuts) : [],
+      lastDay - firstDay < needsDays ? null : along ? knotsOn(along, cuts) : [],
     ),
-    grid: { east: knotsFor(homes, 'east', { pieces }), north: knotsFor(homes, 'north', { pieces }) },
+    grid: { east: knotsOn('east', { pieces }), north: knotsOn('north', { pieces }) },
   };
 }
 

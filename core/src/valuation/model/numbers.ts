@@ -4,13 +4,15 @@ export function dot(a: ArrayLike<number>, b: ArrayLike<number>): number {
   return total;
 }
 
-/** The values at these shares of the sorted list, leaving out unknown (NaN) ones. All are 0 for an empty list. */
-export function quantiles(values: readonly number[], shares: readonly number[]): number[] {
+/** Sorts once, and gives the value at any share of the list. Unknown (NaN) values are left out, and an empty list gives 0. */
+export function quantilesOf(values: readonly number[]): (share: number) => number {
   const sorted = new Float64Array(values.filter((value) => !Number.isNaN(value))).sort();
-  return shares.map((share) => sorted[Math.min(sorted.length - 1, Math.floor(share * sorted.length))] ?? 0);
+  return (share) => sorted[Math.min(sorted.length - 1, Math.floor(share * sorted.length))] ?? 0;
 }
 
-export const quantile = (values: readonly number[], share: number): number => quantiles(values, [share])[0]!;
+export const quantiles = (values: readonly number[], shares: readonly number[]): number[] =>
+  shares.map(quantilesOf(values));
+export const quantile = (values: readonly number[], share: number): number => quantilesOf(values)(share);
 
 /** At most `count` items, spread evenly through the list. */
 export function evenSample<Item>(items: readonly Item[], count: number): Item[] {

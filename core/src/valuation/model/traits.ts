@@ -69,18 +69,22 @@ export function compareSales(a: Traits, b: Traits): number {
   return a.day - b.day || a.east - b.east || a.north - b.north || a.logSqft - b.logSqft || a.logPrice - b.logPrice;
 }
 
-export function observe(sales: readonly UsableSale[], origin: Point): Observation[] {
+/** In the order given. */
+export function observeEach(sales: readonly UsableSale[], origin: Point): Observation[] {
   const resales = findQuickResales(sales);
   const bought = new Set(resales.map((resale) => resale.bought));
   const sold = new Set(resales.map((resale) => resale.sold));
-  return sales
-    .map((sale) =>
-      Object.assign(traitsOf(sale, dayNumber(sale.saleDate), origin), {
-        renovated: Number(sold.has(sale)),
-        boughtToFlip: Number(bought.has(sale)),
-        sale,
-        logPrice: Math.log(sale.salePrice),
-      }),
-    )
-    .sort(compareSales);
+  return sales.map((sale) =>
+    Object.assign(traitsOf(sale, dayNumber(sale.saleDate), origin), {
+      renovated: Number(sold.has(sale)),
+      boughtToFlip: Number(bought.has(sale)),
+      sale,
+      logPrice: Math.log(sale.salePrice),
+    }),
+  );
+}
+
+/** Oldest first. */
+export function observe(sales: readonly UsableSale[], origin: Point): Observation[] {
+  return observeEach(sales, origin).sort(compareSales);
 }

@@ -20,6 +20,22 @@ const isReady = and(
   or(isNull(jobs.leasedUntil), lte(jobs.leasedUntil, sql.placeholder('now'))),
 );
 
+const given = sql.placeholder;
+const upsertJob = prepared((tx: Transaction) =>
+  tx
+    .insert(jobs)
+    .values({ name: given('name'), key: given('key'), input: sql`${given('json')}`, dueAt: given('dueAt') })
+    .onConflictDoUpdate({
+      target: [jobs.name, jobs.key],
+      set: {
+        input: sql`excluded.input`,
+        dueAt: sql`excluded.due_at`,
+        failures: 0,
+        revision: sql`${jobs.revision} + 1`,
+      },
+    }),
+);
+
 /** Asks for a run. Requests with the same key that are still waiting become one run, with the newest input. */
 export async function enqueue<Input>(
   { clock }: Services,
@@ -27,11 +43,8 @@ export async function enqueue<Input>(
   job: Job<Input>,
   request: { key: string; input: Input; delayMs?: number },
 ): Promise<void> {
-  const due = { input: request.input, dueAt: clock.after(request.delayMs ?? 0), failures: 0 };
-  await tx
-    .insert(jobs)
-    .values({ name: job.name, key: request.key, ...due })
-    .onConflictDoUpdate({ target: [jobs.name, jobs.key], set: { ...due, revision: sql`${jobs.revision} + 1` } });
+  const { key, input, delayMs = 0 } = request;
+  await upsertJob(tx, { name: job.name, key, json: JSON.stringify(input ?? null), dueAt: clock.after(delayMs) });
 }
 
 export async function cancel(tx: Transaction, job: AnyJob, key: string): Promise<void> {

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { MINUTE_MS } from '../clock';
 import type { Transaction } from '../database/database';
+import { prepared } from '../database/prepared';
 import type { Job } from '../jobs/job';
 import { outlastOutage } from '../jobs/outlast-outage';
 import { enqueue } from '../jobs/queue';
@@ -51,19 +52,33 @@ export interface Recipient {
   email: string;
 }
 
+const given = sql.placeholder;
+const insertMail = prepared((tx: Transaction) =>
+  tx.insert(outbox).values({
+    id: given('id'),
+    userId: given('userId'),
+    recipient: given('recipient'),
+    subject: given('subject'),
+    textBody: given('textBody'),
+    htmlBody: given('htmlBody'),
+    unsubscribeUrl: given('unsubscribeUrl'),
+    createdAt: given('createdAt'),
+  }),
+);
+
 /** Sent only if the transaction commits. With no mail relay nothing is queued. */
 export async function queueMail(services: Services, tx: Transaction, to: Recipient, letter: Letter): Promise<void> {
   // A worker thread has the settings of its parent, but not a mailer that was passed in.
   if (!services.settings.SMTP_URL) return;
   const id = randomUUID();
-  await tx.insert(outbox).values({
+  await insertMail(tx, {
     id,
     userId: to.userId,
     recipient: to.email,
     subject: letter.subject,
     textBody: letterAsText(letter),
     htmlBody: await letterAsHtml(letter),
-    unsubscribeUrl: letter.unsubscribeUrl,
+    unsubscribeUrl: letter.unsubscribeUrl ?? null,
     createdAt: services.clock.now(),
   });
   await enqueue(services, tx, deliverMailJob, { key: id, input: id });

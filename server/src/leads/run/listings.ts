@@ -47,8 +47,7 @@ async function sharedIdsTouched(services: Services, ownerId: string, shared: Sha
   return new Set([...spokenOf, ...near].map(({ propertyId }) => propertyId));
 }
 
-/** Pages of the homes that a scope keeps a row for, each once. */
-export async function* homesOfScope(
+async function* pagesOfScope(
   services: Services,
   ownerId: string | null,
   shared: SharedValues,
@@ -57,4 +56,15 @@ export async function* homesOfScope(
   const touched = await sharedIdsTouched(services, ownerId, shared);
   for await (const page of everListed(services, ownerId)) yield page.filter(({ id }) => !touched.has(id));
   for (const ids of chunksOf(touched, HOMES_PER_PAGE)) yield await readProperties(services, ownerId, ids);
+}
+
+/** The homes that a scope keeps a row for, each once. */
+export async function homesOfScope(
+  services: Services,
+  ownerId: string | null,
+  shared: SharedValues,
+): Promise<Property[]> {
+  const homes: Property[] = [];
+  for await (const page of pagesOfScope(services, ownerId, shared)) homes.push(...page);
+  return homes;
 }

@@ -2,7 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Transaction } from '../../infra/database/database';
 import { prepared } from '../../infra/database/prepared';
 import { chunksOf } from '../../properties/batches';
-import { inOrderOfMarket, openValuer } from '../../valuation/valuer';
+import { groupedByMarket, openValuer } from '../../valuation/valuer';
 import { listingValues } from '../schema';
 import type { LeadScope } from '../scopes';
 import type { OpenValue } from '../stored-values';
@@ -26,14 +26,17 @@ export async function addSecondOpinions(run: Run, scope: LeadScope, values: Iter
   const unchecked = [...values].filter(
     ({ scopeKey, checkedStamp }) => scopeKey === scope.key && checkedStamp !== scope.stamp,
   );
-  const valueHome = openValuer(run, scope.ownerId);
-  for (const batch of chunksOf(await inOrderOfMarket(run, scope.ownerId, unchecked), ROWS_PER_BATCH)) {
-    for (const value of batch) {
-      value.renovated = (await valueHome(value.home))?.renovated.value ?? null;
-      value.checkedStamp = scope.stamp;
+  // A valuer for each market, so that only one market's sales are held at a time.
+  for (const inMarket of await groupedByMarket(run, scope.ownerId, unchecked)) {
+    const valueHome = openValuer(run, scope.ownerId, inMarket.length);
+    for (const batch of chunksOf(inMarket, ROWS_PER_BATCH)) {
+      for (const value of batch) {
+        value.renovated = (await valueHome(value.home))?.renovated.value ?? null;
+        value.checkedStamp = scope.stamp;
+      }
+      await writeValues(run, scope, async (tx) => {
+        for (const value of batch) await storeOpinion(tx, value);
+      });
     }
-    await writeValues(run, scope, async (tx) => {
-      for (const value of batch) await storeOpinion(tx, value);
-    });
   }
 }

@@ -10,6 +10,7 @@ import { readScopeValues, type SharedValues } from '../stored-values';
 import { busiestZips } from '../zips';
 import { openAppraiser } from './appraiser';
 import { writeBatch, writeValues, type Run } from './context';
+import { inDistricts } from './district';
 import { homesOfScope } from './listings';
 import { logProgress } from './log';
 
@@ -51,11 +52,11 @@ export async function valueScope(run: Run, scope: LeadScope, shared: SharedValue
   const unseen = new Map(
     (await readScopeValues(run.db.read, scope)).map(({ propertyId, home }) => [propertyId, jsonOf(home)]),
   );
-  const appraise = await openAppraiser(run, ownerId);
   const homes: ValuedListing[] = [];
 
-  for await (const page of homesOfScope(run, ownerId, shared))
-    for (const properties of chunksOf(page, ROWS_PER_BATCH)) {
+  for (const district of inDistricts(await homesOfScope(run, ownerId, shared))) {
+    const appraise = await openAppraiser(run, ownerId, district);
+    for (const properties of chunksOf(district, ROWS_PER_BATCH)) {
       const changed: Record<string, unknown>[] = [];
       const valuedBefore = homes.length;
       for (const property of properties) {
@@ -71,6 +72,7 @@ export async function valueScope(run: Run, scope: LeadScope, shared: SharedValue
         await logProgress(tx, run.runId, { listingsValued: homes.length - valuedBefore });
       });
     }
+  }
 
   for (const ids of chunksOf(unseen.keys(), ROWS_PER_BATCH))
     await writeValues(run, scope, (tx) =>

@@ -11,7 +11,11 @@ import type { TestUser } from '../../testing/client';
 import { runLeadsHere } from '../../testing/leads';
 import { daysAgo, listedHome, seedMarket, soldHome, TOWN } from '../../testing/market';
 import { openTestServer } from '../../testing/server';
+import { startTestServer } from '../../testing/vitest';
+import { analyzeListing } from '../analyze-listing';
 import { readHistory } from '../history';
+import { LISTINGS_THAT_REPAY_READING } from '../run/district';
+import { listingValues } from '../schema';
 import { expectAnalyzerToAgree } from './helpers';
 
 const between = (min: number, max: number) => fc.noBias(fc.integer({ min, max }));
@@ -146,3 +150,20 @@ test("the job's leads are those of analyzing each listing one by one, and Open A
   await fc.assert(property, { numRuns: 4, endOnFailure: true });
   expect(Math.min(seen.lead, seen.offer)).toBeGreaterThan(3);
 }, 180_000);
+
+test('where listings are many enough to share one reading of the sales, each is valued as if alone', async () => {
+  const server = await startTestServer();
+  const [sales, laterSales] = [fc.sample(sale, 250), fc.sample(sale, 40)];
+  // On both sides of a district's edge, and some with a sale of their own.
+  const listings = fc
+    .sample(listing, 5 * LISTINGS_THAT_REPAY_READING)
+    .map((record, at) => ({ ...record, parcelId: `${at + 120}`, address: `${at + 120} Mill Rd`, zip: ZIPS[at % 3]! }));
+  await seedMarket(server, [...sales, ...listings]);
+  await seedMarket(server, laterSales);
+  await runLeadsHere(server);
+  const { user } = await server.addUser();
+  const stored = await server.services.db.read.select().from(listingValues);
+  expect(stored.length).toBeGreaterThan(4 * LISTINGS_THAT_REPAY_READING);
+  for (const { propertyId, home } of stored)
+    expect(home).toEqual((await analyzeListing(server.services, user.id, propertyId))?.home);
+});
