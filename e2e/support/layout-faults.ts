@@ -16,9 +16,9 @@ export function findLayoutFaults(): string[] {
       const { overflowX, overflowY } = getComputedStyle(box);
       if (overflowX === 'auto' || overflowX === 'scroll') break;
       const { left, right, bottom } = box.getBoundingClientRect();
-      if (text.right > right + 9 || text.left < left - 9) report('sticks out');
-      if (box === holder && overflowY !== 'visible' && (text.bottom > bottom + 4 || text.right > right + 1))
-        report('cut short');
+      const isClamped = box === holder && overflowY !== 'visible';
+      if (isClamped && (text.bottom > bottom + 4 || text.right > right + 1)) report('cut short');
+      else if (text.right > right + 9 || text.left < left - 9) report('sticks out');
       if (overflowX !== 'visible' || getComputedStyle(box).position === 'absolute') break;
     }
     // Longer runs, such as links and email addresses, have to break somewhere.

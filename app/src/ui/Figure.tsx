@@ -19,7 +19,7 @@ export function Figure({ label, value, note, tone, isSmall, testID, ...props }: 
   // Figures then wrap, and each starts a line.
   const align = useIsCramped() ? undefined : props.align;
   return (
-    <Column gap="none">
+    <Column gap="none" style={{ flexShrink: 1 }}>
       <Text variant="note" align={align}>
         {label}
       </Text>

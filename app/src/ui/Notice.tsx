@@ -11,11 +11,13 @@ import { MOODS, radius, space, useIsCramped, useTheme, type Mood } from './theme
 interface NoticeProps {
   title?: string;
   message?: string;
+  /** A list under the message. */
+  items?: readonly string[];
   mood?: Mood;
   actions?: Omit<ButtonProps, 'kind'>[];
 }
 
-export function Notice({ title, message, mood = 'neutral', actions = [] }: NoticeProps): ReactNode {
+export function Notice({ title, message, items = [], mood = 'neutral', actions = [] }: NoticeProps): ReactNode {
   const { tone, wash } = MOODS[mood];
   const isCramped = useIsCramped();
   const shape = mood === 'gain' ? CircleCheck : mood === 'loss' || mood === 'caution' ? CircleAlert : Info;
@@ -37,6 +39,18 @@ export function Notice({ title, message, mood = 'neutral', actions = [] }: Notic
             {message}
           </Text>
         ) : null}
+        {items.map((item, index) => (
+          <Row key={index} align="flex-start">
+            {items.length > 1 && (
+              <Text aria-hidden variant="label" style={{ flexShrink: 0 }}>
+                •
+              </Text>
+            )}
+            <Text variant="label" style={{ fontWeight: '400' }}>
+              {item}
+            </Text>
+          </Row>
+        ))}
         {actions.length > 0 && (
           <Row wrap gap="none" style={{ marginLeft: -space.sm, marginTop: -space.xs, marginBottom: -space.md }}>
             {actions.map((action) => (

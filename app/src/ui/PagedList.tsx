@@ -1,6 +1,7 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode, Ref } from 'react';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { usePullToRefresh } from './Screen';
@@ -40,28 +41,30 @@ export function PagedList<Item extends { id: string | number }>({
     <Button kind="quiet" label="Show more" onPress={loadMore} />
   ) : null;
 
+  if (items.length === 0)
+    return (
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        contentContainerStyle={{ paddingHorizontal: space.lg }}
+      >
+        <QueryView query={query}>{() => empty}</QueryView>
+      </ScrollView>
+    );
   return (
-    <QueryView query={query}>
-      {() =>
-        items.length === 0 ? (
-          empty
-        ) : (
-          <LegendList
-            ref={ref}
-            data={items}
-            extraData={extraData}
-            keyExtractor={({ id }) => String(id)}
-            renderItem={({ item }) => renderItem(item)}
-            recycleItems={false}
-            onEndReached={loadMore}
-            ListFooterComponent={footer}
-            keyboardShouldPersistTaps="handled"
-            style={{ flex: 1 }}
-            contentContainerStyle={{ paddingLeft: side, paddingRight: side, paddingBottom }}
-            {...pull}
-          />
-        )
-      }
-    </QueryView>
+    <LegendList
+      ref={ref}
+      data={items}
+      extraData={extraData}
+      keyExtractor={({ id }) => String(id)}
+      renderItem={({ item }) => renderItem(item)}
+      recycleItems={false}
+      onEndReached={loadMore}
+      ListFooterComponent={footer}
+      keyboardShouldPersistTaps="handled"
+      style={{ flex: 1 }}
+      contentContainerStyle={{ paddingLeft: side, paddingRight: side, paddingBottom }}
+      {...pull}
+    />
   );
 }

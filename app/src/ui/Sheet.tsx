@@ -40,7 +40,9 @@ export function Sheet({ title, onClose, footer, pinned, children }: SheetProps):
         />
         <View style={[styles.sheet, isWide && styles.dialog, { paddingBottom: footer ? 0 : insets.bottom }]}>
           <Row justify="space-between" style={styles.header}>
-            <Text variant="heading">{title}</Text>
+            <Text variant="heading" numberOfLines={2}>
+              {title}
+            </Text>
             <IconButton label="Close" icon={X} onPress={onClose} />
           </Row>
           {pinned && !isCramped && <View style={styles.pinned}>{pinned}</View>}

@@ -222,7 +222,8 @@ const useStyles = makeStyles((colors) => ({
   tab: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: space.sm,
+    minWidth: TOUCH_SIZE,
+    paddingHorizontal: space.xs,
     marginBottom: -1,
     borderBottomWidth: 2,
     borderBottomColor: 'transparent',

@@ -32,11 +32,11 @@ export function LedgerRow({ label, note, value, tone, isTotal, testID }: LedgerR
     <View>
       {isTotal && <View style={styles.doubleRule} />}
       <Row
-        gap="none"
+        gap="md"
         align="flex-start"
         justify="space-between"
         wrap={wraps}
-        style={[styles.ledger, isTotal && styles.unruled]}
+        style={[styles.ledger, isTotal && styles.unruled, { rowGap: 0 }]}
       >
         <Column gap="none" style={styles.ledgerLabel}>
           <Text variant={variant}>{label}</Text>
@@ -143,8 +143,8 @@ export function Disclosure({ startsOpen = false, children, ...row }: DisclosureP
 const useStyles = makeStyles((colors) => {
   const ruled = { borderBottomWidth: 1, borderBottomColor: colors.rule };
   return {
-    ledger: { ...ruled, paddingVertical: space.sm, columnGap: space.md },
-    wrappedValue: { marginLeft: 'auto' },
+    ledger: { ...ruled, paddingVertical: space.sm },
+    wrappedValue: { marginLeft: 'auto', maxWidth: '100%' },
     ledgerLabel: { flexShrink: 1 },
     ledgerValue: { flexShrink: 0, maxWidth: '62%' },
     unruled: { borderBottomWidth: 0 },

@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { Appearance, Dimensions, StyleSheet } from 'react-native';
+import { proxy, ref, subscribe } from 'valtio';
 import { onTextScaleChange, textScale } from '@/platform/text-size';
 
 const LIGHT = {
@@ -59,14 +60,15 @@ export interface Theme {
 
 const THEMES = { light: { colors: LIGHT, isDark: false }, dark: { colors: DARK, isDark: true } };
 
-function onSchemeChange(listener: () => void): () => void {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
-}
+const themeFor = (scheme: unknown): Theme => THEMES[scheme === 'dark' ? 'dark' : 'light'];
 
-/** Not `useColorScheme`: on the web it misses a change that comes while a component is not subscribed. */
+// Read once. In Chromium, asking again just after a change swallows its event, which leaves half a screen dark.
+const appearance = proxy({ theme: ref(themeFor(Appearance.getColorScheme())) });
+Appearance.addChangeListener(({ colorScheme }) => (appearance.theme = ref(themeFor(colorScheme))));
+const onThemeChange = (listener: () => void): (() => void) => subscribe(appearance, listener);
+
 export function useTheme(): Theme {
-  return useSyncExternalStore(onSchemeChange, () => THEMES[Appearance.getColorScheme() === 'dark' ? 'dark' : 'light']);
+  return useSyncExternalStore(onThemeChange, () => appearance.theme);
 }
 
 /** Builds a component's styles once for each theme, and gives the hook that picks between them. */

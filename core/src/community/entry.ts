@@ -62,7 +62,7 @@ const authorSchema = z.object({
 });
 
 /** What posts and comments have in common. */
-export const entrySchema = z.object({
+const entrySchema = z.object({
   id: z.string(),
   author: authorSchema,
   body: z.string(),

@@ -41,7 +41,7 @@ export const applicationSummarySchema = z.object({
 });
 export type ApplicationSummary = z.infer<typeof applicationSummarySchema>;
 
-export const timelineEventSchema = z.object({
+const timelineEventSchema = z.object({
   id: z.int(),
   kind: z.enum(['status', 'assigned', 'terms']),
   /** The status once the event had happened. */
@@ -59,7 +59,7 @@ export const conditionInputSchema = z.object({
   documentKind: documentKindSchema.nullable().default(null),
   state: z.enum(['open', 'met', 'waived']).default('open'),
 });
-export const conditionSchema = conditionInputSchema.extend({ id: z.string(), createdAt: timestampSchema });
+const conditionSchema = conditionInputSchema.extend({ id: z.string(), createdAt: timestampSchema });
 export type Condition = z.infer<typeof conditionSchema>;
 
 const pricingSchema = z.object({ product: loanProductSchema, eligibility: eligibilitySchema });

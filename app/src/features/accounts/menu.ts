@@ -35,18 +35,16 @@ export const INVESTING_LINKS: MenuLink[] = [
 
 const QUEUE: MenuLink = { title: 'Staff queue', icon: Inbox, path: '/staff/queue' };
 
-export const STAFF_LINKS: Record<Role, MenuLink[]> = {
-  member: [],
-  expert: [QUEUE],
-  admin: [
-    QUEUE,
-    { title: 'Loan products', icon: Percent, path: '/staff/products' },
-    { title: 'People', icon: Users, path: '/staff/people' },
-    { title: 'Lender details', icon: Building, path: '/staff/lender' },
-    { title: 'Moderation', icon: Flag, path: '/staff/moderation' },
-    { title: 'Audit log', icon: ScrollText, path: '/staff/audit' },
-    { title: 'Mail delivery', icon: MailWarning, path: '/staff/mail' },
-    { title: 'Lead runs', icon: Radar, path: '/staff/lead-runs' },
-    { title: 'Server health', icon: Activity, path: '/staff/health' },
-  ],
-};
+/** `tab` is the short name, for the tabs on a desktop. */
+export const ADMIN_LINKS: (MenuLink & { tab: string })[] = [
+  { title: 'Loan products', tab: 'Products', icon: Percent, path: '/staff/products' },
+  { title: 'People', tab: 'People', icon: Users, path: '/staff/people' },
+  { title: 'Lender details', tab: 'Lender', icon: Building, path: '/staff/lender' },
+  { title: 'Moderation', tab: 'Moderation', icon: Flag, path: '/staff/moderation' },
+  { title: 'Audit log', tab: 'Audit log', icon: ScrollText, path: '/staff/audit' },
+  { title: 'Mail delivery', tab: 'Mail', icon: MailWarning, path: '/staff/mail' },
+  { title: 'Lead runs', tab: 'Lead runs', icon: Radar, path: '/staff/lead-runs' },
+  { title: 'Server health', tab: 'Health', icon: Activity, path: '/staff/health' },
+];
+
+export const STAFF_LINKS: Record<Role, MenuLink[]> = { member: [], expert: [QUEUE], admin: [QUEUE, ...ADMIN_LINKS] };

@@ -77,16 +77,14 @@ export function FeedScreen(): ReactNode {
     </Row>
   );
   const empty = (
-    <Column style={{ paddingHorizontal: space.lg }}>
-      <EmptyState
-        icon={MessagesSquare}
-        title={state ? `Be the first in ${STATE_NAMES[state]}` : 'No posts yet'}
-        message="Ask a question, or post a saved deal for a second pair of eyes. Its address stays hidden unless you choose to show it."
-        action={
-          feed === 'all' ? undefined : { kind: 'secondary', label: 'See every state', onPress: () => setFeed('all') }
-        }
-      />
-    </Column>
+    <EmptyState
+      icon={MessagesSquare}
+      title={state ? `Be the first in ${STATE_NAMES[state]}` : 'No posts yet'}
+      message="Ask a question, or post a saved deal for a second pair of eyes. Its address stays hidden unless you choose to show it."
+      action={
+        feed === 'all' ? undefined : { kind: 'secondary', label: 'See every state', onPress: () => setFeed('all') }
+      }
+    />
   );
   return (
     <Screen

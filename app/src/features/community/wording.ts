@@ -13,7 +13,7 @@ export function placeOf(deal: SharedDeal): string {
 }
 
 export function factsOf({ homeType, beds, baths, sqft, yearBuilt, isExact }: SharedDeal): string {
-  if (homeType === null || sqft === null) return 'It is for sale, so its facts are kept back.';
+  if (homeType === null || sqft === null) return 'Its facts are kept back, so that it is hard to look up.';
   const size = `${isExact ? '' : 'about '}${formatNumber(sqft)} sqft`;
   const built = yearBuilt && `built ${yearBuilt}`;
   return [HOME_TYPE_LABELS[homeType], `${beds} bd`, baths !== null && `${baths} ba`, size, built]

@@ -1,18 +1,10 @@
 import { router, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Column, optionsOf, Screen, space, useIsWide, ViewTabs, type ScreenProps } from '@/ui';
+import { ADMIN_LINKS } from '@/features/accounts/menu';
+import { Column, Screen, space, useIsWide, ViewTabs, type ScreenProps } from '@/ui';
 import { StaffOnly } from './StaffOnly';
 
-const PAGES = optionsOf<string>({
-  '/staff/products': 'Products',
-  '/staff/people': 'People',
-  '/staff/lender': 'Lender',
-  '/staff/audit': 'Audit log',
-  '/staff/mail': 'Mail',
-  '/staff/moderation': 'Moderation',
-  '/staff/lead-runs': 'Lead runs',
-  '/staff/health': 'Health',
-});
+const PAGES = ADMIN_LINKS.map(({ path, tab }) => ({ value: path, label: tab }));
 
 /** On a desktop, tabs lead from each admin screen to the others. */
 export function AdminScreen({ pinned, ...screen }: ScreenProps): ReactNode {

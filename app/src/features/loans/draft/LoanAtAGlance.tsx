@@ -1,6 +1,6 @@
 import { formatCount, formatMoney } from '@flipwright/core/money';
 import type { ReactNode } from 'react';
-import { Column, Figure, Notice, Row, Text } from '@/ui';
+import { Column, Figure, Notice, Row, Text, useIsCramped } from '@/ui';
 import { priceLine } from '../wording';
 import { useDraftQuotes } from './ProductChoice';
 import type { Draft } from './use-draft';
@@ -9,12 +9,13 @@ import type { Draft } from './use-draft';
 export function LoanAtAGlance({ draft }: { draft: Draft }): ReactNode {
   const { productId, cashAvailable } = draft.form.values;
   const quote = useDraftQuotes(draft).quotes.find(({ product }) => product.id === productId);
+  const isCramped = useIsCramped();
   if (!quote) return null;
   const { product, eligibility } = quote;
   const cashShort = cashAvailable === null ? 0 : eligibility.cashToClose - cashAvailable;
   return (
     <Column>
-      <Row justify="space-between" align="flex-start" wrap>
+      <Row justify="space-between" align="flex-end" wrap={isCramped}>
         <Figure label={product.name} value={formatMoney(eligibility.loanAmount)} />
         <Figure label="Cash to close" value={formatMoney(eligibility.cashToClose)} align="right" />
       </Row>

@@ -1,4 +1,4 @@
-import type { AnswerName, Application } from '@flipwright/core/loans';
+import { TERMS_VALID_DAYS, type AnswerName, type Application } from '@flipwright/core/loans';
 import { useState, type ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
 import { Button, Column, Disclosure, Section, showToast, Text } from '@/ui';
@@ -35,7 +35,7 @@ export function PreApprovalForm({ application }: { application: Application }): 
     <DraftScreen draft={draft} footer={footer}>
       <Column>
         <Text tone="inkMuted">
-          An expert reviews this. If approved, you get terms that hold for 90 days, and a letter to send with offers.
+          {`An expert reviews this. If approved, you get terms that hold for ${TERMS_VALID_DAYS} days, and a letter to send with offers.`}
         </Text>
         <LoanAtAGlance draft={draft} />
         <Disclosure key={unfoldings} startsOpen={unfoldings > 0} title="Change the figures or the loan">

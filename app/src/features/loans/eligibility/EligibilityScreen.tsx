@@ -1,6 +1,6 @@
 import { getDeal, type Deal } from '@flipwright/core/api/deals';
 import { listProducts } from '@flipwright/core/api/loan-products';
-import { isOpen, profitWith, type LoanProduct } from '@flipwright/core/loans';
+import { isOpen, profitWith, TERMS_VALID_DAYS, type LoanProduct } from '@flipwright/core/loans';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -110,7 +110,7 @@ function Eligibility({ products, deal }: EligibilityProps): ReactNode {
             <Quotes products={products} deal={deal} questionnaire={questionnaire} />
           </Section>
           <Text variant="note">
-            These are estimates, not an offer. A pre-approval carries no obligation, and its terms hold for 90 days.
+            {`These are estimates, not an offer. A pre-approval carries no obligation, and its terms hold for ${TERMS_VALID_DAYS} days.`}
           </Text>
         </Column>
       </Columns>

@@ -14,7 +14,10 @@ const Entry = memo(function Entry({ message, isOurs }: { message: Message; isOur
       <View style={[styles.slip, isOurs && styles.ours]}>
         <Text selectable>{message.body}</Text>
       </View>
-      <Text variant="note">{`${message.senderName} · ${formatTimestamp(message.sentAt)}`}</Text>
+      <Text
+        variant="note"
+        align={isOurs ? 'right' : 'left'}
+      >{`${message.senderName} · ${formatTimestamp(message.sentAt)}`}</Text>
     </Column>
   );
 });

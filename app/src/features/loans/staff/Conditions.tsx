@@ -58,12 +58,7 @@ function ConditionSheet({ file, condition, onClose }: FileSheetProps & { conditi
       submitLabel="Save condition"
       onClose={onClose}
     >
-      <TextField
-        label="What is needed"
-        hint="The borrower sees this."
-        onSubmitEditing={form.submit}
-        {...form.field('text')}
-      />
+      <TextField label="What is needed" hint="The borrower sees this." multiline startsShort {...form.field('text')} />
       <Select
         label="Document that answers it"
         options={DOCUMENT_OPTIONS}

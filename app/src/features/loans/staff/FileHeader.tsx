@@ -9,18 +9,12 @@ export function FileHeader({ file }: FileProps): ReactNode {
   return (
     <Column gap="none">
       <Row wrap gap="sm" testID="file-heading">
-        <Text variant="heading" numberOfLines={2}>
-          {file.borrowerName}
-        </Text>
+        <Text variant="heading">{file.borrowerName}</Text>
         <StatusBadge status={file.status} />
         {file.isSample && <SampleBadge />}
         {file.closedAt && <Badge label="Account deleted" />}
       </Row>
-      <Text
-        variant="note"
-        numberOfLines={2}
-        selectable
-      >{`${homeLabel(file)} · ${KIND_LABELS[file.kind]} ${file.reference}`}</Text>
+      <Text variant="note" selectable>{`${homeLabel(file)} · ${KIND_LABELS[file.kind]} ${file.reference}`}</Text>
     </Column>
   );
 }

@@ -94,10 +94,8 @@ export function Overview({ file }: FileProps): ReactNode {
           />
         )}
         <KeyFigures file={file} />
-        {decline && <Notice mood="loss" title="Declined for these reasons" message={decline.reasons.join('\n')} />}
-        {concerns.length > 0 && (
-          <Notice mood="caution" title="Worth a second look, as submitted" message={concerns.join('\n')} />
-        )}
+        {decline && <Notice mood="loss" title="Declined for these reasons" items={decline.reasons} />}
+        {concerns.length > 0 && <Notice mood="caution" title="Worth a second look, as submitted" items={concerns} />}
       </Column>
       <Columns minWidth={300} gap="xl">
         <Column gap="xl">

@@ -8,7 +8,7 @@ import type { TextInput } from 'react-native';
 import { useApiQuery } from '@/api/queries';
 import { useUser } from '@/api/session';
 import { useShortcuts } from '@/platform/shortcuts';
-import { Checkbox, Choice, Column, IconButton, optionsOf, Row, Select, space, TextField } from '@/ui';
+import { Checkbox, Choice, Column, IconButton, optionsOf, Row, Select, space, TextField, useIsCramped } from '@/ui';
 import type { Queue } from './use-queue';
 
 const SORTS = optionsOf<QueueFilter['sort']>({
@@ -45,6 +45,7 @@ export function QueueFilters({ queue, onSearch }: { queue: Queue; onSearch(): vo
   const { filter, changeFilter } = queue;
   const isAdmin = useUser().role === 'admin';
   const [showsMore, setShowsMore] = useState(false);
+  const isCramped = useIsCramped();
   const search = useRef<TextInput>(null);
   useShortcuts({ '/': () => search.current?.focus() });
   const counts = queue.query.data?.[0]?.counts;
@@ -62,7 +63,7 @@ export function QueueFilters({ queue, onSearch }: { queue: Queue; onSearch(): vo
             ref={search}
             label="Search applications"
             hidesLabel
-            placeholder="Name, address or ref."
+            placeholder={isCramped ? 'Search' : 'Name, address or ref.'}
             icon={Search}
             maxLength={200}
             autoCorrect={false}
@@ -78,23 +79,27 @@ export function QueueFilters({ queue, onSearch }: { queue: Queue; onSearch(): vo
           onPress={() => setShowsMore(!showsMore)}
         />
       </Row>
-      <Select
-        label="Status"
-        hidesLabel
-        options={statuses}
-        value={filter.status}
-        onChange={(status) => changeFilter({ status })}
-      />
-      <Row wrap style={{ columnGap: space.lg, rowGap: 0, marginVertical: -space.xs }}>
-        {SHORTLISTS.map(({ value, label }) => (
-          <Checkbox
-            key={value}
-            label={counted(label, counts?.[value])}
-            value={filter.show === value}
-            onChange={(isOn) => changeFilter({ show: isOn ? value : 'all' })}
+      {(showsMore || !isCramped) && (
+        <>
+          <Select
+            label="Status"
+            hidesLabel
+            options={statuses}
+            value={filter.status}
+            onChange={(status) => changeFilter({ status })}
           />
-        ))}
-      </Row>
+          <Row wrap style={{ columnGap: space.lg, rowGap: 0, marginVertical: -space.xs }}>
+            {SHORTLISTS.map(({ value, label }) => (
+              <Checkbox
+                key={value}
+                label={counted(label, counts?.[value])}
+                value={filter.show === value}
+                onChange={(isOn) => changeFilter({ show: isOn ? value : 'all' })}
+              />
+            ))}
+          </Row>
+        </>
+      )}
       {showsMore && (
         <Choice
           label="Order"

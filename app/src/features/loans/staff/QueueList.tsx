@@ -1,7 +1,7 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { Column, EmptyState, space } from '@/ui';
+import { EmptyState } from '@/ui';
 import { PagedList } from '@/ui/PagedList';
 import { QueueFilters } from './QueueFilters';
 import { QueueRow } from './QueueRow';
@@ -18,14 +18,10 @@ function EmptyQueue({ queue: { filter, changeFilter } }: { queue: Queue }): Reac
     filter.q !== '' && filter.status !== 'all'
       ? { label: 'Search every status', onPress: () => changeFilter({ status: 'all' }) }
       : { label: 'Clear filters', onPress: () => changeFilter({ ...DEFAULT_FILTER, expertId: undefined }) };
-  return (
-    <Column grow style={{ paddingHorizontal: space.lg }}>
-      {isFiltered ? (
-        <EmptyState icon={Inbox} title="Nothing matches" action={{ ...action, kind: 'secondary' }} />
-      ) : (
-        <EmptyState icon={Inbox} title="The queue is clear" message="New applications appear here by themselves." />
-      )}
-    </Column>
+  return isFiltered ? (
+    <EmptyState icon={Inbox} title="Nothing matches" action={{ ...action, kind: 'secondary' }} />
+  ) : (
+    <EmptyState icon={Inbox} title="The queue is clear" message="New applications appear here by themselves." />
   );
 }
 

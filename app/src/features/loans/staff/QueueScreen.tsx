@@ -3,6 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useUser } from '@/api/session';
@@ -43,16 +44,14 @@ function StaffQueue(): ReactNode {
   const showsList = isWide || !openId;
   const list = <QueueList queue={queue} selection={selection} openId={openId} onOpen={open} />;
   const file = openId && <LoanFilePane key={openId} id={openId} tab={tab} onChangeTab={setTab} />;
+  const selecting = {
+    icon: selection.ids ? X : ListChecks,
+    label: selection.ids ? 'Stop selecting' : 'Assign several',
+    onPress: () => selection.set(selection.ids ? null : []),
+  };
   const actions = (
     <>
-      {isAdmin && showsList && (
-        <Button
-          kind="quiet"
-          icon={isWide ? ListChecks : undefined}
-          label={selection.ids ? 'Stop selecting' : 'Assign several'}
-          onPress={() => selection.set(selection.ids ? null : [])}
-        />
-      )}
+      {isAdmin && showsList && (isWide ? <Button kind="quiet" {...selecting} /> : <IconButton {...selecting} />)}
       {openId && (
         <IconButton label="Previous application" icon={ChevronUp} disabled={!queue.previousId} onPress={openPrevious} />
       )}

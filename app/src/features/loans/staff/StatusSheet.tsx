@@ -114,7 +114,7 @@ export function StatusSheet({
       ) : (
         status === 'declined' && <DeclineReasons form={form} />
       )}
-      {outstanding.length > 0 && <Notice mood="caution" title="Still outstanding" message={outstanding.join('\n')} />}
+      {outstanding.length > 0 && <Notice mood="caution" title="Still outstanding" items={outstanding} />}
       {status === 'funded' && !obstacle && (
         <Checkbox label="The money has gone out" value={isPaidOut} onChange={setIsPaidOut} />
       )}

@@ -102,11 +102,7 @@ export function TermsSheet({ file, onClose }: FileSheetProps): ReactNode {
         {...form.field('loanAmount')}
       />
       {shortfalls.length > 0 && (
-        <Notice
-          mood="caution"
-          title="Outside this product’s rules"
-          message={shortfalls.map(({ reason }) => reason).join('\n')}
-        />
+        <Notice mood="caution" title="Outside this product’s rules" items={shortfalls.map(({ reason }) => reason)} />
       )}
       <Columns minWidth={120}>
         <NumberField label="Rate" suffix="%" {...form.field('ratePct')} />

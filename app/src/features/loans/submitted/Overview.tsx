@@ -10,7 +10,7 @@ import { useIsOnline } from '@/api/connection';
 import { showFailure, useApiMutation } from '@/ui/actions';
 import { useUser } from '@/api/session';
 import { ConfirmEmailNotice } from '@/features/accounts/ConfirmEmailNotice';
-import { Button, Column, confirm, Disclosure, IconButton, Row, Section, Text } from '@/ui';
+import { Button, Column, confirm, Disclosure, IconButton, Row, Section, Text, useTextScale } from '@/ui';
 import { AnswerRows } from '../file/AnswerRows';
 import { NeedRows } from '../file/NeedRows';
 import { Timeline } from '../file/Timeline';
@@ -27,12 +27,13 @@ interface OverviewProps {
 const openLink = (url: string): void => void Linking.openURL(url).catch(showFailure);
 
 function ExpertSection({ application: { expert }, onMessage }: OverviewProps): ReactNode {
+  const textScale = useTextScale();
   if (!expert) return null;
   const { name, email, phone } = expert;
   return (
     <Section title="Your lending expert">
-      <Row gap="none">
-        <Column gap="none" grow>
+      <Row gap="none" wrap>
+        <Column gap="none" grow style={{ minWidth: 190 * textScale }}>
           <Text variant="strong">{name}</Text>
           <Text variant="note" selectable>
             {[email, phone].filter(Boolean).join(' · ')}

@@ -57,7 +57,7 @@ export function Standing({ application }: { application: Application }): ReactNo
       )}
       {decline && (
         <>
-          <Notice title="Why it was declined" message={decline.reasons.map((reason) => `• ${reason}`).join('\n')} />
+          <Notice title="Why it was declined" items={decline.reasons} />
           <Row wrap>
             <Button grow kind="primary" label="Decline notice" {...download(notice)} />
             <Button grow label="Valuation" {...download(valuation)} />

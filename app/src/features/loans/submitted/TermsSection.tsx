@@ -2,7 +2,7 @@ import { formatDate } from '@flipwright/core/calendar';
 import { costsOfTerms, isOpen, type Application, type Terms } from '@flipwright/core/loans';
 import { formatCount, formatMoney } from '@flipwright/core/money';
 import type { ReactNode } from 'react';
-import { Column, Disclosure, Figure, LedgerRow, ListRow, Row, Section, space, Text } from '@/ui';
+import { Column, Disclosure, Figure, LedgerRow, ListRow, Row, Section, space, Text, useIsCramped } from '@/ui';
 import { CostLedger } from '../CostLedger';
 import { formatDay, formatPoints, priceLine } from '../wording';
 
@@ -27,11 +27,12 @@ function EarlierTerms({ versions }: { versions: Terms[] }): ReactNode {
 export function TermsSection({ application }: { application: Application }): ReactNode {
   const [terms, ...earlier] = application.terms;
   const { status, answers } = application;
+  const isCramped = useIsCramped();
   if (!terms || !(isOpen(status) || status === 'funded')) return null;
   const costs = costsOfTerms(terms, application);
   return (
     <Section title={status === 'in_review' ? 'Proposed terms' : 'Your terms'} gap="none">
-      <Row justify="space-between" align="flex-start" wrap style={{ paddingVertical: space.md }}>
+      <Row justify="space-between" align="flex-end" wrap={isCramped} style={{ paddingVertical: space.md }}>
         <Figure label={terms.productName ?? 'Loan'} value={formatMoney(terms.loanAmount)} />
         <Figure label="Rate, interest only" value={`${terms.ratePct}%`} align="right" />
       </Row>
