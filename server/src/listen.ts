@@ -12,7 +12,7 @@ import type { Services } from './infra/services';
 
 const SHUTDOWN_GRACE_MS = 10 * SECOND_MS;
 
-export interface Listener {
+interface Listener {
   /** Settles with `prepare`. Requests wait until then, so none meets a half-loaded sample market. */
   prepared: Promise<void>;
   /** Lets requests in progress finish first. */

@@ -57,7 +57,7 @@ export function sendsJson({ method, upload }: Endpoint): boolean {
   return (method === 'post' || method === 'put') && !upload;
 }
 
-export interface RequestParts {
+interface RequestParts {
   /** With its query, beneath /api. */
   url: string;
   json: Record<string, unknown> | undefined;

@@ -4,7 +4,7 @@ import { hasPoint, milesBetween, pointSchema, zipSchema, type MaybePoint, type P
 import { costSchema, floorDollars, formatCount, numberBetween, priceSchema, wholeNumberBetween } from '../money';
 import { HOME_TYPES, homeTypeSchema } from '../properties';
 
-export const MAX_ZIPS = 100;
+const MAX_ZIPS = 100;
 export const MAX_RADIUS_MILES = 50;
 
 export const buyBoxFieldsSchema = z.object({
@@ -60,7 +60,7 @@ export const STARTING_BUY_BOX: BuyBox = {
 
 export type Area = Pick<BuyBox, 'zips' | 'centerLat' | 'centerLng' | 'radiusMi'>;
 
-export interface Circle {
+interface Circle {
   center: Point;
   miles: number;
 }

@@ -12,7 +12,7 @@ export const LIMIT_LABELS = {
   roi: 'Minimum ROI',
   profit: 'Minimum profit',
 } as const;
-export type Limit = keyof typeof LIMIT_LABELS;
+type Limit = keyof typeof LIMIT_LABELS;
 export const LIMITS = Object.keys(LIMIT_LABELS) as Limit[];
 
 export function estimatedRehab({ rehabPerSqft }: BuyBox, { sqft }: ValuedListing): number {

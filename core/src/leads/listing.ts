@@ -3,7 +3,7 @@ import { arvFromComps, type CompSet } from '../comps';
 import { subjectOf, type Listing, type Property, type Subject } from '../properties';
 import type { ValuedListing } from './lead';
 
-export const LISTING_LIFE_DAYS = 30;
+const LISTING_LIFE_DAYS = 30;
 
 export type ListedSubject = Subject & { propertyId: string; listing: Listing };
 

@@ -14,8 +14,8 @@ import type { Lead, LeadKind, MatchGrade, SecondOpinion, ValuedListing } from '.
 import { estimatedRehab, homeFits, targetOf } from './limits';
 
 export const OFFER_REACH_PCT = 10;
-export const STRONG_MATCH = { marginPct: 5, compCount: 5 };
-export const GOOD_MATCH_MARGIN_PCT = 2;
+const STRONG_MATCH = { marginPct: 5, compCount: 5 };
+const GOOD_MATCH_MARGIN_PCT = 2;
 
 /** All that is particular to a member. Applying it to a valued listing is only arithmetic. */
 export interface Search {
@@ -73,7 +73,7 @@ function secondOpinionOn(box: BuyBox, flip: Flip, renovated: Renovated): SecondO
   return { verdict, value: renovated, profit: result.profit };
 }
 
-export interface Match {
+interface Match {
   home: ValuedListing;
   renovated: Renovated;
   foundAt: string | null;

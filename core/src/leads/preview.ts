@@ -21,7 +21,7 @@ export const previewSchema = z.object({
     }),
   ),
 });
-export type Preview = z.infer<typeof previewSchema>;
+type Preview = z.infer<typeof previewSchema>;
 
 export function previewSearch(search: Search, listingsInArea: readonly ValuedListing[]): Preview {
   const valued = listingsInArea.filter(hasComps);

@@ -5,7 +5,7 @@ import { addressLabel } from '../properties';
 import type { BuyBox } from './buy-box';
 import type { Lead, LeadKind } from './lead';
 
-export function daysOnMarket({ home }: Lead, today: CalendarDate): number | null {
+function daysOnMarket({ home }: Lead, today: CalendarDate): number | null {
   const { listedOn } = home.listing;
   return listedOn === null ? null : Math.max(0, daysBetween(listedOn, today));
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { calculateFlip, DEFAULT_ASSUMPTIONS, monthlyPayment, type Financing } from '../deals';
 import { roundDollars } from '../money';
-import type { Application } from './application';
+import type { Answers } from './answers';
 import { scenarioOf, type Scenario } from './scenario';
 import { financingOfTerms, type TermsInput } from './terms';
 
@@ -45,7 +45,7 @@ export function loanCosts(financing: Financing, termMonths: number, scenario: Sc
 /** On the figures that were submitted. */
 export function costsOfTerms(
   terms: TermsInput,
-  { answers, buyClosingPct }: Pick<Application, 'answers' | 'buyClosingPct'>,
+  { answers, buyClosingPct }: { answers: Answers; buyClosingPct: number },
 ): LoanCosts | null {
   const scenario = scenarioOf({ ...answers, buyClosingPct });
   return scenario && loanCosts(financingOfTerms(terms), terms.termMonths, scenario);

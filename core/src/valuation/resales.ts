@@ -2,7 +2,7 @@ import { daysBetween } from '../calendar';
 import { groupBy, type UsableSale } from '../properties';
 
 /** Sooner than this it is a wholesale or a corrected deed, with no time for work. */
-export const QUICK_RESALE_DAYS = { least: 60, most: 365 } as const;
+const QUICK_RESALE_DAYS = { least: 60, most: 365 } as const;
 
 type DatedSale = Pick<UsableSale, 'propertyId' | 'saleDate' | 'salePrice'>;
 

@@ -9,7 +9,7 @@ import type { Services } from '../infra/services';
 import { deals, dealWorksheets } from './schema';
 import { totalsOf } from './verify';
 
-export interface NewDeal {
+interface NewDeal {
   id?: string;
   userId: string;
   /** Stored as it is. One that a client sent goes through `verifiedWorksheet` first. */

@@ -43,6 +43,13 @@ export interface Feature {
   fillDemo?: (services: Services, users: DemoUsers) => Promise<void>;
 }
 
+// Declared here, as a feature is made of functions of the services.
+declare module './services' {
+  interface Services {
+    features: readonly Feature[];
+  }
+}
+
 export async function announce<Name extends keyof FeatureEvents>(
   services: Services,
   tx: Transaction,

@@ -1,12 +1,11 @@
 import type { Clock } from './clock';
 import type { Database } from './database/database';
-import type { Feature } from './feature';
 import type { FileStore } from './files/file-store';
 import type { Logger } from './logger';
 import type { Mailer } from './mail/mailer';
 import type { Settings } from './settings';
 
-/** The parts that the product is built from. Tests pass in their own. */
+/** The parts that the product is built from. Tests pass in their own. `feature.ts` adds `features`. */
 export interface Services {
   settings: Settings;
   db: Database;
@@ -15,5 +14,4 @@ export interface Services {
   files: FileStore;
   /** Null on a server with no mail relay. */
   mailer: Mailer | null;
-  features: readonly Feature[];
 }

@@ -4,7 +4,7 @@ import type { Services } from '../infra/services';
 import { readProperty } from '../properties/read-property';
 import { searchComps } from '../properties/search-comps';
 
-export interface AnalyzedListing {
+interface AnalyzedListing {
   subject: ListedSubject;
   compSet: CompSet;
   home: ValuedListing;

@@ -15,7 +15,7 @@ import { formatCount, formatMoney, formatPercent } from '@flipwright/core/money'
 import type { Letter } from '../infra/mail/letter';
 import { publicLink, type Settings } from '../infra/settings';
 
-export const DIGEST_LEAD_COUNT = 10;
+const DIGEST_LEAD_COUNT = 10;
 
 function describeLead(lead: Lead): string {
   const { isSample, datedAsOf } = lead.home;
@@ -28,7 +28,7 @@ function describeLead(lead: Lead): string {
   return `${isSample ? 'Sample data. ' : ''}${figures.join(', ')}. ${MATCH_LABELS[lead.match]}. ${describeSecondOpinion(lead)}`;
 }
 
-export interface Digest {
+interface Digest {
   box: BuyBox;
   leads: readonly Lead[];
   unsubscribeToken: string;

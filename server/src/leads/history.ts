@@ -5,7 +5,7 @@ import { prepared } from '../infra/database/prepared';
 import { findRenamedHomes } from '../properties/renamed-homes';
 import { leads } from './schema';
 
-export type HistoryEntry = Omit<typeof leads.$inferSelect, 'userId' | 'home'>;
+type HistoryEntry = Omit<typeof leads.$inferSelect, 'userId' | 'home'>;
 
 const { propertyId, foundAt, dismissedAt, home, dealId } = leads;
 

@@ -11,7 +11,7 @@ import { SHARED_KEY, type LeadScope, type MemberScopes } from './scopes';
 export type StoredValue = typeof listingValues.$inferSelect;
 export type OpenValue = StoredValue & { home: ValuedListing };
 
-export function scopeOfValue({ scopeKey }: StoredValue, { shared, own }: MemberScopes): LeadScope {
+function scopeOfValue({ scopeKey }: StoredValue, { shared, own }: MemberScopes): LeadScope {
   return own && scopeKey === own.key ? own : shared;
 }
 

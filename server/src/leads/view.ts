@@ -15,7 +15,7 @@ import { areValued, scopesOf, type MemberScopes } from './scopes';
 import { readSearch, type StoredSearch } from './searches';
 import { keptSharedValues, readScopeValues, renovatedOf, type OpenValue } from './stored-values';
 
-export interface AreaListings {
+interface AreaListings {
   scopes: MemberScopes;
   listings: OpenValue[];
   /** False from a change of day or data until the job has caught up. */
@@ -30,7 +30,7 @@ export async function readArea(context: UserContext, area: Area): Promise<AreaLi
   return { scopes, listings, isValued };
 }
 
-export interface View {
+interface View {
   search: StoredSearch;
   /** In no order. */
   leads: Lead[];

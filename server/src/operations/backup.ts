@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { mkdir, rename, rm } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 import { Clock } from '../infra/clock';
 import { AppError, systemCode } from '../infra/errors';
@@ -34,7 +34,11 @@ export function writeBackup(settings: Settings, path: string, { force = false } 
 
 /** The way back from a change to the whole install. If it cannot be taken, the change is not made. */
 export async function backUpBefore(settings: Settings, change: 'upgrade' | 'replacing'): Promise<void> {
-  const path = join(settings.DATA_DIR, 'backups', `before-${change}-${new Clock().now().replace(/[-:.]/g, '')}.tar.gz`);
+  const folder = join(settings.DATA_DIR, 'backups');
+  // What an earlier try left when it was killed. The install is locked, so none is being written.
+  for (const name of await readdir(folder).catch(() => []))
+    if (/^before-.*\.partial$/.test(name)) await rm(join(folder, name));
+  const path = join(folder, `before-${change}-${new Clock().now().replace(/[-:.]/g, '')}.tar.gz`);
   console.error(`First backing up the present data to ${path}`);
   await writeBackup(settings, path);
 }

@@ -1,4 +1,5 @@
-import { withDirectConnection, type DirectConnection } from '../infra/database/direct';
+import { withDirectConnection } from '../infra/database/direct';
+import type { DirectConnection } from '../infra/database/direct-connection';
 import { AppError } from '../infra/errors';
 import { readIfPresent } from '../infra/files/file-store';
 import { filesPlaceOf, openFileStore } from '../infra/files/open-file-store';

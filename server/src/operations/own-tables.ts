@@ -1,4 +1,4 @@
-import type { TableShape } from '../infra/database/direct';
+import type { TableShape } from '../infra/database/direct-connection';
 import { applyMigrations, readMigrations } from '../infra/database/migrations';
 import { directSqlite } from '../infra/database/sqlite-direct';
 

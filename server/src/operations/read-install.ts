@@ -1,5 +1,6 @@
 import { Clock } from '../infra/clock';
-import { withDirectConnection, type DirectConnection, type Row } from '../infra/database/direct';
+import { withDirectConnection } from '../infra/database/direct';
+import type { DirectConnection, Row } from '../infra/database/direct-connection';
 import { holding, tryLock } from '../infra/database/locks';
 import { AppError } from '../infra/errors';
 import { readIfPresent } from '../infra/files/file-store';

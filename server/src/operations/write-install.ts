@@ -1,4 +1,5 @@
-import { withDirectConnection, type DirectConnection, type TableShape } from '../infra/database/direct';
+import { withDirectConnection } from '../infra/database/direct';
+import type { DirectConnection, TableShape } from '../infra/database/direct-connection';
 import { applyMigrations, migrate, refuseNewer, type Migrations } from '../infra/database/migrations';
 import { AppError, systemCode } from '../infra/errors';
 import { readIfPresent, type FileStore } from '../infra/files/file-store';

@@ -10,7 +10,7 @@ import {
 import { errorBodySchema, type ErrorBody } from '@flipwright/core/api/errors';
 import { isDeepStrictEqual } from 'node:util';
 
-export interface Reply<Output> {
+interface Reply<Output> {
   status: number;
   headers: Headers;
   output?: Output;

@@ -3,7 +3,8 @@ import { posix } from 'node:path';
 import { expect, test } from 'vitest';
 
 const ROOT = new URL('../../../', import.meta.url);
-const RUNTIME_IMPORT = /^(?:import|export) (?!type )[^;'=(]*from '([^']+)';/gm;
+// Imports of types count, and so do those that load later.
+const IMPORT = /(?:^(?:import|export) [^;'=(]*from |\bimport\()'([^']+)'/gm;
 
 const files = new Set(
   ['core/src/', 'server/src/', 'app/src/']
@@ -16,7 +17,7 @@ const files = new Set(
 );
 
 function importsOf(file: string) {
-  return [...readFileSync(new URL(file, ROOT), 'utf8').matchAll(RUNTIME_IMPORT)].flatMap(([, name = '']) => {
+  return [...readFileSync(new URL(file, ROOT), 'utf8').matchAll(IMPORT)].flatMap(([, name = '']) => {
     const stem = name.startsWith('.')
       ? posix.join(posix.dirname(file), name)
       : name.replace('@flipwright/core/', 'core/src/').replace(/^@\//, 'app/src/');

@@ -72,7 +72,7 @@ function withValue(whole: unknown, [name, ...rest]: string[], value: unknown): u
 }
 
 /** Applied to a valid input, so that it can be tried again on fresh records. */
-export type Mutation = (valid: Input) => Input;
+type Mutation = (valid: Input) => Input;
 
 /**
  * `count` of each kind: an input made from the schema alone, one field given any value, and many fields given

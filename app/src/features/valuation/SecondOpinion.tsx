@@ -1,11 +1,10 @@
+import type { Worksheet } from '@flipwright/core/deals';
 import { MAX_PRICE } from '@flipwright/core/money';
 import { comparisonLine, NO_ESTIMATE_MESSAGES, placeInRange, type Estimate } from '@flipwright/core/valuation';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { errorMessage } from '@/api/client';
 import { useIsOnline } from '@/api/connection';
-import type { WorksheetProps } from '@/features/deals/tools/worksheet-props';
-import { useCompArv } from '@/features/deals/use-analysis';
 import { Button, Column, Loading, Notice, Row, Section, Text, useDebounced } from '@/ui';
 import { Basis } from './Basis';
 import { EstimateDetails } from './EstimateDetails';
@@ -16,15 +15,21 @@ import { ValueRanges } from './ValueRanges';
 
 const TYPING_PAUSE_MS = 350;
 
+interface OpinionProps {
+  worksheet: Worksheet;
+  compArv: number | null;
+  onChange(patch: Partial<Worksheet>): void;
+}
+
 function Verdict({
   worksheet,
+  compArv,
   onChange,
   estimate,
   isCurrent,
-}: WorksheetProps & { estimate: Estimate; isCurrent: boolean }): ReactNode {
+}: OpinionProps & { estimate: Estimate; isCurrent: boolean }): ReactNode {
   const { asIs, renovated } = estimate;
   const { arvOverride } = worksheet;
-  const compArv = useCompArv(worksheet);
   const isInUse = arvOverride === renovated.value;
   const [name, arv] = arvOverride === null || isInUse ? ['The comp ARV', compArv] : ['Your ARV', arvOverride];
   const comparison = arv === null ? null : comparisonLine(name, arv, renovated);
@@ -57,7 +62,8 @@ function Verdict({
   );
 }
 
-function Opinion({ worksheet, onChange }: WorksheetProps): ReactNode {
+function Opinion(props: OpinionProps): ReactNode {
+  const { worksheet, onChange } = props;
   const { subject } = worksheet;
   const plan = worksheet.plan ?? null;
   const settledPlan = useDebounced(plan, TYPING_PAUSE_MS);
@@ -67,7 +73,7 @@ function Opinion({ worksheet, onChange }: WorksheetProps): ReactNode {
   const isCurrent = plan === settledPlan && !isPlaceholderData;
   return (
     <>
-      {estimate && <Verdict worksheet={worksheet} onChange={onChange} estimate={estimate} isCurrent={isCurrent} />}
+      {estimate && <Verdict {...props} estimate={estimate} isCurrent={isCurrent} />}
       {data?.reason && <Notice message={NO_ESTIMATE_MESSAGES[data.reason]} />}
       {!data && !error && <Loading />}
       {!data && error && (
@@ -86,7 +92,7 @@ function Opinion({ worksheet, onChange }: WorksheetProps): ReactNode {
   );
 }
 
-export function SecondOpinion(props: WorksheetProps): ReactNode {
+export function SecondOpinion(props: OpinionProps): ReactNode {
   // Keyed, so that one home's figures never stand in while another's load.
   return (
     <Section title="Second opinion">

@@ -3,20 +3,13 @@ import { expect, test } from 'vitest';
 import { fundOffer, productCautions } from '..';
 import { anyFlip, CASH_FLIP } from '../../deals/tests/flips';
 import { checkProduct, loanProductSchema, scenarioSchema } from '../../loans';
+import { INVENTED_PRODUCT } from '../../loans/testing';
 
 const product = loanProductSchema.parse({
+  ...INVENTED_PRODUCT,
   id: 'bridge',
   version: 1,
   isSample: false,
-  name: 'Bridge',
-  maxLtcPct: 90,
-  maxArvPct: 70,
-  ratePct: 11,
-  points: 2,
-  fixedFees: 1500,
-  minFlips: 0,
-  minCreditBand: 'c',
-  termMonths: 12,
   minLoan: 75_000,
 });
 

@@ -1,25 +1,17 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { checkProduct, CREDIT_BANDS, quoteProducts, scenarioSchema, type LoanProduct, type Scenario } from '..';
+import {
+  checkProduct,
+  CREDIT_BANDS,
+  loanProductSchema,
+  quoteProducts,
+  scenarioSchema,
+  type LoanProduct,
+  type Scenario,
+} from '..';
+import { INVENTED_PRODUCT } from '../testing';
 
-const PRODUCT: LoanProduct = {
-  id: 'bridge',
-  version: 1,
-  name: 'Bridge',
-  maxLtcPct: 90,
-  maxArvPct: 70,
-  ratePct: 11,
-  points: 2,
-  fixedFees: 1500,
-  minFlips: 0,
-  minCreditBand: 'c',
-  termMonths: 12,
-  minLoan: 0,
-  maxLoan: null,
-  states: [],
-  active: true,
-  isSample: false,
-};
+const PRODUCT = loanProductSchema.parse({ ...INVENTED_PRODUCT, id: 'bridge', version: 1, isSample: false });
 const SCENARIO = scenarioSchema.parse({
   flipsCompleted: 0,
   creditBand: 'b',

@@ -29,7 +29,7 @@ export interface Guess {
   weights: Float64Array;
 }
 
-export interface Appraisal {
+interface Appraisal {
   asIs: Guess;
   renovated(rooms: Pick<Plan, 'beds' | 'baths'>): Guess;
 }

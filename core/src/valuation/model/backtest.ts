@@ -20,7 +20,7 @@ export interface Trial {
   isSampled: boolean;
 }
 
-export interface BacktestSize {
+interface BacktestSize {
   quarters: number;
   salesPerQuarter: number;
 }

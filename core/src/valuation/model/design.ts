@@ -11,7 +11,7 @@ export interface Layout {
 }
 
 /** Receives the few columns in which a home's row is not zero. */
-export type Emit = (column: number, value: number) => void;
+type Emit = (column: number, value: number) => void;
 
 const MOST_GRID_PIECES = 20;
 const SALES_PER_GRID_CELL = 20;

@@ -52,7 +52,7 @@ function evidenceOf(regression: Regression, subject: PlacedHome, { home, sales, 
     }));
 }
 
-export type Explanation = Pick<Estimate, 'asIs' | 'renovated' | 'addedBathValue' | 'resaleCount' | 'evidence'>;
+type Explanation = Pick<Estimate, 'asIs' | 'renovated' | 'addedBathValue' | 'resaleCount' | 'evidence'>;
 
 /** The values of `valueHome`, with what lies behind them. */
 export function explainHome(

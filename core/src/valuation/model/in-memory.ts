@@ -9,7 +9,7 @@ import { FARTHEST_MILES } from './nearby';
 import type { PlacedHome } from './traits';
 import { valueHome } from './values';
 
-export interface MarketWithSales extends Market {
+interface MarketWithSales extends Market {
   sales: UsableSale[];
 }
 

@@ -21,7 +21,7 @@ export function mostAlike(kernel: Kernel, home: Traits, sales: readonly Observat
     .slice(-2 * count);
 }
 
-export interface Prediction {
+interface Prediction {
   residual: number;
   variance: number;
   /** Of each sale. */

@@ -5,7 +5,7 @@ import type { UsableSale } from '../../properties';
 export const FEWEST_MARKET_SALES = 40;
 export const PERIOD_DAYS = 91;
 
-export interface HeldOutPeriod {
+interface HeldOutPeriod {
   /** The day before the period's first. */
   asOf: CalendarDate;
   earlier: UsableSale[];

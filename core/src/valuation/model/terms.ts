@@ -19,7 +19,7 @@ export interface Term {
 }
 
 /** What renovating adds where there are no quick resales to learn from. */
-export const DEFAULT_UPLIFT = 0.05;
+const DEFAULT_UPLIFT = 0.05;
 
 const LOG_TYPICAL_SQFT = Math.log(1500);
 const OTHER_TYPES = HOME_TYPES.filter((type) => type !== 'single_family');

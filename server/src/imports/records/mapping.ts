@@ -4,11 +4,9 @@ import { quoted } from './cells';
 import { kindOfHome } from './home-types';
 import { pointIn } from './location';
 import { readNumber } from './numbers';
+import type { ColumnIndexes } from './row';
 import { isQualified, standingOf } from './statuses';
 import { headerKey, SYNONYM_KEYS } from './synonyms';
-
-/** The index of the column that holds each field. */
-export type ColumnIndexes = Partial<Record<ImportField, number>>;
 
 export interface SampledColumn {
   name: string;

@@ -4,10 +4,10 @@ import { openTable } from '../tables/open-table';
 import { checkRowCount, localFile, type Table, type TableRow } from '../tables/table';
 import { cleanCell } from './cells';
 import { FileDates } from './date-column';
-import { mapColumns, mappingWarnings, type ColumnIndexes, type SampledColumn } from './mapping';
+import { mapColumns, mappingWarnings, type SampledColumn } from './mapping';
 import { showsDecimalComma } from './numbers';
 import { readRow, type ReadRow } from './read-row';
-import type { FileTraits } from './row';
+import type { ColumnIndexes, FileTraits } from './row';
 import { headerKey } from './synonyms';
 
 const SAMPLE_ROWS = 500;

@@ -5,8 +5,10 @@ import type { TableRow } from '../tables/table';
 import { cleanCell, quoted } from './cells';
 import type { FileDates } from './date-column';
 import { NO_DATE } from './dates';
-import type { ColumnIndexes } from './mapping';
 import { readNumber } from './numbers';
+
+/** The index of the column that holds each field. */
+export type ColumnIndexes = Partial<Record<ImportField, number>>;
 
 /** What holds for every row of a file. */
 export interface FileTraits {

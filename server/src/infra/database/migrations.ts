@@ -2,7 +2,8 @@ import { join } from 'node:path';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { MIGRATIONS_FOLDER } from '../../paths';
 import { AppError } from '../errors';
-import { withDirectConnection, type DatabasePlace, type DirectConnection } from './direct';
+import { withDirectConnection, type DatabasePlace } from './direct';
+import type { DirectConnection } from './direct-connection';
 
 /** Each migration's statements. Both databases have the same number, so a version means the same on either. */
 export type Migrations = string[][];

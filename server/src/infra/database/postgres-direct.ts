@@ -1,5 +1,5 @@
 import pg from 'pg';
-import type { DirectConnection, Row } from './direct';
+import type { DirectConnection, Row } from './direct-connection';
 import { quoted, quotedList } from './identifiers';
 import { connectPostgres } from './postgres-client';
 

@@ -1,5 +1,5 @@
 import SqliteConnection from 'better-sqlite3';
-import type { DirectConnection, Row, TableShape } from './direct';
+import type { DirectConnection, Row, TableShape } from './direct-connection';
 import { quoted, quotedList } from './identifiers';
 
 const BATCH_ROWS = 1000;

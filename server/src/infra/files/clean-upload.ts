@@ -1,7 +1,7 @@
 import { fileTypeFromBuffer } from 'file-type';
 import { AppError } from '../errors';
 
-export interface CleanUpload {
+interface CleanUpload {
   contentType: 'image/jpeg' | 'application/pdf';
   bytes: Uint8Array;
 }

@@ -10,7 +10,7 @@ import { outbox } from '../schema';
 import type { Services } from '../services';
 import { letterAsHtml, letterAsText, type Letter } from './letter';
 
-export const MAIL_RETRY_DELAYS_MS = [MINUTE_MS, 10 * MINUTE_MS, 60 * MINUTE_MS];
+const MAIL_RETRY_DELAYS_MS = [MINUTE_MS, 10 * MINUTE_MS, 60 * MINUTE_MS];
 
 async function deliver({ db, mailer, settings, clock }: Services, id: string, signal?: AbortSignal): Promise<void> {
   const [mail] = await db.read.select().from(outbox).where(eq(outbox.id, id));
@@ -47,7 +47,7 @@ async function deliver({ db, mailer, settings, clock }: Services, id: string, si
 
 export const deliverMailJob: Job<string> = { name: 'deliver-mail', run: deliver, retryDelaysMs: MAIL_RETRY_DELAYS_MS };
 
-export interface Recipient {
+interface Recipient {
   userId: string | null;
   email: string;
 }

@@ -1,7 +1,6 @@
 import { sum } from '@flipwright/core/money';
 import { lineHeight, PAGE, STYLES, type Color, type TextStyle } from './style';
-import type { Alignment } from './typesetter';
-import type { PdfWriter } from './writer';
+import type { Alignment, Typesetter } from './typesetter';
 
 export interface Column {
   /** A table whose columns have no titles has no header. */
@@ -19,6 +18,15 @@ export interface TableRow {
   isTotal?: boolean;
 }
 
+/** What a table needs of the writer. */
+interface Sheet {
+  type: Typesetter;
+  y: number;
+  makeRoom(height: number): boolean;
+  space(height: number): this;
+  rule(color: Color): this;
+}
+
 const PADDING = 3;
 const GUTTER = 8;
 /** A taller row may break across pages. */
@@ -30,7 +38,7 @@ function styleOf(cell: Cell, base: TextStyle): TextStyle {
 }
 
 /** The header is repeated on each page. */
-export function drawTable(pdf: PdfWriter, columns: Column[], rows: TableRow[]): void {
+export function drawTable(pdf: Sheet, columns: Column[], rows: TableRow[]): void {
   const weights = columns.map(({ weight = 1 }) => weight);
   const unit = (PAGE.contentWidth + GUTTER) / sum(weights);
   const places = columns.map(({ weight = 1, align }, index) => ({

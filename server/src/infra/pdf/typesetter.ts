@@ -3,7 +3,7 @@ import { COLORS, lineHeight, type TextStyle } from './style';
 
 export type Alignment = 'left' | 'center' | 'right';
 
-export interface Place {
+interface Place {
   x: number;
   y: number;
   width: number;

@@ -13,7 +13,7 @@ export interface PdfOptions {
   isSample?: boolean;
 }
 
-export interface LedgerRow {
+interface LedgerRow {
   label: string;
   value: Cell;
   isTotal?: boolean;

@@ -1,4 +1,4 @@
-import { readdir, stat, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, stat, writeFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
 import { tryLock } from '../../infra/database/locks';
 import { readMigrations } from '../../infra/database/migrations';
@@ -19,6 +19,8 @@ test('both databases have the same number of migrations', () => {
 test('of several that upgrade at once, one does, after a backup that both versions restore', async () => {
   const settings = await smallInstall('kept');
   const before = await contentsOf(settings);
+  await mkdir(pathIn(settings, 'backups'));
+  await writeFile(pathIn(settings, 'backups/before-upgrade-killed.tar.gz.partial'), '');
   for (const lock of await Promise.all([1, 2, 3].map(() => openForUse(settings, NEXT)))) await lock.release();
   const after = await contentsOf(settings);
   expect(after.rows.secrets).toEqual([expect.stringContaining('"note":"upgraded"')]);

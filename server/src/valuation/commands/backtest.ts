@@ -15,7 +15,7 @@ interface Group {
   study: RatioStudy | null;
 }
 
-export interface BacktestReport {
+interface BacktestReport {
   from: CalendarDate;
   to: CalendarDate;
   isSample: boolean;

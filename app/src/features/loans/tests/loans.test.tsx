@@ -2,7 +2,7 @@ import type { Session } from '@flipwright/core/api/auth';
 import { saveProduct } from '@flipwright/core/api/loan-products';
 import { changeStatus } from '@flipwright/core/api/loan-staff';
 import { getApplication, sendMessage, startApplication, submitApplication } from '@flipwright/core/api/loans';
-import { addDays, calendarDateOf } from '@flipwright/core/calendar';
+import { INVENTED_PRODUCT, inventedAnswers } from '@flipwright/core/loans/testing';
 import { screen, within } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
@@ -17,41 +17,19 @@ jest.mock('expo-image-picker', () => ({
 const id = 'draft';
 
 function startDraft(member: Session, consent = false) {
-  const answers = {
-    phone: '480-555-0142',
-    creditBand: 'b',
-    cashAvailable: 60_000,
-    borrowerType: 'individual',
-    address: '48 Larkspur Way, Mesa AZ',
-    state: 'AZ',
-    purchasePrice: 200_000,
-    rehabTotal: 40_000,
-    arv: 320_000,
-    closingDate: addDays(calendarDateOf(new Date()), 30),
-    exit: 'sell',
-    holdMonths: 4,
-    consent,
-  } as const;
+  const answers = inventedAnswers({ loanAmount: null, consent });
   return backend.callAs(member, startApplication, { id, answers });
 }
 
 test('acceptance check 8: Eligibility', async () => {
   const admin = await backend.addUser({ role: 'admin' });
-  const terms = {
-    maxLtcPct: 90,
-    maxArvPct: 70,
-    points: 2,
-    fixedFees: 1500,
-    minCreditBand: 'c',
-    termMonths: 12,
-  } as const;
   await backend.callAs(admin, saveProduct, {
     id: 'starter',
-    product: { ...terms, name: 'Starter', minFlips: 0, ratePct: 11 },
+    product: { ...INVENTED_PRODUCT, name: 'Starter', minFlips: 0, ratePct: 11 },
   });
   await backend.callAs(admin, saveProduct, {
     id: 'seasoned',
-    product: { ...terms, name: 'Seasoned', minFlips: 2, ratePct: 9 },
+    product: { ...INVENTED_PRODUCT, name: 'Seasoned', minFlips: 2, ratePct: 9 },
   });
   await openAs(await backend.addUser({ flipsCompleted: 0 }), '/eligibility');
   await tap('720+', 'radio');

@@ -1,19 +1,13 @@
 import { createPost, getThread, saveMembership } from '@flipwright/core/api/community';
 import { getApplication, startApplication, submitApplication } from '@flipwright/core/api/loans';
+import { inventedAnswers } from '@flipwright/core/loans/testing';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { backend } from '@/testing/backend';
 import { layOutLists, openAs, tap, type } from '@/testing/open-app';
 
 test('an expert opens a file from the queue and pre-approves it', async () => {
   const [member, expert] = [await backend.addUser({ name: 'Ana Reyes' }), await backend.addUser({ role: 'expert' })];
-  const figures = {
-    cashAvailable: 60_000,
-    purchasePrice: 200_000,
-    rehabTotal: 40_000,
-    arv: 320_000,
-    loanAmount: 216_000,
-  };
-  const answers = { ...figures, phone: '480-555-0142', creditBand: 'b', state: 'AZ', consent: true } as const;
+  const answers = inventedAnswers();
   await backend.callAs(member, startApplication, { id: 'file', kind: 'pre_approval', answers });
   await backend.callAs(member, submitApplication, { id: 'file' });
 
