@@ -1,4 +1,5 @@
 import { seedAnalyzerMarket } from '@flipwright/server/testing/analyzer-market';
+import { daysAgo, home, neighbors, seedMarket } from '@flipwright/server/testing/market';
 import { button, CHECK_4_DEAL, expectFigures, field, fillIn } from './support/analyzer';
 import { checkScreen, expect, test } from './support/fixtures';
 
@@ -68,6 +69,19 @@ test('acceptance check 5: Filter widening', async ({ server, openAs }) => {
   await button(page, 'Done').click();
   await expect(page.getByText('Select at least one comp.')).toBeVisible();
   await expectFigures(page, { arv: '—' });
+});
+
+test('the size filter leaves out larger homes, which the best comps had already put in doubt', async ({ server, openAs }) => {
+  const subject = home();
+  const larger = neighbors(4, { sqft: 2000, price: 600_000, date: daysAgo(150) });
+  const { idOf } = await seedMarket(server, [subject, ...neighbors(3, { price: 300_000 }), ...larger]);
+  const page = await openAs(await server.addUser(), `/analyzer?propertyId=${await idOf(subject)}`);
+  await expectFigures(page, { arv: '$450,000' });
+  await expect(page.getByText('The 3 best alone give $300,000, 33% less.')).toBeVisible();
+  await button(page, 'Filters').click();
+  await fillIn(page, { 'Size ±': '20' });
+  await expect(page.getByText('1,200 to 1,800 sqft')).toBeVisible();
+  await expectFigures(page, { arv: '$300,000' });
 });
 
 test.describe(() => {

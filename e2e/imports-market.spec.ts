@@ -40,7 +40,9 @@ for (const [town, files] of Object.entries(MARKETS))
 
     const homes = await homesIn(Object.keys(files));
     const { address, city, state, sqft } = homes.find((home) => home.listing?.status === 'open' && home.baths)!;
-    await button(page, 'Analyze a home').click();
+    await button(page, 'Find leads').click();
+    await expect(page.getByText('Set up your buy box.')).toBeVisible();
+    await page.getByRole('tab', { name: 'Analyze' }).click();
     await field(page, 'Address').fill(address);
     const answer = page.waitForResponse('**/api/comps');
     await button(page, new RegExp(`^${address}`)).click();

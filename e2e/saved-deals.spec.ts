@@ -19,6 +19,10 @@ test('a deal is edited, duplicated, archived and deleted', async ({ server, open
   await expect(button(page, 'Saved')).toBeDisabled();
   await button(page, 'Back').click();
   await expect(rows).toContainText('$32,400');
+  await fillIn(page, { Address: label.slice(0, 7).toLowerCase() });
+  await button(page, /Saved deal · Buy at/).click();
+  await expectFigures(page, { profit: '$32,400' });
+  await button(page, 'Back').click();
 
   const choose = async (action: string) => {
     await button(page, `More for ${label}`).first().click();

@@ -28,6 +28,16 @@ test('an investor weighs the second opinion, plans a bath, and uses it as the AR
   await button('Use as ARV').scrollIntoViewIfNeeded();
   await checkScreen(page, 'second-opinion');
 
+  await page.getByRole('textbox', { name: 'ARV override' }).fill(String(2 * before));
+  await expect(page.getByText('ARV looks high', { exact: true })).toBeVisible();
+  await button('What to offer').click();
+  const useInstead = page.getByRole('dialog').getByRole('button', { name: /^Use \$[\d,]+ as ARV/ });
+  await checkScreen(page, 'offer-on-high-arv');
+  await useInstead.click();
+  await expect.poll(() => dollarsIn(page.getByTestId('rule-offer'))).toBe((7 * before) / 10);
+  await button('Close').click();
+  await expect(page.getByText('ARV looks high')).toHaveCount(0);
+
   const bathWorth = await dollarsIn(page.getByText(/^One more bath adds about/));
   await button(/Add a bed, bath or space/).click();
   await page.getByRole('textbox', { name: 'Planned baths' }).fill('3');

@@ -1,6 +1,6 @@
 import 'expo-router/testing-library';
 import http from 'node:http';
-import { cleanup, configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import axios from 'axios';
 import { queryClient } from '@/api/queries';
 import { endSession } from '@/api/session';
@@ -54,7 +54,8 @@ beforeAll(() => {
 });
 beforeEach(() => backend.open());
 afterEach(async () => {
-  cleanup();
+  // `cleanup` would unmount a restarted app's two trees at once, and overlapping act() calls break every later render.
+  await cleanupAsync();
   await endSession();
   await backend.close();
 });

@@ -8,6 +8,8 @@ export const compFiltersSchema = z
     maxMiles: numberBetween(0.05, 5),
     bedsDelta: wholeNumberBetween(0, 10),
     bathsDelta: numberBetween(0, 10),
+    /** Of the subject's square feet, either way. Blank takes any size. */
+    sqftDeltaPct: wholeNumberBetween(1, 100).nullish(),
     homeTypes: z.array(homeTypeSchema).min(1, 'Choose at least one home type.').max(4),
     ppsfMin: numberBetween(0, 100_000).nullable(),
     ppsfMax: numberBetween(0, 100_000).nullable(),
@@ -24,10 +26,23 @@ export function defaultFilters(homeType: HomeType): CompFilters {
     maxMiles: 1,
     bedsDelta: 1,
     bathsDelta: 1,
+    sqftDeltaPct: null,
     homeTypes: [homeType],
     ppsfMin: null,
     ppsfMax: null,
   };
+}
+
+/** The smallest and largest homes that the size filter takes. */
+export function sqftRange(sqft: number, deltaPct: number): [number, number] {
+  const reach = Math.floor((sqft * deltaPct) / 100);
+  return [sqft - reach, sqft + reach];
+}
+
+export function fitsSize(subjectSqft: number, sqft: number, { sqftDeltaPct }: CompFilters): boolean {
+  if (!sqftDeltaPct) return true;
+  const [smallest, largest] = sqftRange(subjectSqft, sqftDeltaPct);
+  return sqft >= smallest && sqft <= largest;
 }
 
 export const WIDENED_MONTHS = 12;

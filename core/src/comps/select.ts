@@ -2,7 +2,7 @@ import { addMonths, type CalendarDate } from '../calendar';
 import { milesBetween, type Point } from '../geo';
 import type { HomeFacts, UsableSale } from '../properties';
 import { compareComps, compFromSale, type Comp, type CompSet } from './comp';
-import { wideningSteps, type CompFilters } from './filters';
+import { fitsSize, wideningSteps, type CompFilters } from './filters';
 
 export const ENOUGH_COMPS = 3;
 
@@ -41,6 +41,7 @@ function matchesFacts(subject: CompSubject, sale: UsableSale, filters: CompFilte
     Math.abs(sale.beds - subject.beds) <= filters.bedsDelta &&
     Math.abs(sale.baths - subject.baths) <= filters.bathsDelta + 1e-9 &&
     filters.homeTypes.includes(sale.homeType) &&
+    fitsSize(subject.sqft, sale.sqft, filters) &&
     pricePerSqft >= (filters.ppsfMin ?? 0) &&
     pricePerSqft <= (filters.ppsfMax ?? Infinity)
   );

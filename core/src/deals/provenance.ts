@@ -1,10 +1,7 @@
 import { formatDate } from '../calendar';
 import { wideningNotice } from '../comps';
-import { formatNumber } from '../money';
-import { addressLabel, HOME_TYPE_LABELS, type Subject } from '../properties';
+import { addressLabel, HOME_TYPE_LABELS, sizeLine, type Subject } from '../properties';
 import type { Worksheet } from './worksheet';
-
-export const APPROXIMATE_NOTICE = 'The home is placed at the center of its ZIP code, so distances are approximate.';
 
 export function dealLabel({ subject }: Worksheet): string {
   return addressLabel(subject) || 'Home with no address';
@@ -14,19 +11,26 @@ export function usesSampleData({ subject, compSet }: Worksheet): boolean {
   return subject.isSample || compSet.isSample;
 }
 
-/** What a reader must know about the data before trusting the figures. */
-export function dataNotices(worksheet: Worksheet): string[] {
-  const { subject, compSet, filters } = worksheet;
+/** Where the search for comps differed from what was asked. */
+export function searchNotices({ subject, compSet, filters }: Worksheet): string[] {
   return [
-    usesSampleData(worksheet) && 'Sample data: these homes and sales are invented.',
-    compSet.isDated && `Values are as of ${formatDate(compSet.asOf)}, when the sales on record end.`,
-    subject.isApproximate && APPROXIMATE_NOTICE,
+    subject.isApproximate && 'The home is placed at the center of its ZIP code, so distances are approximate.',
     compSet.comps.length > 0 && wideningNotice(filters, compSet.appliedFilters),
   ].filter((notice) => typeof notice === 'string');
 }
 
+/** What a reader must know about the data before trusting the figures. */
+export function dataNotices(worksheet: Worksheet): string[] {
+  const { isDated, asOf } = worksheet.compSet;
+  return [
+    usesSampleData(worksheet) && 'Sample data: these homes and sales are invented.',
+    isDated && `Values are as of ${formatDate(asOf)}, when the sales on record end.`,
+    ...searchNotices(worksheet),
+  ].filter((notice) => typeof notice === 'string');
+}
+
 /** "Single family · 3 bd · 2 ba · 1,480 sqft · built 1978" */
-export function factsLine({ homeType, beds, baths, sqft, yearBuilt }: Subject): string {
-  const facts = [HOME_TYPE_LABELS[homeType], `${beds} bd`, `${baths} ba`, `${formatNumber(sqft)} sqft`];
-  return [...facts, ...(yearBuilt === null ? [] : [`built ${yearBuilt}`])].join(' · ');
+export function factsLine(subject: Subject): string {
+  const { homeType, yearBuilt } = subject;
+  return [HOME_TYPE_LABELS[homeType], sizeLine(subject), yearBuilt && `built ${yearBuilt}`].filter(Boolean).join(' · ');
 }

@@ -1,18 +1,24 @@
-import { daysBetween, type CalendarDate } from '../calendar';
+import { daysBetween, formatDate, type CalendarDate } from '../calendar';
 import { DEFAULT_HOLD_MONTHS } from '../deals';
 import { formatCount, formatMoney } from '../money';
 import { addressLabel } from '../properties';
 import type { BuyBox } from './buy-box';
 import type { Lead, LeadKind } from './lead';
 
-function daysOnMarket({ home }: Lead, today: CalendarDate): number | null {
-  const { listedOn } = home.listing;
-  return listedOn === null ? null : Math.max(0, daysBetween(listedOn, today));
+/** An old file does not tell that the home stayed on the market, so its listings give their date instead. */
+export function describeDaysOnMarket({ home }: Lead, today: CalendarDate): string | null {
+  const { listedOn, oldFileFrom } = home.listing;
+  if (listedOn === null) return null;
+  if (oldFileFrom) return `Listed ${formatDate(listedOn)}`;
+  const days = daysBetween(listedOn, today);
+  return days <= 0 ? 'Listed today' : `${formatCount(days, 'day')} on market`;
 }
 
-export function describeDaysOnMarket(lead: Lead, today: CalendarDate): string | null {
-  const days = daysOnMarket(lead, today);
-  return days === null ? null : days === 0 ? 'Listed today' : `${formatCount(days, 'day')} on market`;
+export function describeLastSeen({ home }: Lead): string {
+  const { lastSeenOn, oldFileFrom } = home.listing;
+  return oldFileFrom
+    ? `Imported ${formatDate(lastSeenOn)} in a file from about ${formatDate(oldFileFrom)}.`
+    : `Last seen ${formatDate(lastSeenOn)}.`;
 }
 
 export function describeBasis(kind: LeadKind, { rehabPerSqft }: BuyBox): string {

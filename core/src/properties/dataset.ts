@@ -19,6 +19,8 @@ export const datasetSchema = z.object({
   isPrivate: z.boolean(),
   isSample: z.boolean(),
   importedAt: timestampSchema,
+  /** About when the file was made, if that was long before its import. */
+  oldFileFrom: calendarDateSchema.optional(),
   firstSaleDate: calendarDateSchema.nullable(),
   lastSaleDate: calendarDateSchema.nullable(),
   /** The cities with the most rows, such as "Mesa AZ", largest first. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { numberBetween, wholeNumberBetween } from '../money';
+import { formatNumber, numberBetween, wholeNumberBetween } from '../money';
 
 export const HOME_TYPES = ['single_family', 'condo', 'townhouse', 'multi_family'] as const;
 export const homeTypeSchema = z.enum(HOME_TYPES, 'Choose a home type.');
@@ -30,3 +30,9 @@ export const knownFactsSchema = homeFactsSchema.extend({
   homeType: homeTypeSchema.nullable(),
 });
 export type KnownFacts = z.infer<typeof knownFactsSchema>;
+
+/** "3 bd · 2 ba · 1,480 sqft", less what is not known. */
+export function sizeLine({ beds, baths, sqft }: Record<'beds' | 'baths' | 'sqft', number | null>): string {
+  const parts = [beds !== null && `${beds} bd`, baths !== null && `${baths} ba`, sqft && `${formatNumber(sqft)} sqft`];
+  return parts.filter(Boolean).join(' · ');
+}

@@ -1,15 +1,20 @@
-import { addDays, type CalendarDate } from '../calendar';
+import { addDays, daysBetween, type CalendarDate } from '../calendar';
 import { hasPoint } from '../geo';
 import type { Listing, ListingStatus, Property } from './property';
 import type { HomeRecord } from './record';
 
-const STALE_FILE_DAYS = 30;
+export const STALE_FILE_DAYS = 30;
 
 /** When a file was imported, and between which days it was made, as far as the dates in it tell. */
 export interface FileAge {
   importedOn: CalendarDate;
   madeFrom: CalendarDate | null;
   madeUntil: CalendarDate;
+}
+
+/** About when a file was made, if even the latest day that its dates allow is long before its import. */
+export function oldFileDate({ importedOn, madeFrom, madeUntil }: FileAge): CalendarDate | undefined {
+  return daysBetween(madeUntil, importedOn) > STALE_FILE_DAYS ? (madeFrom ?? madeUntil) : undefined;
 }
 
 /** A stored row about a home. */
@@ -51,7 +56,8 @@ function openListing(latest: Sighting, sightings: readonly Sighting[]): Listing 
     (row) => row === latest || (row.listingStatus === 'open' && (row.listedOn ?? row.file.madeUntil) > lastSaleDate),
   );
   const highest = Math.max(...sinceLastSale.flatMap((row) => [row.listPrice ?? 0, row.originalPrice ?? 0]));
-  return { price, earlierPrice: highest > price ? highest : null, listedOn, lastSeenOn: file.importedOn };
+  const earlierPrice = highest > price ? highest : null;
+  return { price, earlierPrice, listedOn, lastSeenOn: file.importedOn, oldFileFrom: oldFileDate(file) };
 }
 
 /** What is known of a home now. `sightings` are all its rows, in the order of their import. */

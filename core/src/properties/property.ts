@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { calendarDateSchema } from '../calendar';
+import { calendarDateSchema, type CalendarDate } from '../calendar';
 import { pointSchema } from '../geo';
 import { homeFactsSchema, knownFactsSchema } from './facts';
 
@@ -15,9 +15,15 @@ export const listingSchema = z.object({
   /** The highest earlier asking price, when the price has been cut. */
   earlierPrice: z.int().nullable(),
   listedOn: calendarDateSchema.nullable(),
+  /** The day of its import. */
   lastSeenOn: calendarDateSchema,
+  /** About when its file was made, if that was long before the import. The home may have sold since. */
+  oldFileFrom: calendarDateSchema.optional(),
 });
 export type Listing = z.infer<typeof listingSchema>;
+
+/** The last day on which the home is known to have been for sale. */
+export const knownListedOn = ({ oldFileFrom, lastSeenOn }: Listing): CalendarDate => oldFileFrom ?? lastSeenOn;
 
 export const propertySchema = knownFactsSchema.extend({
   id: propertyIdSchema,

@@ -1,9 +1,8 @@
 import { daysBetween, formatDate, type CalendarDate } from '@flipwright/core/calendar';
 import { NEEDED_FOR_COMPS, type ImportChoices, type ImportReport, type RowCounts } from '@flipwright/core/imports';
+import { STALE_FILE_DAYS } from '@flipwright/core/properties';
 import type { RecordReader } from './records/read-records';
 import type { Tally } from './tally';
-
-const OLD_LISTINGS_DAYS = 30;
 
 function missingColumns({ indexes }: RecordReader, counts: RowCounts, choices: ImportChoices): string[] {
   const kept = counts.rows - counts.skippedRows;
@@ -37,9 +36,9 @@ export function reportOf({ reader, tally, choices, observedOn, today }: ReportPa
   const latestSign = observedOn ?? tally.lastListDate;
   const warnings = [...reader.warnings];
   if (missing.length > 0) warnings.unshift(missingColumnsWarning(missing, reader.indexes.parcelId !== undefined));
-  if (tally.counts.listings > 0 && latestSign && daysBetween(latestSign, today) > OLD_LISTINGS_DAYS)
+  if (tally.counts.listings > 0 && latestSign && daysBetween(latestSign, today) > STALE_FILE_DAYS)
     warnings.push(
-      `This file looks old: it dates from about ${formatDate(latestSign)}. Its listings will count as seen today, though many may have sold.`,
+      `This file looks old: it dates from about ${formatDate(latestSign)}. Its listings can become leads, though many may have sold.`,
     );
   return { ...tally.summary(), missingColumns: missing, warnings };
 }

@@ -4,6 +4,7 @@ import { formatDate } from '@flipwright/core/calendar';
 import {
   analyzerPath,
   describeBasis,
+  describeLastSeen,
   describeSecondOpinion,
   leadLabel,
   MATCH_LABELS,
@@ -18,14 +19,15 @@ import { publicLink, type Settings } from '../infra/settings';
 const DIGEST_LEAD_COUNT = 10;
 
 function describeLead(lead: Lead): string {
-  const { isSample, datedAsOf } = lead.home;
+  const { isSample, datedAsOf, listing } = lead.home;
   const figures = [
     `Listed at ${formatMoney(lead.listPrice)}`,
     `ARV ${formatMoney(lead.estArv)}${datedAsOf ? ` as of ${formatDate(datedAsOf)}` : ''}`,
     `profit ${formatMoney(lead.estProfit)}`,
     `ROI ${formatPercent(lead.estRoiPct)}`,
   ];
-  return `${isSample ? 'Sample data. ' : ''}${figures.join(', ')}. ${MATCH_LABELS[lead.match]}. ${describeSecondOpinion(lead)}`;
+  const age = listing.oldFileFrom ? ` It may have sold. ${describeLastSeen(lead)}` : '';
+  return `${isSample ? 'Sample data. ' : ''}${figures.join(', ')}. ${MATCH_LABELS[lead.match]}. ${describeSecondOpinion(lead)}${age}`;
 }
 
 interface Digest {

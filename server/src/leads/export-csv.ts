@@ -1,6 +1,6 @@
 import type { FileDownload } from '@flipwright/core/api/endpoint';
 import { MATCH_LABELS, sortLeads, type Lead, type LeadView } from '@flipwright/core/leads';
-import { HOME_TYPE_LABELS } from '@flipwright/core/properties';
+import { HOME_TYPE_LABELS, knownListedOn } from '@flipwright/core/properties';
 import { csvDownload, type CsvColumns } from '../infra/csv-download';
 import type { UserContext } from '../infra/http/route';
 import { currentLeads, readView } from './view';
@@ -27,7 +27,7 @@ const COLUMNS: CsvColumns<Lead> = {
   'Second opinion': ({ secondOpinion }) => secondOpinion.verdict,
   'Renovated value': ({ secondOpinion }) => ('value' in secondOpinion ? secondOpinion.value : null),
   'Listed on': ({ home }) => home.listing.listedOn,
-  'Last seen': ({ home }) => home.listing.lastSeenOn,
+  'Last seen': ({ home }) => knownListedOn(home.listing),
   'Saved as a deal': (lead) => lead.state === 'saved',
   'Sample data': ({ home }) => home.isSample,
 };

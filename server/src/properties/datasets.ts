@@ -1,5 +1,5 @@
 import { calendarDateOf } from '@flipwright/core/calendar';
-import type { Dataset, FileAge } from '@flipwright/core/properties';
+import { oldFileDate, type Dataset, type FileAge } from '@flipwright/core/properties';
 import { and, asc, eq, isNull, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { LRUCache } from 'lru-cache';
@@ -79,6 +79,7 @@ export function describeDataset(row: DatasetRow, visible: readonly DatasetRow[])
     isPrivate,
     isSample,
     importedAt,
+    oldFileFrom: oldFileDate(withAge(row).age),
     firstSaleDate,
     lastSaleDate,
     places,

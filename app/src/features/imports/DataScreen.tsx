@@ -1,5 +1,4 @@
 import { getMarketData } from '@flipwright/core/api/imports';
-import { CURRENT_DATA_DAYS } from '@flipwright/core/comps';
 import { isAtWork, type UploadStatus } from '@flipwright/core/imports';
 import type { Dataset } from '@flipwright/core/properties';
 import { useQuery } from '@tanstack/react-query';
@@ -10,8 +9,9 @@ import { useState, type ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
 import { apiQuery } from '@/api/queries';
 import { Badge, Button, EmptyState, ListRow, QueryView, SampleBadge, Screen, Section } from '@/ui';
-import { ageText, contentsOf, daysSince, importedOn, isMostlyListings } from './dataset-text';
+import { ageOf, contentsOf } from './dataset-text';
 import { DatasetSheet } from './DatasetSheet';
+import { openImport } from './open-import';
 
 const POLL_MS = 1000;
 const STATUS_TEXTS: Record<UploadStatus, string> = {
@@ -23,9 +23,7 @@ const STATUS_TEXTS: Record<UploadStatus, string> = {
 };
 
 function DatasetRow({ dataset, onPress }: { dataset: Dataset; onPress(): void }): ReactNode {
-  const lastSaleDate = isMostlyListings(dataset) ? null : dataset.lastSaleDate;
-  const age = lastSaleDate ? `Last sale ${ageText(lastSaleDate)}` : `Imported ${ageText(importedOn(dataset))}`;
-  const isDated = lastSaleDate !== null && daysSince(lastSaleDate) > CURRENT_DATA_DAYS;
+  const { age, isDated } = ageOf(dataset);
   return (
     <ListRow
       title={dataset.name}
@@ -60,15 +58,7 @@ export function DataScreen(): ReactNode {
       title="Market data"
       backTo="/profile"
       onRefresh={query.refetch}
-      footer={
-        <Button
-          kind="primary"
-          icon={Upload}
-          label="Import a file"
-          disabled={!isOnline}
-          onPress={() => router.push('/data/import')}
-        />
-      }
+      footer={<Button kind="primary" icon={Upload} label="Import a file" disabled={!isOnline} onPress={openImport} />}
     >
       <QueryView query={query}>
         {({ datasets, uploads }) => (

@@ -38,7 +38,7 @@ function RemoveButton({ dataset, onRemoved }: { dataset: Dataset; onRemoved(): v
 }
 
 export function DatasetSheet({ dataset, onClose }: { dataset: Dataset; onClose(): void }): ReactNode {
-  const { name, counts, places, firstSaleDate, lastSaleDate, isPrivate, isSample } = dataset;
+  const { name, counts, places, firstSaleDate, lastSaleDate, oldFileFrom, isPrivate, isSample } = dataset;
   const mayRemove = useUser().role === 'admin' ? !isSample : isPrivate;
   const figures = [
     [ROW_COUNT_LABELS.sales, counts.sales],
@@ -63,6 +63,7 @@ export function DatasetSheet({ dataset, onClose }: { dataset: Dataset; onClose()
         {figures.map(
           ([label, count]) => count > 0 && <LedgerRow key={label} label={label} value={formatNumber(count)} />,
         )}
+        {oldFileFrom && <LedgerRow label="The file dates from about" value={formatDate(oldFileFrom)} />}
         <LedgerRow label="Imported" value={formatDate(importedOn(dataset))} />
         <LedgerRow label="Seen by" value={isPrivate ? 'Only you' : 'Everyone'} />
       </Column>

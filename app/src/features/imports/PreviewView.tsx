@@ -1,19 +1,11 @@
-import type { ColumnMapping, Preview } from '@flipwright/core/imports';
-import { formatMoney, formatNumber } from '@flipwright/core/money';
+import type { ColumnMapping } from '@flipwright/core/imports';
+import { formatMoney } from '@flipwright/core/money';
+import { sizeLine } from '@flipwright/core/properties';
 import { useState, type ReactNode } from 'react';
 import { Column, LedgerRow, ListRow, Notice, Section } from '@/ui';
 import { ColumnsSheet } from './ColumnsSheet';
 import { Questions, type QuestionProps } from './Questions';
 import { ReportView } from './ReportView';
-
-function exampleNote({ beds, baths, sqft, event }: Preview['examples'][number]): string {
-  const facts = [
-    beds !== null && `${beds} bd`,
-    baths !== null && `${baths} ba`,
-    sqft !== null && `${formatNumber(sqft)} sqft`,
-  ];
-  return [...facts, event].filter(Boolean).join(' · ');
-}
 
 export function PreviewView(props: QuestionProps): ReactNode {
   const { preview, choices, onChoose, isLocked } = props;
@@ -56,7 +48,7 @@ export function PreviewView(props: QuestionProps): ReactNode {
           <LedgerRow
             key={example.line}
             label={example.label}
-            note={exampleNote(example)}
+            note={[sizeLine(example), example.event].filter(Boolean).join(' · ')}
             value={example.price === null ? '' : formatMoney(example.price)}
           />
         ))}

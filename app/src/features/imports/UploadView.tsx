@@ -77,7 +77,11 @@ function Footer({ upload, controls, isLocked, onStartOver }: FooterProps): React
     return (
       <>
         <Button label="Import another" onPress={onStartOver} />
-        <Button kind="primary" label="Analyze a home" onPress={() => router.dismissTo('/')} />
+        {preview?.report?.listings ? (
+          <Button kind="primary" label="Find leads" onPress={() => router.dismissTo('/leads')} />
+        ) : (
+          <Button kind="primary" label="Analyze a home" onPress={() => router.dismissTo('/')} />
+        )}
       </>
     );
   if (status === 'failed') return <Button kind="primary" label="Choose another file" {...discard} />;

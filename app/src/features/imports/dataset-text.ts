@@ -1,13 +1,14 @@
 import { calendarDateOf, daysBetween, formatDate, type CalendarDate } from '@flipwright/core/calendar';
+import { CURRENT_DATA_DAYS } from '@flipwright/core/comps';
 import { formatCount } from '@flipwright/core/money';
 import type { Dataset } from '@flipwright/core/properties';
 
-export function daysSince(date: CalendarDate): number {
+function daysSince(date: CalendarDate): number {
   return Math.max(0, daysBetween(date, calendarDateOf(new Date())));
 }
 
 /** "3 months ago" */
-export function ageText(date: CalendarDate): string {
+function ageText(date: CalendarDate): string {
   const days = daysSince(date);
   if (days === 0) return 'today';
   if (days < 61) return `${formatCount(days, 'day')} ago`;
@@ -22,7 +23,15 @@ export function dateRange(first: CalendarDate, last: CalendarDate): string {
 export const importedOn = ({ importedAt }: Dataset): CalendarDate => calendarDateOf(new Date(importedAt));
 
 /** Its sales are then mostly earlier ones of the listed homes, which say nothing of its age. */
-export const isMostlyListings = ({ counts }: Dataset): boolean => counts.listings > counts.rows / 2;
+const isMostlyListings = ({ counts }: Dataset): boolean => counts.listings > counts.rows / 2;
+
+export function ageOf(dataset: Dataset): { age: string; isDated: boolean } {
+  const { lastSaleDate, oldFileFrom } = dataset;
+  if (lastSaleDate && !isMostlyListings(dataset))
+    return { age: `Last sale ${ageText(lastSaleDate)}`, isDated: daysSince(lastSaleDate) > CURRENT_DATA_DAYS };
+  if (oldFileFrom) return { age: `From about ${ageText(oldFileFrom)}`, isDated: true };
+  return { age: `Imported ${ageText(importedOn(dataset))}`, isDated: false };
+}
 
 export function contentsOf(dataset: Dataset): string {
   const { rows, sales, listings, points } = dataset.counts;

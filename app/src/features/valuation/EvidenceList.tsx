@@ -1,5 +1,6 @@
 import { formatDate } from '@flipwright/core/calendar';
-import { formatMoney, formatNumber, formatPercent, formatSignedMoney } from '@flipwright/core/money';
+import { formatMoney, formatPercent, formatSignedMoney } from '@flipwright/core/money';
+import { sizeLine } from '@flipwright/core/properties';
 import { ADJUSTMENT_LABELS, type Evidence, type QuickResale } from '@flipwright/core/valuation';
 import type { ReactNode } from 'react';
 import { Column, Disclosure, LedgerRow, space, Text } from '@/ui';
@@ -7,7 +8,6 @@ import { FlipMark } from './resales';
 
 function EvidenceRow({ sale, isOwn, resale }: { sale: Evidence; isOwn: boolean; resale?: QuickResale }): ReactNode {
   const title = isOwn ? "This home's own sale" : sale.address || 'No address on record';
-  const facts = `${sale.beds} bd · ${sale.baths} ba · ${formatNumber(sale.sqft)} sqft`;
   const weight = `${formatPercent(sale.weightPct, 0)} weight`;
   const detail = [
     formatDate(sale.saleDate),
@@ -27,7 +27,11 @@ function EvidenceRow({ sale, isOwn, resale }: { sale: Evidence; isOwn: boolean; 
     >
       {resale && <FlipMark resale={resale} />}
       <Column gap="none">
-        <LedgerRow label={`Sold ${formatDate(sale.saleDate)}`} note={facts} value={formatMoney(sale.salePrice)} />
+        <LedgerRow
+          label={`Sold ${formatDate(sale.saleDate)}`}
+          note={sizeLine(sale)}
+          value={formatMoney(sale.salePrice)}
+        />
         {sale.adjustments.map(({ kind, dollars }) => (
           <LedgerRow key={kind} label={ADJUSTMENT_LABELS[kind]} value={formatSignedMoney(dollars)} />
         ))}

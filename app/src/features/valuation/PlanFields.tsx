@@ -1,4 +1,5 @@
-import { formatMoney, formatNumber } from '@flipwright/core/money';
+import { formatMoney } from '@flipwright/core/money';
+import { sizeLine } from '@flipwright/core/properties';
 import { planSchema, type Estimate, type Plan } from '@flipwright/core/valuation';
 import type { ReactNode } from 'react';
 import { Button, Columns, Disclosure, Row, Text } from '@/ui';
@@ -25,10 +26,7 @@ export function PlanFields({ present, plan, estimate, onChange }: PlanFieldsProp
     ? `One more bath adds about ${formatMoney(estimate.addedBathValue)} here`
     : 'Sales here show no gain from one more bath';
   return (
-    <Disclosure
-      title="Add a bed, bath or space"
-      detail={plan ? `Valued as ${beds} bd · ${baths} ba · ${formatNumber(sqft)} sqft` : bathLine}
-    >
+    <Disclosure title="Add a bed, bath or space" detail={plan ? `Valued as ${sizeLine(plan)}` : bathLine}>
       <Columns minWidth={88}>
         {FIELDS.map(([name, label]) => (
           <LiveNumberField

@@ -1,35 +1,33 @@
 import type { Worksheet } from '@flipwright/core/deals';
-import { MAX_PRICE } from '@flipwright/core/money';
+import { formatMoney, MAX_PRICE } from '@flipwright/core/money';
 import { comparisonLine, NO_ESTIMATE_MESSAGES, placeInRange, type Estimate } from '@flipwright/core/valuation';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { errorMessage } from '@/api/client';
 import { useIsOnline } from '@/api/connection';
-import { Button, Column, Loading, Notice, Row, Section, Text, useDebounced } from '@/ui';
+import { Button, Column, Loading, Notice, Row, Section, Text } from '@/ui';
 import { Basis } from './Basis';
 import { EstimateDetails } from './EstimateDetails';
 import { PlanFields } from './PlanFields';
 import { RangeProfits } from './RangeProfits';
+import { useCompArv } from './use-comp-arv';
 import { useOpinion, valuedHomeOf } from './use-opinion';
 import { ValueRanges } from './ValueRanges';
 
-const TYPING_PAUSE_MS = 350;
-
 interface OpinionProps {
   worksheet: Worksheet;
-  compArv: number | null;
   onChange(patch: Partial<Worksheet>): void;
 }
 
 function Verdict({
   worksheet,
-  compArv,
   onChange,
   estimate,
   isCurrent,
 }: OpinionProps & { estimate: Estimate; isCurrent: boolean }): ReactNode {
   const { asIs, renovated } = estimate;
   const { arvOverride } = worksheet;
+  const compArv = useCompArv(worksheet);
   const isInUse = arvOverride === renovated.value;
   const [name, arv] = arvOverride === null || isInUse ? ['The comp ARV', compArv] : ['Your ARV', arvOverride];
   const comparison = arv === null ? null : comparisonLine(name, arv, renovated);
@@ -54,6 +52,7 @@ function Verdict({
           disabled={isInUse || !isCurrent || renovated.value > MAX_PRICE}
           onPress={() => onChange({ arvOverride: renovated.value })}
         />
+        {!isInUse && <Text variant="note">{`The renovated ${formatMoney(renovated.value)}`}</Text>}
         {isInUse && compArv !== null && (
           <Button kind="quiet" label="Back to the comp ARV" onPress={() => onChange({ arvOverride: null })} />
         )}
@@ -62,18 +61,16 @@ function Verdict({
   );
 }
 
-function Opinion(props: OpinionProps): ReactNode {
-  const { worksheet, onChange } = props;
+function Opinion({ worksheet, onChange }: OpinionProps): ReactNode {
   const { subject } = worksheet;
   const plan = worksheet.plan ?? null;
-  const settledPlan = useDebounced(plan, TYPING_PAUSE_MS);
-  const { data, error, isPlaceholderData, refetch } = useOpinion(subject, settledPlan ?? undefined);
+  const { query, isCurrent } = useOpinion(worksheet);
+  const { data, error, refetch } = query;
   const isOnline = useIsOnline();
   const estimate = data?.estimate;
-  const isCurrent = plan === settledPlan && !isPlaceholderData;
   return (
     <>
-      {estimate && <Verdict {...props} estimate={estimate} isCurrent={isCurrent} />}
+      {estimate && <Verdict worksheet={worksheet} onChange={onChange} estimate={estimate} isCurrent={isCurrent} />}
       {data?.reason && <Notice message={NO_ESTIMATE_MESSAGES[data.reason]} />}
       {!data && !error && <Loading />}
       {!data && error && (

@@ -1,10 +1,14 @@
 import { getEstimate } from '@flipwright/core/api/valuation';
-import type { Opinion, Plan, ValuedHome } from '@flipwright/core/valuation';
+import type { Worksheet } from '@flipwright/core/deals';
+import { placeInRange, type Opinion, type ValuedHome, type ValueRange } from '@flipwright/core/valuation';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { apiQuery } from '@/api/queries';
+import { useDebounced } from '@/ui';
+import { useCompArv } from './use-comp-arv';
 
 const POLL_MS = 2000;
 const FRESH_MS = 60_000;
+const TYPING_PAUSE_MS = 350;
 
 /** Only what an estimate is made from, so that no other change to the subject asks again. */
 export function valuedHomeOf(subject: ValuedHome): ValuedHome {
@@ -12,11 +16,23 @@ export function valuedHomeOf(subject: ValuedHome): ValuedHome {
   return { propertyId, lat, lng, beds, baths, sqft, lotSqft, yearBuilt, homeType };
 }
 
-/** Asks again for as long as the market is being fitted or tested. */
-export function useOpinion(subject: ValuedHome, plan: Plan | undefined): UseQueryResult<Opinion> {
-  return useQuery({
-    ...apiQuery(getEstimate, { subject: valuedHomeOf(subject), plan }, { keepPrevious: true, staleTime: FRESH_MS }),
+/** Asks again for as long as the market is being fitted or tested. Until it is current, it holds the last answer. */
+export function useOpinion({ subject, plan }: Worksheet): { query: UseQueryResult<Opinion>; isCurrent: boolean } {
+  const settledPlan = useDebounced(plan, TYPING_PAUSE_MS);
+  const input = { subject: valuedHomeOf(subject), plan: settledPlan ?? undefined };
+  const query = useQuery({
+    ...apiQuery(getEstimate, input, { keepPrevious: true, staleTime: FRESH_MS }),
     refetchInterval: ({ state: { data } }) =>
       data?.reason === 'fitting' || data?.estimate?.isBeingTested ? POLL_MS : false,
   });
+  return { query, isCurrent: plan === settledPlan && !query.isPlaceholderData };
+}
+
+/** The renovated value, if the ARV in use is above its whole range. */
+export function useRangeBelowArv(worksheet: Worksheet): ValueRange | null {
+  const { query, isCurrent } = useOpinion(worksheet);
+  const compArv = useCompArv(worksheet);
+  const arv = worksheet.arvOverride ?? compArv;
+  const renovated = isCurrent && query.data?.estimate?.renovated;
+  return renovated && arv !== null && placeInRange(arv, renovated) === 'above' ? renovated : null;
 }

@@ -52,6 +52,14 @@ describe('which sales are comps', () => {
     expect((await select(sales, { ppsfMin: 200, ppsfMax: 200 })).comps).toHaveLength(3);
   });
 
+  test('the size filter includes its ends, and widening keeps it', async () => {
+    const sales = [1199, 1200, 1800, 1801].map((sqft) => sale(String(sqft), { sqft }));
+    const { comps, appliedFilters } = await select(sales, { sqftDeltaPct: 20 });
+    expect(comps.map((comp) => comp.sqft)).toEqual([1200, 1800]);
+    expect(appliedFilters).toMatchObject({ maxMiles: 2, sqftDeltaPct: 20 });
+    expect((await select(sales, { sqftDeltaPct: undefined })).comps).toHaveLength(4);
+  });
+
   test('a home counts by its latest sale, even when only an earlier one matches', async () => {
     const resales = [
       sale('a', { saleDate: '2026-08-20', salePrice: 330_000 }),

@@ -12,7 +12,7 @@ import {
   measureLabel,
 } from '@flipwright/core/deals';
 import { formatMoney, formatNumber, formatPercent, formatSignedMoney } from '@flipwright/core/money';
-import type { Subject } from '@flipwright/core/properties';
+import { knownListedOn, type Subject } from '@flipwright/core/properties';
 import type { PdfWriter } from '../../infra/pdf';
 import { profitCell, type ReportedDeal } from './reported-deal';
 
@@ -21,7 +21,7 @@ function historyLine({ lotSqft, lastSalePrice, lastSaleDate, listing }: Subject)
   return [
     lotSqft && `Lot of ${formatNumber(lotSqft)} sqft`,
     sale.some(Boolean) && `Last sold ${sale.filter(Boolean).join(' ')}`,
-    listing && `Listed at ${formatMoney(listing.price)} on ${formatDate(listing.lastSeenOn)}`,
+    listing && `Listed at ${formatMoney(listing.price)} on ${formatDate(knownListedOn(listing))}`,
   ]
     .filter(Boolean)
     .join(' · ');

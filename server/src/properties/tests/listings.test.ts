@@ -48,6 +48,16 @@ test('an older file does not overwrite a newer price', async () => {
   expect(await listingIn(server)).toMatchObject({ price: 180_000, earlierPrice: 200_000 });
 });
 
+test.each([
+  [5, undefined],
+  [200, daysAgo(200)],
+])('a listing in a file made %i days before its import tells when that is long ago', async (age, oldFileFrom) => {
+  const server = await startTestServer();
+  await seedMarket(server, download(age, 200_000).slice(1));
+  const [home] = await forSale(server);
+  expect([home?.listing.lastSeenOn, home?.listing.oldFileFrom]).toEqual([daysAgo(0), oldFileFrom]);
+});
+
 test('a sale ends the listing before it, and a relisting starts afresh', async () => {
   const server = await startTestServer();
   await seedMarket(server, [soldHome({ address, date: daysAgo(50) })]);

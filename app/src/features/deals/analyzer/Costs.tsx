@@ -2,8 +2,8 @@ import { costLines, type Flip, type FlipResult } from '@flipwright/core/deals';
 import { formatMoney, formatPercent } from '@flipwright/core/money';
 import { memo, type ReactNode } from 'react';
 import { Column, LedgerRow, Section, toneOfAmount } from '@/ui';
-import { useAnalysis } from '../use-analysis';
 import { CostBar } from './CostBar';
+import { useAnalysis } from './use-analysis';
 import { useFollowingWorksheet } from './use-following-worksheet';
 
 // A keystroke changes only some of the lines.

@@ -1,10 +1,15 @@
+import { formatDate } from '@flipwright/core/calendar';
 import { holdMonthsSchema } from '@flipwright/core/deals';
 import { formatMoney, formatNumber, priceSchema } from '@flipwright/core/money';
-import type { ReactNode } from 'react';
-import { Column, Columns } from '@/ui';
+import type { Listing } from '@flipwright/core/properties';
+import Target from 'lucide-react-native/icons/target';
+import { useState, type ReactNode } from 'react';
+import { useCompArv } from '@/features/valuation/use-comp-arv';
+import { Button, Column, Columns, Row, Text } from '@/ui';
 import { LiveNumberField } from '@/ui/LiveNumberField';
-import { RehabEditor } from '../tools';
-import { useCompArv } from '../use-analysis';
+import { HighArvNotice } from '../tools/HighArvNotice';
+import { OfferSheet } from '../tools/OfferSheet';
+import { RehabEditor } from '../tools/rehab/RehabEditor';
 import { LoanTerms } from './LoanTerms';
 import { roughStart } from './rough-start';
 import { useAnalyzer, useWorksheet } from './store';
@@ -14,19 +19,35 @@ const optionalPriceSchema = priceSchema.nullable();
 function PurchaseField(): ReactNode {
   const { change } = useAnalyzer();
   const worksheet = useWorksheet();
-  const { purchasePrice, subject } = worksheet;
+  const { purchasePrice } = worksheet;
   const start = purchasePrice === null && roughStart(worksheet);
-  const hint = subject.listing ? `Listed at ${formatMoney(subject.listing.price)}` : undefined;
   return (
     <LiveNumberField
       label="Purchase price"
       kind="money"
-      hint={hint}
       suggestion={start ? { label: 'Try the 70% rule', onPress: () => change(start) } : undefined}
       schema={optionalPriceSchema}
       value={purchasePrice}
       onChange={(value) => change({ purchasePrice: value })}
     />
+  );
+}
+
+function listingLine({ price, oldFileFrom }: Listing): string {
+  return `Listed at ${formatMoney(price)}${oldFileFrom ? ` on ${formatDate(oldFileFrom)}` : ''}`;
+}
+
+function OfferLine(): ReactNode {
+  const { change } = useAnalyzer();
+  const worksheet = useWorksheet();
+  const [isOpen, setIsOpen] = useState(false);
+  const { listing } = worksheet.subject;
+  return (
+    <Row justify="space-between" gap="none" wrap>
+      <Text variant="note">{listing && listingLine(listing)}</Text>
+      <Button kind="quiet" icon={Target} label="What to offer" onPress={() => setIsOpen(true)} />
+      {isOpen && <OfferSheet worksheet={worksheet} onChange={change} onClose={() => setIsOpen(false)} />}
+    </Row>
   );
 }
 
@@ -67,15 +88,23 @@ function Rehab(): ReactNode {
   return <RehabEditor worksheet={useWorksheet()} onChange={useAnalyzer().change} />;
 }
 
+function ArvWarning(): ReactNode {
+  return <HighArvNotice worksheet={useWorksheet()} onChange={useAnalyzer().change} />;
+}
+
 export function DealInputs(): ReactNode {
   return (
     <Column>
-      <PurchaseField />
-      <Rehab />
-      <Columns>
-        <ArvField />
-        <HoldField />
-      </Columns>
+      <Column gap="none">
+        <PurchaseField />
+        <OfferLine />
+        <Rehab />
+        <Columns>
+          <ArvField />
+          <HoldField />
+        </Columns>
+      </Column>
+      <ArvWarning />
       <LoanTerms />
     </Column>
   );

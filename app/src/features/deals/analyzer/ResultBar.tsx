@@ -2,6 +2,8 @@ import { formatDate } from '@flipwright/core/calendar';
 import { cashNeeded, usesSampleData, type Analysis } from '@flipwright/core/deals';
 import { formatMoney, formatPercent } from '@flipwright/core/money';
 import type { ReactNode } from 'react';
+import { useCompArv } from '@/features/valuation/use-comp-arv';
+import { useRangeBelowArv } from '@/features/valuation/use-opinion';
 import {
   Badge,
   Column,
@@ -14,9 +16,10 @@ import {
   toneOfAmount,
   useIsCramped,
   useIsWide,
+  type Tone,
 } from '@/ui';
-import { useAnalysis, useCompArv } from '../use-analysis';
 import { useWorksheet } from './store';
+import { useAnalysis } from './use-analysis';
 
 const NO_FIGURE = '—';
 
@@ -35,19 +38,20 @@ function Returns(): ReactNode {
   );
 }
 
-function noteOn({ arv, flip, result }: Analysis): string {
-  if (arv === null) return 'Select at least one comp.';
-  if (!flip || !result) return 'Enter a purchase price.';
-  if (flip.financing.loanAmount === 0) return `Total costs ${formatMoney(result.totalCosts)}`;
+function noteOn({ arv, flip, result }: Analysis): { text: string; tone?: Tone } {
+  if (arv === null) return { text: 'Select at least one comp.', tone: 'caution' };
+  if (!flip || !result) return { text: 'Enter a purchase price.' };
+  if (result.rehab === 0) return { text: 'No rehab is counted.', tone: 'caution' };
+  if (flip.financing.loanAmount === 0) return { text: `Total costs ${formatMoney(result.totalCosts)}` };
   const cash = cashNeeded(flip, result);
-  return `${formatPercent(cash.returnPct)} on all ${formatMoney(cash.total)} of cash needed`;
+  return { text: `${formatPercent(cash.returnPct)} on all ${formatMoney(cash.total)} of cash needed` };
 }
 
 function Note(): ReactNode {
-  const analysis = useAnalysis(useWorksheet());
+  const { text, tone } = noteOn(useAnalysis(useWorksheet()));
   return (
-    <Text variant="note" tone={analysis.arv === null ? 'caution' : undefined}>
-      {noteOn(analysis)}
+    <Text variant="note" tone={tone}>
+      {text}
     </Text>
   );
 }
@@ -60,6 +64,7 @@ export function ResultBar(): ReactNode {
   const worksheet = useWorksheet();
   const compArv = useCompArv(worksheet);
   const arv = worksheet.arvOverride ?? compArv;
+  const isHigh = useRangeBelowArv(worksheet) !== null;
   const { isDated, asOf } = worksheet.compSet;
 
   return (
@@ -73,7 +78,8 @@ export function ResultBar(): ReactNode {
         <Returns />
         <Figure
           testID="arv"
-          label={worksheet.arvOverride === null ? 'ARV' : 'Your ARV'}
+          label={isHigh ? 'ARV looks high' : worksheet.arvOverride === null ? 'ARV' : 'Your ARV'}
+          tone={isHigh ? 'caution' : undefined}
           align={isWide || isCramped ? 'left' : 'right'}
           value={arv === null ? NO_FIGURE : formatMoney(arv)}
         />

@@ -1,9 +1,9 @@
 import type { Deal, DealSummary } from '@flipwright/core/api/deals';
 import { formatDate } from '@flipwright/core/calendar';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Column, makeStyles, radius, Row, Section, space, Tappable, Text, toneOfAmount, useIsWide } from '@/ui';
+import { openSavedDeal } from '../saved-deals';
 import { compareWorksheets } from './measures';
 
 /** On a phone the label sits above the figures, so that each deal keeps a readable column. */
@@ -29,12 +29,7 @@ export function CompareHeader({ deals }: { deals: DealSummary[] }): ReactNode {
   return (
     <TableRow>
       {deals.map(({ id, label, isSample, datedAsOf }) => (
-        <Tappable
-          key={id}
-          role="link"
-          onPress={() => router.push(`/analyzer?dealId=${id}`)}
-          style={[styles.cell, styles.headerCell]}
-        >
+        <Tappable key={id} role="link" onPress={() => openSavedDeal(id)} style={[styles.cell, styles.headerCell]}>
           <Text variant="label" tone="accent" align="right" numberOfLines={3}>
             {label}
           </Text>

@@ -3,7 +3,7 @@ import { formatSignedMoney } from '@flipwright/core/money';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { Button, Checkbox, Column, Sheet, Text, TextField } from '@/ui';
-import { priceLine } from '../price-line';
+import { dealsMatching, priceLine } from '../saved-deals';
 
 const MAX_COMPARED = 4;
 const MAX_SHOWN = 40;
@@ -28,7 +28,7 @@ interface DealPickerProps {
 
 export function DealPicker({ deals, chosenIds, onChange, onClose }: DealPickerProps): ReactNode {
   const [search, setSearch] = useState('');
-  const matches = deals.filter(({ label }) => label.toLowerCase().includes(search.trim().toLowerCase()));
+  const matches = dealsMatching(deals, search);
   const shown = matches.filter(({ id }, index) => index < MAX_SHOWN || chosenIds.includes(id));
   const searchField = deals.length >= SEARCHABLE_FROM && (
     <TextField label="Search deals" hidesLabel placeholder="Search" icon={Search} value={search} onChange={setSearch} />

@@ -1,5 +1,7 @@
+import { listDeals, type DealSummary } from '@flipwright/core/api/deals';
 import { geocode, type Suggestion } from '@flipwright/core/api/properties';
 import { router } from 'expo-router';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Search from 'lucide-react-native/icons/search';
@@ -9,8 +11,10 @@ import { Keyboard, ScrollView, View } from 'react-native';
 import { useIsOnline } from '@/api/connection';
 import { useApiQuery } from '@/api/queries';
 import { IconButton, ListRow, Notice, SampleBadge, space, TextField, useDebounced } from '@/ui';
+import { dealsMatching, priceLine } from '../saved-deals';
 
 const TYPING_PAUSE_MS = 70;
+const SHOWN_DEALS = 3;
 
 interface AddressSearch {
   typed: string;
@@ -18,6 +22,7 @@ interface AddressSearch {
   hasFailed: boolean;
   isSettled: boolean;
   openSuggestion(suggestion: Suggestion): void;
+  openDeal(deal: DealSummary): void;
   openTyped(): void;
   openBest(): void;
 }
@@ -34,6 +39,7 @@ export function useAddressSearch(text: string, onOpened: () => void): AddressSea
     onOpened();
   };
   const openSuggestion = ({ id }: Suggestion): void => open({ propertyId: id });
+  const openDeal = ({ id }: DealSummary): void => open({ dealId: id });
   const openTyped = (): void => open({ address: typed, ...(isError && { map: 'off' }) });
   const openBest = (): void => {
     // Only a lone suggestion is taken unseen: the first of several may be the house next door.
@@ -41,7 +47,7 @@ export function useAddressSearch(text: string, onOpened: () => void): AddressSea
     if (isSettled && only && others.length === 0) openSuggestion(only);
     else if (typed !== '') openTyped();
   };
-  return { typed, suggestions, hasFailed: isError, isSettled, openSuggestion, openTyped, openBest };
+  return { typed, suggestions, hasFailed: isError, isSettled, openSuggestion, openDeal, openTyped, openBest };
 }
 
 export function AddressField({
@@ -80,6 +86,7 @@ export function AddressField({
 
 export function AddressSuggestions({ search }: { search: AddressSearch }): ReactNode {
   const { typed, suggestions, hasFailed, isSettled } = search;
+  const deals = useApiQuery(listDeals, {}, { offline: true }).data?.deals ?? [];
   const isUnknown = isSettled && suggestions.length === 0;
   return (
     <ScrollView
@@ -89,6 +96,19 @@ export function AddressSuggestions({ search }: { search: AddressSearch }): React
       {hasFailed && (
         <Notice mood="caution" message="Suggestions are unavailable. Type the address in full, with its city." />
       )}
+      {dealsMatching(deals, typed)
+        .slice(0, SHOWN_DEALS)
+        .map((deal) => (
+          <ListRow
+            key={deal.id}
+            title={deal.label}
+            detail={`${deal.status === 'archived' ? 'Archived' : 'Saved'} deal · ${priceLine(deal)}`}
+            icon={Bookmark}
+            trailing={deal.isSample && <SampleBadge />}
+            endIcon={null}
+            onPress={() => search.openDeal(deal)}
+          />
+        ))}
       {suggestions.map((suggestion) => (
         <ListRow
           key={suggestion.id}

@@ -1,7 +1,6 @@
 import type { DealSummary } from '@flipwright/core/api/deals';
 import { formatDate } from '@flipwright/core/calendar';
 import { formatMoney, formatPercent } from '@flipwright/core/money';
-import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import {
@@ -18,17 +17,14 @@ import {
   Text,
   toneOfAmount,
 } from '@/ui';
-import { priceLine } from '../price-line';
+import { openSavedDeal, priceLine } from '../saved-deals';
 
 export function SavedDealRow({ deal, onMenu }: { deal: DealSummary; onMenu(deal: DealSummary): void }): ReactNode {
   const { id, label, profit, roiPct, arv, isSample, datedAsOf } = deal;
   return (
     <Column gap="none">
       <Row gap="none" align="flex-start">
-        <Tappable
-          onPress={() => router.push(`/analyzer?dealId=${id}`)}
-          style={{ flex: 1, gap: space.xs, paddingVertical: space.md }}
-        >
+        <Tappable onPress={() => openSavedDeal(id)} style={{ flex: 1, gap: space.xs, paddingVertical: space.md }}>
           <Text variant="strong">{label}</Text>
           <Row wrap gap="xs">
             <Text variant="note" style={{ marginRight: space.xs }}>

@@ -6,6 +6,7 @@ import Columns2 from 'lucide-react-native/icons/columns-2';
 import House from 'lucide-react-native/icons/house';
 import { useState, type ReactNode } from 'react';
 import { useApiQuery } from '@/api/queries';
+import { openImport } from '@/features/imports/open-import';
 import { Button, Column, EmptyState, QueryView, Section, Sheet, space, usePullToRefresh } from '@/ui';
 import { DealActions } from '../DealActions';
 import { SavedDealRow } from './SavedDealRow';
@@ -21,7 +22,7 @@ function FirstSteps(): ReactNode {
         message="See its comps, its after-repair value and what a flip would earn."
         action={{ label: 'Try a sample home', kind: 'secondary', onPress: () => router.push(SAMPLE_HOME) }}
       />
-      <Button kind="quiet" label="Import sales from your own market" onPress={() => router.push('/data/import')} />
+      <Button kind="quiet" label="Import sales from your own market" onPress={openImport} />
     </Column>
   );
 }

@@ -20,6 +20,7 @@ import {
   TextField,
   useLeaveGuard,
 } from '@/ui';
+import { dealPath } from '../saved-deals';
 import { DealPhotos } from './DealPhotos';
 import { Outcome } from './Outcome';
 import { useRecordForm } from './use-record-form';
@@ -52,7 +53,7 @@ function RecordForm({ deal, record }: { deal: Deal; record: DealRecord }): React
     <Screen
       title={TITLE}
       subtitle={deal.isSample ? `${deal.label} · Sample data` : deal.label}
-      backTo={`/analyzer?dealId=${id}`}
+      backTo={dealPath(id)}
       footer={footer}
     >
       <Section title="Notes">

@@ -7,20 +7,6 @@ import { openAs, restartApp, tap, type } from '@/testing/open-app';
 
 jest.mock('expo-image-picker', () => ({ requestMediaLibraryPermissionsAsync: async () => ({ granted: false }) }));
 
-test('a rehab preset changes the maximum offer, which becomes the price', async () => {
-  await openAs(await backend.addUser(), await backend.run<string>('testing/analyzer-market', 'seedAnalyzerMarket'));
-  await tap('Estimate by line items');
-  await tap(/^Cosmetic/);
-  expect(await screen.findByTestId('rehab-total')).toHaveTextContent('$23,183');
-  await tap('Done');
-  await tap(/^Maximum offer/);
-  await tap('Profit', 'radio');
-  await tap('Use this price');
-  await waitFor(() => expect(screen.getByTestId('profit')).toHaveTextContent(/^\$30,00[0-2]$/));
-  await tap(/^Stress test/);
-  await screen.findByText('If it takes longer');
-});
-
 test('a record asks before replacing a change made elsewhere, explains denied photos, and reads offline', async () => {
   const member = await backend.addUser();
   const worksheet = await backend.run<Worksheet>('testing/worksheets', 'remoteWorksheet');
@@ -43,4 +29,18 @@ test('a record asks before replacing a change made elsewhere, explains denied ph
   restartApp(`/deal-record/${id}`);
   await screen.findByDisplayValue('Typed on this phone');
   expect(screen.getByText('−$16,000')).toBeTruthy();
+});
+
+test('a rehab preset changes the maximum offer, which becomes the price', async () => {
+  await openAs(await backend.addUser(), await backend.run<string>('testing/analyzer-market', 'seedAnalyzerMarket'));
+  await tap('Estimate by line items');
+  await tap(/^Cosmetic/);
+  expect(await screen.findByTestId('rehab-total')).toHaveTextContent('$23,183');
+  await tap('Done');
+  await tap(/^Maximum offer/);
+  await tap('Profit', 'radio');
+  await tap('Use this price');
+  await waitFor(() => expect(screen.getByTestId('profit')).toHaveTextContent(/^\$30,00[0-2]$/));
+  await tap(/^Stress test/);
+  await screen.findByText('If it takes longer');
 });

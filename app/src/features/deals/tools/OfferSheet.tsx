@@ -14,6 +14,7 @@ import { useApiQuery } from '@/api/queries';
 import { Button, Choice, Columns, Figure, Notice, optionsOf, QueryView, Sheet, Text, ViewTabs } from '@/ui';
 import { LiveNumberField } from '@/ui/LiveNumberField';
 import { FundingFields, FundingNotes } from './Funding';
+import { HighArvNotice } from './HighArvNotice';
 import { targetOf, useOfferChoices, type OfferChoices } from './offer-choices';
 import { OfferOutcome } from './OfferOutcome';
 import { DataNote, MissingInput } from './parts';
@@ -87,6 +88,7 @@ function Offer({ base, worksheet, onChange, onClose }: ToolSheetProps & { base: 
       }
     >
       <ViewTabs label="Kind of offer" options={VIEWS} value={view} onChange={setView} />
+      <HighArvNotice worksheet={worksheet} onChange={onChange} />
       <TargetFields choices={choices} onChange={choose} />
       {isFunding && (
         <QueryView query={productsQuery}>

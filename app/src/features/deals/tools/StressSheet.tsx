@@ -6,7 +6,7 @@ import {
   stressTest,
   type Flip,
 } from '@flipwright/core/deals';
-import { formatMoney, formatSignedMoney } from '@flipwright/core/money';
+import { formatCount, formatMoney, formatSignedMoney } from '@flipwright/core/money';
 import type { ReactNode } from 'react';
 import { Column, LedgerRow, Section, Sheet, toneOfAmount } from '@/ui';
 import { DataNote, MissingInput } from './parts';
@@ -27,7 +27,7 @@ function Stress({ flip }: { flip: Flip }): ReactNode {
         />
         <LedgerRow
           label="Longest hold without a loss"
-          note={`You plan on ${flip.holdMonths}`}
+          note={`You plan on ${formatCount(flip.holdMonths, 'month')}`}
           value={breakEvenMonthLabel(test.breakEvenMonth)}
         />
         <LedgerRow

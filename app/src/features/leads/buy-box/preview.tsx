@@ -3,9 +3,10 @@ import { previewBuyBox } from '@flipwright/core/api/leads';
 import { buyBoxSchema, LIMIT_LABELS, STARTING_BUY_BOX, type BuyBox } from '@flipwright/core/leads';
 import { formatCount, formatNumber } from '@flipwright/core/money';
 import { useQuery } from '@tanstack/react-query';
-import { router, useFocusEffect } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
 import { apiQuery, refresh } from '@/api/queries';
+import { IMPORT_ACTION } from '@/features/imports/open-import';
 import {
   Column,
   makeStyles,
@@ -66,8 +67,6 @@ export function PreviewCount({ preview }: { preview: LivePreview }): ReactNode {
   );
 }
 
-const IMPORT = { label: 'Import market data', onPress: () => router.push('/data/import') };
-
 export function LimitCosts({ preview }: { preview: LivePreview }): ReactNode {
   if (typeof preview === 'string' || preview.limits.length === 0) return null;
   return (
@@ -96,7 +95,7 @@ export function MissingData({ preview }: { preview: LivePreview }): ReactNode {
     return (
       <Notice
         message="Leads come from listings that you import, such as a Redfin download of homes for sale."
-        actions={[IMPORT]}
+        actions={[IMPORT_ACTION]}
       />
     );
   if (preview.withoutComps === 0 || preview.isSample) return null;
@@ -104,7 +103,7 @@ export function MissingData({ preview }: { preview: LivePreview }): ReactNode {
   return (
     <Notice
       message={`${listings} no comps, and cannot become leads until sold homes nearby are imported.`}
-      actions={[IMPORT]}
+      actions={[IMPORT_ACTION]}
     />
   );
 }

@@ -3,6 +3,7 @@ import {
   analyzerPath,
   describeBasis,
   describeDaysOnMarket,
+  describeLastSeen,
   describeSecondOpinion,
   discountPct,
   leadLabel,
@@ -10,13 +11,14 @@ import {
   type BuyBox,
   type Lead,
 } from '@flipwright/core/leads';
-import { formatCount, formatMoney, formatNumber, formatPercent, formatSignedMoney } from '@flipwright/core/money';
-import { HOME_TYPE_LABELS } from '@flipwright/core/properties';
+import { formatCount, formatMoney, formatPercent, formatSignedMoney } from '@flipwright/core/money';
+import { HOME_TYPE_LABELS, sizeLine } from '@flipwright/core/properties';
 import { router } from 'expo-router';
 import { memo, useState, type ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
+import { openSavedDeal } from '@/features/deals/saved-deals';
 import { Badge, Button, Column, Figure, makeStyles, Row, SampleBadge, space, Text, toneOfAmount } from '@/ui';
-import { dismiss, openDeal, save } from './lead-actions';
+import { dismiss, save } from './lead-actions';
 
 interface LeadCardProps {
   lead: Lead;
@@ -35,8 +37,8 @@ const OPINION_TONES = { confirmed: 'ink', disagrees: 'caution', pending: 'inkMut
 const joined = (...parts: (string | null | false)[]): string => parts.filter(Boolean).join(' · ');
 
 function Badges({ lead, today }: Omit<LeadCardProps, 'box'>): ReactNode {
-  const { earlierPrice } = lead.home.listing;
-  const isNew = lead.foundAt !== null && lead.foundAt >= addDays(today, -1);
+  const { earlierPrice, oldFileFrom } = lead.home.listing;
+  const isNew = !oldFileFrom && lead.foundAt !== null && lead.foundAt >= addDays(today, -1);
   return (
     <Row gap="xs" wrap>
       {lead.secondOpinion.verdict === 'confirmed' && <Badge label="Confirmed" mood="gain" />}
@@ -49,6 +51,7 @@ function Badges({ lead, today }: Omit<LeadCardProps, 'box'>): ReactNode {
       )}
       {earlierPrice !== null && <Badge label={`Price cut ${formatMoney(earlierPrice - lead.listPrice)}`} />}
       {lead.state === 'saved' ? <Badge label="Saved" /> : isNew && <Badge label="New" />}
+      {oldFileFrom && <Badge label="May have sold" mood="caution" />}
       {lead.home.isSample && <SampleBadge />}
     </Row>
   );
@@ -71,7 +74,7 @@ function Actions({ lead }: { lead: Lead }): ReactNode {
       <Row gap="xs" style={{ marginLeft: -space.sm }}>
         <Button kind="quiet" {...named('Dismiss')} disabled={!isOnline} onPress={() => void dismiss(lead)} />
         {dealId ? (
-          <Button kind="quiet" {...named('Open deal')} onPress={() => openDeal(dealId)} />
+          <Button kind="quiet" {...named('Open deal')} onPress={() => openSavedDeal(dealId)} />
         ) : (
           <Button kind="quiet" {...named('Save')} disabled={!isOnline} busy={isSaving} onPress={onSave} />
         )}
@@ -100,12 +103,7 @@ export const LeadCard = memo(function LeadCard({ lead, box, today }: LeadCardPro
         </Column>
       </Row>
       <Text variant="label" style={{ fontWeight: '400' }}>
-        {joined(
-          HOME_TYPE_LABELS[home.homeType],
-          `${home.beds} bd`,
-          `${home.baths} ba`,
-          `${formatNumber(home.sqft)} sqft`,
-        )}
+        {joined(HOME_TYPE_LABELS[home.homeType], sizeLine(home))}
       </Text>
       <Badges lead={lead} today={today} />
       <Row gap="md" align="flex-start" justify="space-between" wrap>
@@ -129,8 +127,8 @@ export const LeadCard = memo(function LeadCard({ lead, box, today }: LeadCardPro
           {describeSecondOpinion(lead)}
         </Text>
         <Text variant="note">
-          {describeBasis(lead.kind, box)}. {formatCount(home.compCount, 'comp').replace(' ', '\u00a0')}. Last seen{' '}
-          {formatDate(home.listing.lastSeenOn)}.
+          {describeBasis(lead.kind, box)}. {formatCount(home.compCount, 'comp').replace(' ', '\u00a0')}.{' '}
+          {describeLastSeen(lead)}
         </Text>
       </Column>
       <Actions lead={lead} />

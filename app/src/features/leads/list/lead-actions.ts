@@ -1,10 +1,10 @@
 import { listDeals } from '@flipwright/core/api/deals';
 import { dismissLead, listLeads, saveLead, undoDismissal } from '@flipwright/core/api/leads';
 import type { Lead } from '@flipwright/core/leads';
-import { router } from 'expo-router';
 import { call } from '@/api/client';
 import { showFailure } from '@/ui/actions';
 import { refresh } from '@/api/queries';
+import { openSavedDeal } from '@/features/deals/saved-deals';
 import { showToast } from '@/ui';
 import { changeHeldLead } from './use-leads';
 
@@ -23,15 +23,11 @@ export function dismiss({ propertyId, home }: Lead): Promise<void> {
   });
 }
 
-export function openDeal(dealId: string): void {
-  router.push(`/analyzer?dealId=${dealId}`);
-}
-
 export function save({ propertyId }: Lead): Promise<void> {
   return attempt(async () => {
     const { dealId } = await call(saveLead, { propertyId });
     await changeHeldLead(propertyId, (lead) => ({ ...lead, state: 'saved', dealId }));
     void refresh(listDeals);
-    showToast('Saved to your deals', { action: { label: 'Open', onPress: () => openDeal(dealId) } });
+    showToast('Saved to your deals', { action: { label: 'Open', onPress: () => openSavedDeal(dealId) } });
   });
 }

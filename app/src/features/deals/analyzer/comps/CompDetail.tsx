@@ -1,8 +1,11 @@
 import { SCORE_WEIGHTS, scoreParts, type Comp, type ScoreParts } from '@flipwright/core/comps';
+import { hasPoint } from '@flipwright/core/geo';
 import { formatNumber } from '@flipwright/core/money';
 import { HOME_TYPE_LABELS } from '@flipwright/core/properties';
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
 import { Button, Column, ProgressBar, Row, space, Text, TOUCH_SIZE } from '@/ui';
+import { openStreetView } from '../../street-view';
 import { useAnalyzer, useWorksheet } from '../store';
 
 const PART_LABELS: Record<keyof ScoreParts, string> = {
@@ -44,6 +47,11 @@ export function CompDetail({ comp }: { comp: Comp }): ReactNode {
           >{`${asPoints(parts[part] * SCORE_WEIGHTS[part])} of ${Math.round(100 * SCORE_WEIGHTS[part])}`}</Text>
         </Row>
       ))}
+      {hasPoint(comp) && !compSet.isSample && (
+        <Row style={{ marginLeft: -space.sm }}>
+          <Button kind="quiet" icon={ExternalLink} label="Street View" onPress={() => openStreetView(comp)} />
+        </Row>
+      )}
       {comp.isTyped && (
         <Row>
           <Button kind="danger" label="Remove this comp" onPress={remove} />

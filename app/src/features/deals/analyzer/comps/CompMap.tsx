@@ -6,12 +6,15 @@ import { compPins } from './comp-pins';
 import type { ListedComp } from './use-comps';
 
 const CLOSEST_VIEW_MILES = 0.15;
+/** The map opens on the strongest. A view of them all can heap these on the home. */
+const COMPS_IN_VIEW = 6;
 
 export function CompMap({ comps, height }: { comps: ListedComp[]; height: number }): ReactNode {
   const { update } = useAnalyzer();
   const { subject, compSet } = useWorksheet();
   const { selectedCompId } = useProgress();
-  const miles = compSet.comps.reduce((farthest, comp) => Math.max(farthest, comp.distanceMi), CLOSEST_VIEW_MILES);
+  const inView = compSet.comps.filter((comp, rank) => rank < COMPS_IN_VIEW || comp.propertyId === selectedCompId);
+  const miles = Math.max(CLOSEST_VIEW_MILES, ...inView.map((comp) => comp.distanceMi));
   const view = useMemo(() => {
     if (!hasPoint(subject) || compSet.comps.length === 0) return null;
     const home = { lat: subject.lat, lng: subject.lng };

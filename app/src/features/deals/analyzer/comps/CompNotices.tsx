@@ -1,13 +1,10 @@
-import { wideningNotice } from '@flipwright/core/comps';
-import { APPROXIMATE_NOTICE } from '@flipwright/core/deals';
+import { searchNotices, type Worksheet } from '@flipwright/core/deals';
 import { hasPoint } from '@flipwright/core/geo';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { IMPORT_ACTION } from '@/features/imports/open-import';
 import { Notice } from '@/ui';
 import { DATA_UNAVAILABLE, searchAgain } from '../search-comps';
 import { useAnalyzer, useProgress, useWorksheet } from '../store';
-
-const IMPORT_ACTION = { label: 'Import sales from this market', onPress: () => router.push('/data/import') };
 
 export function SearchFailure(): ReactNode {
   const store = useAnalyzer();
@@ -22,41 +19,34 @@ export function SearchFailure(): ReactNode {
   );
 }
 
-export function CompNotices(): ReactNode {
-  const { subject, filters, compSet } = useWorksheet();
-  const { search } = useProgress();
-  const widening = wideningNotice(filters, compSet.appliedFilters);
-  const hasNone = compSet.comps.length === 0;
-  if (search?.hasFailed) return null;
+/** Why there are no real comps, where an import would help. */
+function gapInRecords({ subject, compSet }: Worksheet): string | null {
   if (!hasPoint(subject))
-    return (
-      <Notice
-        mood="caution"
-        message="This home has no place on the map, so no comps can be found. Edit its facts to place it, add your own comps, or enter an ARV."
-        actions={[IMPORT_ACTION]}
-      />
-    );
-  if (hasNone && !compSet.isCovered)
-    return (
-      <Notice
-        mood="caution"
-        message="This address is outside all the sales on record. Import some, add your own comps, or enter an ARV."
-        actions={[IMPORT_ACTION]}
-      />
-    );
+    return 'This home has no place on the map, so no comps can be found. Edit its facts to place it, add your own comps, or enter an ARV.';
+  if (compSet.comps.length === 0 && !compSet.isCovered)
+    return 'This address is outside all the sales on record. Import some, add your own comps, or enter an ARV.';
+  if (compSet.isSample && !subject.isSample)
+    return 'This address is outside all real data. These comps are invented, so do not rely on them.';
+  return null;
+}
 
+export function CompNotices(): ReactNode {
+  const worksheet = useWorksheet();
+  const { search } = useProgress();
+  if (search?.hasFailed) return null;
+  const gap = gapInRecords(worksheet);
+  const { maxMonths, maxMiles } = worksheet.compSet.appliedFilters;
   return (
     <>
-      {compSet.isSample && !subject.isSample && (
+      {gap && <Notice mood="caution" message={gap} actions={[IMPORT_ACTION]} />}
+      {searchNotices(worksheet).map((notice) => (
+        <Notice key={notice} mood="caution" message={notice} />
+      ))}
+      {!gap && worksheet.compSet.comps.length === 0 && (
         <Notice
-          mood="caution"
-          message="This address is outside all real data. These comps are invented, so do not rely on them."
-          actions={[IMPORT_ACTION]}
+          message={`No sale matches within ${maxMonths} months and ${maxMiles} miles. Loosen the filters, add your own comps, or enter an ARV.`}
         />
       )}
-      {subject.isApproximate && <Notice mood="caution" message={APPROXIMATE_NOTICE} />}
-      {widening && <Notice mood="accent" message={widening} />}
-      {hasNone && <Notice message="No sale matches. Loosen the filters, add your own comps, or enter an ARV." />}
     </>
   );
 }

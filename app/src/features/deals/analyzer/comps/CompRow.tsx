@@ -1,5 +1,6 @@
 import { formatDate } from '@flipwright/core/calendar';
-import { formatMoney, formatNumber, formatSignedMoney } from '@flipwright/core/money';
+import { formatMoney, formatSignedMoney } from '@flipwright/core/money';
+import { sizeLine } from '@flipwright/core/properties';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { FlipMark } from '@/features/valuation/resales';
@@ -8,11 +9,16 @@ import { useAnalyzer } from '../store';
 import { CompDetail } from './CompDetail';
 import { compName, type ListedComp } from './use-comps';
 
-function Line({ left, right }: { left: string; right?: string }): ReactNode {
+function Line({ left, right, children }: { left: string; right?: string; children?: ReactNode }): ReactNode {
   return (
-    <Row justify="space-between" wrap style={{ rowGap: 0 }}>
+    <Row wrap style={{ rowGap: 0, columnGap: 6 }}>
       <Text variant="note">{left}</Text>
-      {right && <Text variant="note">{right}</Text>}
+      {children}
+      {right && (
+        <Text variant="note" style={{ marginLeft: 'auto' }}>
+          {right}
+        </Text>
+      )}
     </Row>
   );
 }
@@ -49,21 +55,17 @@ export const CompRow = memo(function CompRow({
           style={styles.body}
         >
           <Row justify="space-between" align="flex-start" wrap style={{ rowGap: 0 }}>
-            <Row wrap grow style={{ rowGap: 0, minWidth: 100 }}>
-              <Text tone={tone} style={!included && styles.struck}>
-                {compName(comp)}
-              </Text>
-              {comp.isBest && <Badge label="Best" mood="accent" />}
-              {comp.isTyped && <Badge label="Typed" />}
-            </Row>
+            <Text tone={tone} style={[styles.name, !included && styles.struck]}>
+              {compName(comp)}
+            </Text>
             <Text variant="strong" tone={tone} style={styles.price}>
               {formatMoney(comp.salePrice)}
             </Text>
           </Row>
-          <Line
-            left={`${comp.beds} bd · ${comp.baths} ba · ${formatNumber(comp.sqft)} sqft`}
-            right={`${formatMoney(comp.pricePerSqft)}/sqft`}
-          />
+          <Line left={sizeLine(comp)} right={`${formatMoney(comp.pricePerSqft)}/sqft`}>
+            {comp.isBest && <Badge label="Best" mood="accent" />}
+            {comp.isTyped && <Badge label="Typed" />}
+          </Line>
           <Line left={`${comp.distanceMi.toFixed(2)} mi · ${formatDate(comp.saleDate)}`} right={toggleEffect(comp)} />
           {comp.resale && <FlipMark resale={comp.resale} />}
         </Tappable>
@@ -77,6 +79,7 @@ const useStyles = makeStyles((colors) => ({
   row: { borderBottomWidth: 1, borderBottomColor: colors.rule },
   selected: { backgroundColor: colors.accentWash },
   body: { flex: 1, paddingVertical: 11, paddingRight: space.xs },
+  name: { flexGrow: 1, flexBasis: 100 },
   price: { flexShrink: 0 },
   struck: { textDecorationLine: 'line-through' },
 }));

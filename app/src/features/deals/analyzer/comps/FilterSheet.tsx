@@ -1,6 +1,6 @@
-import { compFiltersSchema, defaultFilters, wideningNotice } from '@flipwright/core/comps';
-import { analyzeWorksheet } from '@flipwright/core/deals';
-import { formatCount, formatMoney } from '@flipwright/core/money';
+import { compFiltersSchema, defaultFilters, sqftRange, wideningNotice, type CompFilters } from '@flipwright/core/comps';
+import { compArvOf } from '@flipwright/core/deals';
+import { formatCount, formatMoney, formatNumber } from '@flipwright/core/money';
 import { useEffect, type ReactNode } from 'react';
 import { Button, Column, Columns, MultiChoice, NumberField, Sheet, Text, useDebounced, useForm } from '@/ui';
 import { HOME_TYPE_OPTIONS } from '../facts/FactsFields';
@@ -10,17 +10,28 @@ import { SearchFailure } from './CompNotices';
 
 const TYPING_PAUSE_MS = 250;
 
+/** A deal may have been saved with no word on size. */
+function inFull(filters: CompFilters): CompFilters & { sqftDeltaPct: number | null } {
+  return { ...filters, sqftDeltaPct: filters.sqftDeltaPct ?? null };
+}
+
+function sizeHint(sqft: number, typed: number | null): string {
+  const deltaPct = compFiltersSchema.shape.sqftDeltaPct.safeParse(typed).data;
+  if (!deltaPct) return `This home has ${formatNumber(sqft)} sqft`;
+  return `${sqftRange(sqft, deltaPct).map(formatNumber).join(' to ')} sqft`;
+}
+
 function applyFilters(store: AnalyzerStore, typed: unknown): void {
   const filters = compFiltersSchema.safeParse(typed).data;
   const current = store.progress.search?.request.filters ?? store.worksheet.filters;
-  if (filters && JSON.stringify(filters) !== JSON.stringify(compFiltersSchema.parse(current)))
+  if (filters && JSON.stringify(filters) !== JSON.stringify(compFiltersSchema.parse(inFull(current))))
     void searchAgain(store, { filters });
 }
 
 function Outcome(): ReactNode {
   const worksheet = useWorksheet();
   const { search } = useProgress();
-  const { arvComputed } = analyzeWorksheet(worksheet);
+  const arvComputed = compArvOf(worksheet);
   const { comps, appliedFilters } = worksheet.compSet;
   const widening = wideningNotice(worksheet.filters, appliedFilters);
   if (search?.hasFailed) return <SearchFailure />;
@@ -41,7 +52,7 @@ export function FilterSheet({ onClose }: { onClose(): void }): ReactNode {
   const { filters, subject } = useWorksheet();
   const form = useForm({
     schema: compFiltersSchema,
-    initialValues: filters,
+    initialValues: inFull(filters),
     onSubmit(values) {
       applyFilters(store, values);
       onClose();
@@ -51,7 +62,11 @@ export function FilterSheet({ onClose }: { onClose(): void }): ReactNode {
   useEffect(() => applyFilters(store, settled), [store, settled]);
   const footer = (
     <>
-      <Button kind="quiet" label="Reset" onPress={() => void form.setValues(defaultFilters(subject.homeType))} />
+      <Button
+        kind="quiet"
+        label="Reset"
+        onPress={() => void form.setValues(inFull(defaultFilters(subject.homeType)))}
+      />
       <Button kind="primary" label="Done" onPress={form.submit} />
     </>
   );
@@ -66,6 +81,14 @@ export function FilterSheet({ onClose }: { onClose(): void }): ReactNode {
         <NumberField label="Beds ±" kind="whole" hint={`This home has ${subject.beds}`} {...form.field('bedsDelta')} />
         <NumberField label="Baths ±" hint={`This home has ${subject.baths}`} {...form.field('bathsDelta')} />
       </Columns>
+      <NumberField
+        label="Size ±"
+        kind="whole"
+        suffix="%"
+        placeholder="Any"
+        hint={sizeHint(subject.sqft, form.values.sqftDeltaPct)}
+        {...form.field('sqftDeltaPct')}
+      />
       <MultiChoice label="Home types" options={HOME_TYPE_OPTIONS} {...form.field('homeTypes')} />
       <Columns>
         <NumberField label="Lowest per sqft" prefix="$" placeholder="Any" {...form.field('ppsfMin')} />

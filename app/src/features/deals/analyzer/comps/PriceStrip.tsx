@@ -1,5 +1,5 @@
 import { arvFromComps, medianPricePerSqft } from '@flipwright/core/comps';
-import { formatCount, formatMoney, formatNumber } from '@flipwright/core/money';
+import { formatCount, formatMoney, formatNumber, formatPercent } from '@flipwright/core/money';
 import type { ReactNode } from 'react';
 import Svg, { Circle, Line } from 'react-native-svg';
 import { Column, Row, Text, useTheme } from '@/ui';
@@ -8,6 +8,22 @@ import type { ListedComp } from './use-comps';
 
 const HEIGHT = 28;
 const MAX_DOTS = 250;
+const WORRYING_GAP_PCT = 10;
+
+/** The median takes in every street within the filters, and the nearest may sell for much less. */
+function BestAlone({ included, sqft, arv }: { included: ListedComp[]; sqft: number; arv: number }): ReactNode {
+  const best = included.filter((comp) => comp.isBest);
+  const bestArv = arvFromComps(best, sqft);
+  if (bestArv === null || best.length === included.length) return null;
+  const gapPct = (100 * (bestArv - arv)) / arv;
+  const gap =
+    Math.abs(gapPct) < 1 ? 'about the same' : `${formatPercent(Math.abs(gapPct), 0)} ${gapPct < 0 ? 'less' : 'more'}`;
+  return (
+    <Text variant="note" tone={gapPct <= -WORRYING_GAP_PCT ? 'caution' : undefined}>
+      {`The ${best.length} best alone give ${formatMoney(bestArv)}, ${gap}.`}
+    </Text>
+  );
+}
 
 /** The comps' prices per square foot on one line, and the ARV that their median gives. */
 export function PriceStrip({ comps }: { comps: ListedComp[] }): ReactNode {
@@ -47,6 +63,7 @@ export function PriceStrip({ comps }: { comps: ListedComp[] }): ReactNode {
         </Column>
         <Text variant="note">{formatMoney(high)}/sqft</Text>
       </Row>
+      <BestAlone included={included} sqft={sqft} arv={arv} />
     </Column>
   );
 }

@@ -13,13 +13,14 @@ function overlaps(a: Point, b: Point, milesPerPixel: number): boolean {
   return across < PRICE_SIZE.width && down < PRICE_SIZE.height;
 }
 
-/** The Best comps show their prices, then others in rank while a price has room. The rest are dots. */
+/** Comps show their prices in rank, where a price has room. The rest are dots. */
 export function compPins(home: Point, comps: ListedComp[], selectedId: string | null, milesPerPixel: number): MapPin[] {
-  const priced: Point[] = [home];
+  const priced: Point[] = [];
   const kindOf = (comp: ListedComp & Point): MapPin['kind'] => {
     if (!comp.included) return 'muted';
-    const hasRoom = priced.length <= MAX_PRICED_PINS && !priced.some((other) => overlaps(comp, other, milesPerPixel));
-    if (!comp.isBest && !hasRoom) return 'dot';
+    const inTheWay = comp.isBest ? priced : [home, ...priced];
+    if (priced.length >= MAX_PRICED_PINS || inTheWay.some((other) => overlaps(comp, other, milesPerPixel)))
+      return 'dot';
     priced.push(comp);
     return comp.isBest ? 'strong' : 'plain';
   };

@@ -1,7 +1,7 @@
 import { splitFullAddress } from '@flipwright/core/addresses';
 import { addressLabel, type Property, type Subject } from '@flipwright/core/properties';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { IMPORT_ACTION } from '@/features/imports/open-import';
 import { Button, Notice, Screen, useLeaveGuard } from '@/ui';
 import { FactsFields } from './FactsFields';
 import { useFactsForm } from './use-facts-form';
@@ -12,6 +12,18 @@ interface FactsScreenProps {
   typedAddress: string;
   hasNoRecord: boolean;
   onDone(subject: Subject): void;
+}
+
+const NEEDED_FACTS = { beds: 'beds', baths: 'baths', sqft: 'square feet', homeType: 'type' } as const;
+
+function missingFacts(property: Property): string {
+  const missing = (Object.keys(NEEDED_FACTS) as (keyof typeof NEEDED_FACTS)[]).filter(
+    (fact) => property[fact] === null,
+  );
+  return missing
+    .map((fact) => NEEDED_FACTS[fact])
+    .join(', ')
+    .replace(/, (?=[^,]*$)/, ' and ');
 }
 
 export function FactsScreen({ property, typedAddress, hasNoRecord, onDone }: FactsScreenProps): ReactNode {
@@ -29,12 +41,12 @@ export function FactsScreen({ property, typedAddress, hasNoRecord, onDone }: Fac
       footer={<Button kind="primary" label="Analyze" busy={isSubmitting} onPress={submit} />}
     >
       {property && (
-        <Notice message="The record of this home lacks a fact that the analysis needs. What you enter stays private." />
+        <Notice message={`The record lacks this home's ${missingFacts(property)}. What you enter stays private.`} />
       )}
       {hasNoRecord && (
         <Notice
           message="No single record matches this address. What you enter stays private."
-          actions={[{ label: 'Import sales from this market', onPress: () => router.push('/data/import') }]}
+          actions={[IMPORT_ACTION]}
         />
       )}
       <FactsFields {...facts} />

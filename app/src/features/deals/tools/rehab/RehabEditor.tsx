@@ -51,9 +51,7 @@ export function RehabEditor({ worksheet, onChange }: WorksheetProps): ReactNode 
         </Field>
       )}
       <Row justify="space-between" gap="none" wrap>
-        <Text variant="note" tone={total === 0 ? 'caution' : undefined}>
-          {total === 0 ? 'No rehab counted' : `${formatMoney(total / subject.sqft)} per sqft`}
-        </Text>
+        <Text variant="note">{total > 0 && `${formatMoney(total / subject.sqft)} per sqft`}</Text>
         {rehab.mode === 'total' ? (
           <Button
             kind="quiet"

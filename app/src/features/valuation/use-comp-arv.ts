@@ -1,4 +1,4 @@
-import { analyzeWorksheet, compArvOf, type Analysis, type Worksheet } from '@flipwright/core/deals';
+import { compArvOf, type Worksheet } from '@flipwright/core/deals';
 import { useMemo } from 'react';
 
 /** Sorts the comps only when they change, so a keystroke costs the same with any number of them. */
@@ -7,8 +7,4 @@ export function useCompArv({ subject, compSet, typedComps, excludedCompIds }: Wo
     () => compArvOf({ subject, compSet, typedComps, excludedCompIds }),
     [subject, compSet, typedComps, excludedCompIds],
   );
-}
-
-export function useAnalysis(worksheet: Worksheet): Analysis {
-  return analyzeWorksheet(worksheet, useCompArv(worksheet));
 }

@@ -1,2 +1,0 @@
-export { DealTools } from './DealTools';
-export { RehabEditor } from './rehab/RehabEditor';
