@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { Command, Option } from 'commander';
 import { FEATURES } from '../features';
-import { asAppError, rootCause } from '../infra/errors';
+import { asAppError, rootCause, systemCode } from '../infra/errors';
 import { serveDemo } from './demo';
 import { DEFAULT_DEMO_FOLDER } from './demo-folder';
 import { serve } from './serve';
@@ -18,6 +18,12 @@ program
   )
   .action(({ demo }: { demo?: string }) => (demo === undefined ? withServices(serve) : serveDemo(demo)));
 for (const feature of FEATURES) feature.addCommands?.(program, withServices);
+
+// A reader that has seen enough, such as `head`, must not cut a command's work short.
+for (const stream of [process.stdout, process.stderr])
+  stream.on('error', (error) => {
+    if (systemCode(error) !== 'EPIPE') throw error;
+  });
 
 try {
   await program.parseAsync();

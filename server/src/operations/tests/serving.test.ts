@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { readdir, readFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
 import { getServerHealth } from '@flipwright/core/api/operations';
 import { expect, onTestFinished, test } from 'vitest';
 import { withServices } from '../../cli/with-services';
@@ -47,6 +48,13 @@ test('a running server bars a restore, and on SIGTERM finishes its request and l
   expect(await exited).toEqual([0, null]);
   expect(await readdir(settings.DATA_DIR)).not.toContain('flipwright.db-wal');
   expect((await contentsOf(settings)).rows.users).toHaveLength(1);
+});
+
+test('a command ends cleanly when the reader of its output has left', async () => {
+  const sales = fileURLToPath(new URL('../../imports/tests/fixtures/redfin-sold.csv', import.meta.url));
+  const child = spawn(process.execPath, [CLI, 'value', '--sales', sales, '--subjects', sales]);
+  child.stdout.destroy();
+  expect(await once(child, 'exit')).toEqual([0, null]);
 });
 
 test('health reports shared data, the lead run, the mail backlog and failing jobs', async () => {
