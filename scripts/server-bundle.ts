@@ -9,6 +9,8 @@ export const SERVER_BUNDLE: BuildOptions = {
   entryPoints: {
     cli: 'server/src/cli/main.ts',
     worker: 'server/src/worker.ts',
+    'append-worker': 'server/src/append-worker.ts',
+    'csv-worker': 'server/src/csv-worker.ts',
     'pdf-worker': 'server/src/pdf-worker.ts',
   },
   outdir: 'server/dist',

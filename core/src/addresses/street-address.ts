@@ -16,13 +16,13 @@ const UNIT =
 const NUMBERED_ROAD = /\b(?:hwy|rte|county|state|us|farm)\b/;
 
 export const wordsIn = (plain: string): string[] => plain.match(/[a-z\d]+/g) ?? [];
-const standardUnit = (text: string): string => text.replace(/[^a-z\d]/g, '').replace(/^0+(?=.)/, '');
+const standardUnit = (text: string): string => text && text.replace(/[^a-z\d]/g, '').replace(/^0+(?=.)/, '');
 
 /** Takes the leading house number and the marked unit out of plain text. */
 export function takeNumberAndUnit(plain: string): { number: string; unit: string; rest: string } {
-  const marked = new Set<string>();
-  const line = plain.replace(UNIT, (_match, name: string) => marked.add(standardUnit(name)) && ' ');
-  const unit = [...marked].join('');
+  const marked: string[] = [];
+  const line = plain.replace(UNIT, (_match, name: string) => (marked.push(standardUnit(name)), ' '));
+  const unit = marked.length > 0 ? [...new Set(marked)].join('') : '';
   const [taken = '', first = '', joined = '', fraction] = HOUSE_NUMBER.exec(line) ?? [];
   // Some assessors repeat the unit in the number: "2121-107 Main St, Unit 107" or "771-U22 Main St, Unit 22".
   const isRepeat = unit !== '' && [unit, `u${unit}`].includes(standardUnit(joined));
@@ -36,9 +36,9 @@ export function takeNumberAndUnit(plain: string): { number: string; unit: string
 }
 
 /** False for "South St E", where South is the name. */
-export function startsWithDirection([first = '', ...others]: readonly string[]): boolean {
-  if (!isDirection(first) || others.length === 0) return false;
-  return !(isStreetType(others[0] ?? '') && others.slice(1).every(isDirection));
+export function startsWithDirection(words: readonly string[]): boolean {
+  if (words.length < 2 || !isDirection(words[0] ?? '')) return false;
+  return !(isStreetType(words[1] ?? '') && words.slice(2).every(isDirection));
 }
 
 function standardStreet(words: readonly string[]): string[] {
@@ -66,8 +66,15 @@ export function addressKey({ number, street, unit }: StreetAddress): string | nu
 }
 
 export function parseAddressKey(key: string): StreetAddress {
-  const [street = '', number = '', unit = ''] = key.split('|');
-  return { number, street, unit };
+  // Quicker than splitting, and every import and suggestion comes through here.
+  const afterStreet = key.indexOf('|');
+  const afterNumber = key.indexOf('|', afterStreet + 1);
+  if (afterNumber < 0) return { number: '', street: key.slice(0, Math.max(0, afterStreet)), unit: '' };
+  return {
+    number: key.slice(afterStreet + 1, afterNumber),
+    street: key.slice(0, afterStreet),
+    unit: key.slice(afterNumber + 1),
+  };
 }
 
 /** The numbers that a home answers to: both doors of "3136-3138". */

@@ -1,21 +1,19 @@
 import type { AddressQuery } from './query';
-import { doorNumbers, startsWithDirection, type StreetAddress } from './street-address';
+import { doorNumbers, startsWithDirection } from './street-address';
 import { isDirection, isStreetType, standardWord } from './words';
 
 /** People leave out a street's direction, so it is filed under its name. */
-function streetName(street: string): string {
+export function streetName(street: string): string {
   const words = street.split(' ');
   return startsWithDirection(words) ? words.slice(1).join(' ') : street;
 }
 
 /** What a building is filed under in the address index, such as "2109|kenwood blvd". A street has no number. */
-export function indexTerms({ number, street }: Omit<StreetAddress, 'unit'>): string[] {
-  return doorNumbers(number).map((door) => `${door}|${streetName(street)}`);
-}
+export const indexTerm = (door: string, name: string): string => `${door}|${name}`;
 
 /** Beginnings of the terms to look under, in ever wider rounds: the wider ones find misspelled names. */
 export function termPrefixRounds({ number, words }: AddressQuery): string[][] {
-  const [door] = doorNumbers(number);
+  const [door = ''] = doorNumbers(number);
   const [first = '', ...others] = words;
   const names = isDirection(first) && others.length > 0 ? [others, words] : [words];
   const oneWord = names.flatMap(([one = '', two]) => (isDirection(one) && two ? [] : [standardWord(one), one]));
@@ -35,5 +33,5 @@ export function termPrefixRounds({ number, words }: AddressQuery): string[][] {
   ];
   const tried: string[] = [];
   const isNew = (start: string): boolean => !tried.some((wider) => start.startsWith(wider)) && tried.push(start) > 0;
-  return rounds.map((round) => round.filter(isNew).map((start) => `${door}|${start}`));
+  return rounds.map((round) => round.filter(isNew).map((start) => indexTerm(door, start)));
 }

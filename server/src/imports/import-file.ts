@@ -26,8 +26,8 @@ export interface ImportOutcome {
 
 class Obstructed extends AppError {}
 
-async function* recordsIfAllowed(pass: FilePass): AsyncGenerator<HomeRecord> {
-  for await (const records of pass.records()) for (const record of records) yield record;
+async function* recordsIfAllowed(pass: FilePass): AsyncGenerator<HomeRecord[]> {
+  yield* pass.records();
   const { obstacle } = pass.preview();
   if (obstacle) throw new Obstructed('invalid_input', obstacle.message);
 }

@@ -7,12 +7,12 @@ import type { Services } from '../infra/services';
 import { describeDataset, isOwnedBy, visibleDatasets, type DatasetRow } from './datasets';
 import { discardDatasets } from './remove-dataset';
 import { datasets } from './schema';
+import { importStopped } from './store/append';
 import { placementPartners, writePlacements } from './store/placements';
 import { relinkMembersHomes } from './store/relink';
 import { Spool } from './store/spool';
 import { Summary } from './store/summary';
 import { writeRecords } from './store/write-records';
-import { importStopped } from './store/writer';
 
 export interface NewDataset {
   name: string;
@@ -107,7 +107,7 @@ function abandon(services: Services, { id }: DatasetRow): Promise<void> {
 export async function storeDataset(
   services: Services,
   { name, ownerId, observedOn, isSample = false, onProgress, onReady }: NewDataset,
-  records: AsyncIterable<HomeRecord> | Iterable<HomeRecord>,
+  batches: AsyncIterable<Iterable<HomeRecord>> | Iterable<HomeRecord>[],
 ): Promise<StoredDataset> {
   const { db, clock } = services;
   const outcome = async (row: DatasetRow, isUnchanged: boolean): Promise<StoredDataset> => ({
@@ -118,10 +118,11 @@ export async function storeDataset(
   let dataset: DatasetRow | undefined;
   try {
     const summary = new Summary(clock.today());
-    for await (const record of records) {
-      spool.add(record);
-      summary.add(record);
-    }
+    for await (const records of batches)
+      for (const record of records) {
+        spool.add(record);
+        summary.add(record);
+      }
     const header = { name, ownerId, isSample, fingerprint: spool.fingerprint(), ...summary.facts(observedOn) };
     const twin = await findTwin(db.read, header);
     if (twin) return await outcome(twin, true);

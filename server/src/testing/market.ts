@@ -66,7 +66,7 @@ export async function seedMarket(
   options: Partial<NewDataset> = {},
 ) {
   const { ownerId = null } = options;
-  const stored = await storeDataset(services, { name: 'Test market', ...options, ownerId }, records);
+  const stored = await storeDataset(services, { name: 'Test market', ...options, ownerId }, [records]);
   return {
     ...stored,
     async idOf(record: HomeRecord) {

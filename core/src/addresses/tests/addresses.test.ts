@@ -2,7 +2,9 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
   addressKey,
-  indexTerms,
+  doorNumbers,
+  indexTerm,
+  streetName,
   matchHome,
   matchStreet,
   parseStreetAddress,
@@ -93,7 +95,9 @@ test('an address is found at every keystroke after its number, and is full at th
       const matchReading = (query: AddressQuery) => {
         const isFiled = termPrefixRounds(query)
           .flat()
-          .some((prefix) => indexTerms(home).some((term) => term.startsWith(prefix)));
+          .some((prefix) =>
+            doorNumbers(home.number).some((door) => indexTerm(door, streetName(home.street)).startsWith(prefix)),
+          );
         const street = matchStreet(query.words, home.street);
         return isFiled && street ? matchHome(query, street, home) : null;
       };

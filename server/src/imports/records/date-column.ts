@@ -1,7 +1,8 @@
 import { formatDate, type CalendarDate } from '@flipwright/core/calendar';
 import { DATE_ORDERS, type DateOrder } from '@flipwright/core/imports';
 import { invalidField } from '../../infra/errors';
-import { memoized, quoted } from './cells';
+import { memoized } from '../../infra/memoized';
+import { quoted } from './cells';
 import { readDate, type DateReading } from './dates';
 
 /** Reads a file's dates in the one order that fits them all, and asks when there is no such order or several. */

@@ -1,5 +1,6 @@
 import type { HomeType } from '@flipwright/core/properties';
-import { memoized, quoted, wordsOf } from './cells';
+import { memoized } from '../../infra/memoized';
+import { quoted, wordsOf } from './cells';
 
 /** An `attached` home is a condo in one listing service and a townhouse in the next. */
 type Kind = HomeType | 'residential' | 'attached' | { notAHome: string };

@@ -1,6 +1,6 @@
 import type { HomeRecord, Source } from '@flipwright/core/properties';
+import { memoized } from '../../infra/memoized';
 import type { TableRow } from '../tables/table';
-import { memoized } from './cells';
 import { readFacts, readHomeType } from './facts';
 import { readLocation } from './location';
 import { readMarketFacts, type MarketFacts } from './market';

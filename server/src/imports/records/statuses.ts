@@ -1,5 +1,6 @@
 import type { ListingStatus } from '@flipwright/core/properties';
-import { memoized, wordsOf } from './cells';
+import { memoized } from '../../infra/memoized';
+import { wordsOf } from './cells';
 
 export type Standing = ListingStatus | 'sold' | 'rental' | 'unbuilt';
 

@@ -1,13 +1,16 @@
+import { MEGABYTE } from '@flipwright/core/api/endpoint';
 import { IMPORT_LIMITS } from '@flipwright/core/imports';
-import { CsvError, parse, type Options } from 'csv-parse';
+import type { Options } from 'csv-parse';
 import { parse as parseWhole } from 'csv-parse/sync';
 import { columnNames, findHeader, HEADER_SEARCH_ROWS, isDataRow } from './header';
-import { parsedBatches } from './parse-stream';
+import { csvRows, UnsplittableText } from './csv-rows';
+import { csvRowsInThread } from './csv-thread';
 import { unreadable, type ImportFile, type Table, type TableRow } from './table';
 import { textOf } from './text';
 
 const DELIMITERS = [',', '\t', ';', '|'];
 const ROWS_FOR_HABITS = 200;
+export const BYTES_WORTH_A_THREAD = 4 * MEGABYTE;
 const PARSING: Options = {
   relax_column_count: true,
   relax_quotes: true,
@@ -56,6 +59,8 @@ export function openDelimited(file: ImportFile, start: string): Table {
   const width = header.cells.length;
   const allowsShortRows = dropsEmptyEnds(rows.slice(header.index + 1), width);
 
+  const splitRows = file.size < BYTES_WORTH_A_THREAD ? csvRows : csvRowsInThread;
+
   async function* batches(onProgress?: (share: number) => void): AsyncGenerator<TableRow[]> {
     let nextLine = 1;
     const numbered = (cells: string[]): TableRow => {
@@ -64,10 +69,10 @@ export function openDelimited(file: ImportFile, start: string): Table {
       return { line, cells, flaw: widthFlaw(cells, width, allowsShortRows) };
     };
     try {
-      for await (const batch of parsedBatches<string[]>(textOf(file, onProgress), parse(parsing(delimiter))))
+      for await (const batch of splitRows(textOf(file, onProgress), parsing(delimiter)))
         yield batch.map(numbered).filter((row) => isDataRow(row, header.cells, headerLine));
     } catch (error) {
-      if (!(error instanceof CsvError)) throw error;
+      if (!(error instanceof UnsplittableText)) throw error;
       throw unreadable(
         `From line ${nextLine} on, the file cannot be split into rows: a quotation mark is not closed, or a row is over 1 MB.`,
       );

@@ -4,6 +4,7 @@ import { stringify } from 'csv-stringify/sync';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { AppError } from '../../infra/errors';
+import { BYTES_WORTH_A_THREAD } from '../tables/delimited';
 import { openTable } from '../tables/open-table';
 import { fileOf, fixture, ONE_SALE, recordsOf, rowsOf } from './fixtures';
 import { rowsXml, workbook } from './workbooks';
@@ -32,6 +33,20 @@ test('where the bytes are cut into chunks changes nothing', async () => {
   const csv = `\ufeff${ONE_SALE.replace('Quill', 'Peña\n谷').replaceAll('\n', '\r\n')}`;
   for (const text of [csv, fixture('reso.json')])
     for (const size of [1, 7]) expect(await recordsOf(text, {}, size)).toEqual(await recordsOf(text));
+});
+
+test('a file large enough to be split on another thread gives the same rows, and the line of its damage', async () => {
+  const rows = Array.from({ length: 50 }, (_, at) => [
+    `${at + 1} Peña Ct`,
+    at % 7 ? 3 : 'many',
+    'two\nlines, "quoted"',
+  ]);
+  const csv = (padding: string) =>
+    stringify([['address', 'beds', 'notes', 'x'], ...rows.map((row) => [...row, padding])]);
+  const large = csv('x'.repeat(BYTES_WORTH_A_THREAD / rows.length + 1));
+  expect(await rowsOf(large)).toEqual(await rowsOf(csv('x')));
+  await expect(rowsOf(`${large}"9 Quill`)).rejects.toThrow('From line 102 on');
+  await expect(rowsOf(`${large}"${large.replaceAll('"', '')}`)).rejects.toThrow('From line 102 on');
 });
 
 test('a skipped row has the line on which it starts', async () => {

@@ -10,7 +10,12 @@ import { withStableLimits } from './stable-limits';
 export { SQLITE_FILE_NAME } from './sqlite-file';
 const LOCK_WAIT_MS = 3000;
 
-export function openSqlite(dataFolder: string): Database {
+export interface SqliteDatabase extends Database {
+  /** It changes whenever another connection has written. */
+  othersVersion(): number;
+}
+
+export function openSqlite(dataFolder: string): SqliteDatabase {
   const file = sqliteFile(dataFolder);
   const writer = new SqliteConnection(file, { timeout: LOCK_WAIT_MS });
   writer.pragma('journal_mode = WAL');
@@ -60,6 +65,7 @@ export function openSqlite(dataFolder: string): Database {
       queue = result.catch(() => undefined);
       return result;
     },
+    othersVersion: () => writer.pragma('data_version', { simple: true }) as number,
     migrate: () => migrate({ DATA_DIR: dataFolder }),
     async close() {
       await queue;

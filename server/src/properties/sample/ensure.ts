@@ -19,7 +19,7 @@ async function sampleState(services: Services): Promise<'missing' | 'old' | 'fre
 export async function ensureSampleMarket(services: Services): Promise<void> {
   if ((await sampleState(services)) === 'fresh') return;
   const records = sampleRecords(services.clock.today());
-  await storeDataset(services, { name: 'Sample market', ownerId: null, isSample: true }, records);
+  await storeDataset(services, { name: 'Sample market', ownerId: null, isSample: true }, [records]);
 }
 
 export const buildSampleJob: Job<null> = { name: 'build-sample-market', inWorker: true, run: ensureSampleMarket };

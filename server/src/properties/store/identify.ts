@@ -6,7 +6,7 @@ import { preparedForKeys, type KeyedQuery } from '../batches';
 import { isOpenTo } from '../datasets';
 import { datasets, homeRecords } from '../schema';
 import { ownId } from './own-id';
-import type { KeyedRecord } from './spool';
+import type { KeyedRecord } from './packed-record';
 
 interface KnownHome extends HomeIdentity {
   propertyId: string;
@@ -38,6 +38,7 @@ function newId(record: KeyedRecord, isSample: boolean, isAmbiguous: boolean, nei
 
 /** The one property at the record's address that it may be. Different parcel ids never merge. */
 function matchByAddress(record: KeyedRecord, atAddress: readonly KnownHome[]): string | undefined {
+  if (atAddress.length === 0) return undefined;
   const homes = [
     ...groupBy(
       atAddress.filter((home) => isSameAddress(home, record)),
@@ -64,6 +65,8 @@ const selectBy = (key: SQLiteColumn): KeyedQuery<KnownHome> =>
   );
 const [selectByParcel, selectByAddress] = [selectBy(parcelKey), selectBy(addressKey)];
 
+const NO_HOMES: readonly KnownHome[] = [];
+
 class HomesByKey {
   private readonly homes: Map<string | null, KnownHome[]>;
 
@@ -77,16 +80,18 @@ class HomesByKey {
     );
   }
 
-  like(record: HomeIdentity): KnownHome[] {
-    return this.homes.get(record[this.key]) ?? [];
+  like(record: HomeIdentity): readonly KnownHome[] {
+    return this.homes.get(record[this.key]) ?? NO_HOMES;
   }
 
   add(home: KnownHome): void {
-    const isNew = !this.like(home).some(
-      (held) =>
-        held.propertyId === home.propertyId && held.parcelKey === home.parcelKey && held.datasetId === home.datasetId,
-    );
-    if (home[this.key] !== null && isNew) this.homes.set(home[this.key], [...this.like(home), home]);
+    const key = home[this.key];
+    if (key === null) return;
+    const held = this.homes.get(key);
+    const isAlike = (other: KnownHome): boolean =>
+      other.propertyId === home.propertyId && other.parcelKey === home.parcelKey && other.datasetId === home.datasetId;
+    if (!held) this.homes.set(key, [home]);
+    else if (!held.some(isAlike)) held.push(home);
   }
 }
 
@@ -98,7 +103,7 @@ export async function identify(
 ): Promise<IdentifiedRecord[]> {
   const values = { id, ownerId, isReal: Number(!isSample) };
   const keysOf = (key: 'parcelKey' | 'addressKey'): Set<string> =>
-    new Set(batch.flatMap((record) => record[key] ?? []));
+    new Set(batch.map((record) => record[key]).filter((value) => value !== null));
   const atParcels = await selectByParcel(db, keysOf('parcelKey'), values);
   const atAddresses = await selectByAddress(db, keysOf('addressKey'), values);
   const [byParcel, byAddress] = [new HomesByKey('parcelKey', atParcels), new HomesByKey('addressKey', atAddresses)];
@@ -119,13 +124,13 @@ export async function identify(
     const matchedId =
       sameParcel.find((home) => isSameParcel(home, record, home.datasetId === id))?.propertyId ??
       (isAmbiguous ? undefined : matchByAddress(record, sameAddress));
-    const neighbors = [...sameParcel, ...sameAddress];
+    const neighbors = sameParcel.concat(sameAddress);
     const propertyId = matchedId ?? newId(record, isSample, isAmbiguous, neighbors);
     const isLinked = (isAmbiguous || neighbors.length > 0) && propertyId !== ownId(record, isSample);
     const { parcelKey, addressKey, city, state, zip, lat, lng, homeType, sqft } = record;
     const home = { propertyId, datasetId: id, parcelKey, addressKey, city, state, zip, lat, lng, homeType, sqft };
     byParcel.add(home);
     byAddress.add(home);
-    return { record, propertyId, isLinked, isContinued: written.has(propertyId) };
+    return { record, propertyId, isLinked, isContinued: matchedId !== undefined && written.has(propertyId) };
   });
 }

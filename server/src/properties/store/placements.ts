@@ -4,7 +4,7 @@ import type { Services } from '../../infra/services';
 import { preparedForKeys } from '../batches';
 import { isOpenTo, type DatasetRow } from '../datasets';
 import { datasets, homeRecords, parcelPoints, type NewHomeRow } from '../schema';
-import { DatasetWriter, ROWS_PER_BATCH } from './writer';
+import { ROWS_PER_BATCH, writeDataset } from './writer';
 
 /** A file of points names no place. One that shares fewer of its ids than this is of another county. */
 const MIN_SHARED_PARCELS = 0.05;
@@ -60,12 +60,12 @@ async function writePlacement(services: Services, homes: DatasetRow, points: Dat
     return isEitherGone ? [] : tx.insert(datasets).values(placement).returning();
   });
   if (!created) return;
-  const writer = new DatasetWriter(services, created.id);
-  for await (const placed of placedRows(db.read, homes, points))
-    await writer.addHomes(placed.map((row) => ({ ...row, datasetId: created.id })));
-  await writer.finish();
-  const counts = { rows, sales: 0, usableSales: writer.usableSaleCount, listings: 0, points: 0 };
-  await writer.write(async (tx) => void (await tx.update(datasets).set({ counts }).where(eq(datasets.id, created.id))));
+  const usableSales = await writeDataset(services, created.id, rows, async (writer) => {
+    for await (const placed of placedRows(db.read, homes, points))
+      await writer.addHomes(placed.map((row) => ({ ...row, datasetId: created.id })));
+  });
+  const counts = { rows, sales: 0, usableSales, listings: 0, points: 0 };
+  await db.transaction(async (tx) => tx.update(datasets).set({ counts }).where(eq(datasets.id, created.id)));
 }
 
 const canPlace = (homes: DatasetRow, points: DatasetRow): boolean =>

@@ -1,91 +1,21 @@
 import { createHash } from 'node:crypto';
-import { homeKeys, type HomeKeys, type HomeRecord } from '@flipwright/core/properties';
-import SqliteConnection from 'better-sqlite3';
-
-export type KeyedRecord = HomeRecord & HomeKeys;
-
-/** Arrays are half the size of objects, and do not depend on the order in which a reader set the fields. */
-export function pack(record: HomeRecord, { parcelKey, addressKey }: HomeKeys): string {
-  const {
-    address,
-    city,
-    state,
-    zip,
-    lat,
-    lng,
-    beds,
-    baths,
-    sqft,
-    lotSqft,
-    yearBuilt,
-    homeType,
-    source,
-    sale,
-    listing,
-  } = record;
-  // prettier-ignore
-  return JSON.stringify([
-    parcelKey, addressKey, address, city, state, zip, lat, lng, beds, baths, sqft, lotSqft, yearBuilt, homeType, source,
-    sale && [sale.price, sale.date, sale.isNonMarket],
-    listing && [listing.price, listing.status, listing.listedOn, listing.originalPrice],
-  ]);
-}
-
-function unpack(packed: string): KeyedRecord {
-  // prettier-ignore
-  const [
-    parcelKey, addressKey, address, city, state, zip, lat, lng, beds, baths, sqft, lotSqft, yearBuilt, homeType, source,
-    sale, listing,
-  ] = JSON.parse(packed);
-  // prettier-ignore
-  return {
-    parcelId: parcelKey, parcelKey, addressKey, address, city, state, zip, lat, lng, beds, baths, sqft, lotSqft,
-    yearBuilt, homeType, source,
-    sale: sale && { price: sale[0], date: sale[1], isNonMarket: sale[2] },
-    listing: listing && { price: listing[0], status: listing[1], listedOn: listing[2], originalPrice: listing[3] },
-  };
-}
+import { homeKeys, type HomeRecord } from '@flipwright/core/properties';
+import { DiskSorter } from './disk-sorter';
+import { pack, unpack, type KeyedRecord } from './packed-record';
 
 /**
- * Sorts lines of text on disk, in a nameless file that goes when it is closed or the process dies. Rows that reach
- * the database in order touch far fewer index pages, and memory stays flat.
+ * Holds a whole file before any of it is stored, so that a file that fails halfway has written nothing. It gives the
+ * rows back by city and street, which touches far fewer index pages than the file's own order.
  */
-export class DiskSorter {
-  private readonly file = new SqliteConnection('');
-  private readonly insert: SqliteConnection.Statement<[string]>;
-
-  constructor() {
-    this.file.exec('pragma journal_mode = off; pragma temp_store = file; create table lines (line text); begin');
-    this.insert = this.file.prepare('insert into lines values (?)');
-  }
-
-  add(line: string): void {
-    this.insert.run(line);
-  }
-
-  /** Equal lines come once. */
-  *sorted(): Generator<string> {
-    let last: string | undefined;
-    for (const line of this.file.prepare<[], string>('select line from lines order by line').pluck().iterate()) {
-      if (line !== last) yield line;
-      last = line;
-    }
-  }
-
-  close(): void {
-    this.file.close();
-  }
-}
-
-/** Holds a whole file before any of it is stored, so that a file that fails halfway has written nothing. */
 export class Spool {
+  rowCount = 0;
   private readonly sorter = new DiskSorter();
   private readonly hash = createHash('sha256');
 
   add(record: HomeRecord): void {
     const keys = homeKeys(record);
-    const order = `${record.state} ${record.city?.toLowerCase()}\t${keys.addressKey}`;
-    const line = `${order}\n${pack(record, keys)}`;
+    const line = `${record.state} ${record.city?.toLowerCase()}\t${keys.addressKey}\n${pack(record, keys)}`;
+    this.rowCount++;
     this.hash.update(line);
     this.sorter.add(line);
   }
@@ -95,7 +25,7 @@ export class Spool {
     return this.hash.copy().digest('hex');
   }
 
-  /** By city and street. The rows of one address stay in one batch, so that an ambiguous address is seen as such. */
+  /** The rows of one address stay in one batch, so that an ambiguous address is seen as such. */
   *batches(size: number): Generator<KeyedRecord[]> {
     let batch: KeyedRecord[] = [];
     for (const line of this.sorter.sorted()) {

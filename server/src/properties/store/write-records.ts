@@ -1,14 +1,10 @@
 import { hasPoint } from '@flipwright/core/geo';
 import { groupBy, isParcelPoint } from '@flipwright/core/properties';
-import { and, inArray, sql } from 'drizzle-orm';
 import type { Services } from '../../infra/services';
-import { bulkInsert } from '../batches';
-import { homeRecords, parcelPoints, type NewHomeRow } from '../schema';
+import type { NewHomeRow } from '../schema';
 import { identify, type IdentifiedRecord, type Importer } from './identify';
 import type { Spool } from './spool';
-import { DatasetWriter, ROWS_PER_BATCH, TermSorter } from './writer';
-
-const insertPoints = bulkInsert(parcelPoints);
+import { ROWS_PER_BATCH, writeDataset, type DatasetWriter } from './writer';
 
 function rowOf({ record, propertyId, isLinked }: IdentifiedRecord, datasetId: number, hasSibling: boolean): NewHomeRow {
   const { parcelKey, addressKey, address, city, state, zip, lat, lng, source, sale, listing } = record;
@@ -34,13 +30,11 @@ const isLatest = (home: IdentifiedRecord, ofHome: readonly IdentifiedRecord[]): 
   ofHome.every((other) => other === home || saleDateOf(other) < saleDateOf(home));
 
 async function writeHomes(writer: DatasetWriter, homes: IdentifiedRecord[]): Promise<void> {
-  const { datasetId } = writer;
-  const groups = [...groupBy(homes, (home) => home.propertyId).values()];
-  await writer.addHomes(groups.flatMap((rows) => rows.map((home) => rowOf(home, datasetId, !isLatest(home, rows)))));
-  const continued = homes.filter((home) => home.isContinued).map((home) => home.propertyId);
-  if (continued.length === 0) return;
-  const isOfThem = and(inArray(homeRecords.propertyId, continued), sql`${homeRecords.datasetId} + 0 = ${datasetId}`);
-  await writer.write(async (tx) => void (await tx.update(homeRecords).set({ hasSibling: true }).where(isOfThem)));
+  const byId = groupBy(homes, (home) => home.propertyId);
+  await writer.addHomes(
+    homes.map((home) => rowOf(home, writer.datasetId, !isLatest(home, byId.get(home.propertyId) ?? []))),
+    homes.filter((home) => home.isContinued).map((home) => home.propertyId),
+  );
 }
 
 export async function writeRecords(
@@ -49,23 +43,15 @@ export async function writeRecords(
   spool: Spool,
   onStored: (rowCount: number) => unknown,
 ): Promise<void> {
-  const datasetId = importer.id;
-  const writer = new DatasetWriter(services, datasetId);
-  const terms = new TermSorter();
-  try {
+  await writeDataset(services, importer.id, spool.rowCount, async (writer) => {
     let rowCount = 0;
     for (const batch of spool.batches(ROWS_PER_BATCH)) {
-      const points = batch.filter(isParcelPoint).filter(hasPoint);
-      const pointRows = points.map(({ parcelKey, lat, lng }) => ({ datasetId, parcelKey: parcelKey ?? '', lat, lng }));
-      if (points.length > 0) await writer.write((tx) => insertPoints(tx, pointRows));
+      await writer.addPoints(batch.filter(isParcelPoint).filter(hasPoint));
       const homes = batch.filter((record) => !isParcelPoint(record));
-      for (const { addressKey } of homes) if (addressKey !== null) terms.addAddress(addressKey);
-      if (homes.length > 0) await writeHomes(writer, await identify(services.db.read, importer, homes));
+      await writer.addAddresses(homes);
+      await writer.storeRowsLike(homes);
+      await writeHomes(writer, await identify(services.db.read, importer, homes));
       await onStored((rowCount += batch.length));
     }
-    await writer.addTerms(terms);
-    await writer.finish();
-  } finally {
-    terms.close();
-  }
+  });
 }

@@ -1,0 +1,51 @@
+import { DIALECT } from '../../infra/database/dialect';
+import { outputOf, type WorkResult } from '../../infra/jobs/work-result';
+import type { Services } from '../../infra/services';
+import { APPEND_WORKER_BUNDLE } from '../../paths';
+import { append, type Addition } from './append';
+
+export const ROWS_WORTH_A_THREAD = 30_000;
+/** Other writers wait for as long as a transaction takes: about 20 ms for the first, and 300 ms for the second. */
+const ROWS_PER_WRITE = { amongOthers: 500, alone: 10_000 };
+const ALONE_AFTER_MS = 10_000;
+
+export interface Appender {
+  readonly rowsPerWrite: number;
+  append(addition: Addition): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** Whether another connection has written since the addition before. */
+export type AppendReply = WorkResult<boolean>;
+
+/** SQLite writes on the thread that calls it. With one of its own, the next rows are prepared meanwhile. */
+async function threadAppender({ settings }: Services): Promise<Appender> {
+  const { Piscina } = await import('piscina');
+  const thread = new Piscina<Addition, AppendReply>({
+    filename: APPEND_WORKER_BUNDLE,
+    workerData: settings.DATA_DIR,
+    execArgv: [],
+    minThreads: 1,
+    maxThreads: 1,
+    resourceLimits: { maxYoungGenerationSizeMb: 12 },
+  });
+  let othersWroteAt = -Infinity;
+  return {
+    get rowsPerWrite() {
+      return ROWS_PER_WRITE[performance.now() - othersWroteAt > ALONE_AFTER_MS ? 'alone' : 'amongOthers'];
+    },
+    async append(addition) {
+      if (outputOf(await thread.run(addition))) othersWroteAt = performance.now();
+    },
+    close: () => thread.destroy(),
+  };
+}
+
+export async function openAppender(services: Services, rowCount: number): Promise<Appender> {
+  if (DIALECT === 'sqlite' && rowCount >= ROWS_WORTH_A_THREAD) return threadAppender(services);
+  return {
+    rowsPerWrite: ROWS_PER_WRITE.amongOthers,
+    append: (addition) => append(services.db, addition),
+    close: async () => undefined,
+  };
+}
