@@ -35,11 +35,16 @@ function latestSalePerHome(sales: readonly UsableSale[], { from, to }: SaleQuery
   return latest.values();
 }
 
+type Rooms = Pick<HomeFacts, 'beds' | 'baths'>;
+
+export function hasLikeRooms(subject: Rooms, sale: Rooms, { bedsDelta, bathsDelta }: CompFilters): boolean {
+  return Math.abs(sale.beds - subject.beds) <= bedsDelta && Math.abs(sale.baths - subject.baths) <= bathsDelta + 1e-9;
+}
+
 function matchesFacts(subject: CompSubject, sale: UsableSale, filters: CompFilters): boolean {
   const pricePerSqft = sale.salePrice / sale.sqft;
   return (
-    Math.abs(sale.beds - subject.beds) <= filters.bedsDelta &&
-    Math.abs(sale.baths - subject.baths) <= filters.bathsDelta + 1e-9 &&
+    hasLikeRooms(subject, sale, filters) &&
     filters.homeTypes.includes(sale.homeType) &&
     fitsSize(subject.sqft, sale.sqft, filters) &&
     pricePerSqft >= (filters.ppsfMin ?? 0) &&

@@ -2,7 +2,7 @@ import { calendarDateOf } from '@flipwright/core/calendar';
 import { oldFileDate, type Dataset, type FileAge } from '@flipwright/core/properties';
 import { and, asc, eq, isNull, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
-import { LRUCache } from 'lru-cache';
+import { cachePerDatabase } from '../infra/database/cache';
 import type { Reader } from '../infra/database/database';
 import { prepared } from '../infra/database/prepared';
 import type { Services } from '../infra/services';
@@ -22,7 +22,8 @@ const isVisible = and(sql`${datasets.status} = 'ready'`, isOpenTo(sql.placeholde
 
 /** For prepared queries that are given a `userId`. The `+ 0` keeps the planner from searching by dataset. */
 export function inVisibleDataset(datasetId: SQLiteColumn): SQL {
-  return sql`${datasetId} + 0 in (select ${datasets.id} from ${datasets} where ${isVisible})`;
+  // A list of the visible ids would be built anew on every run, which costs more than a short query.
+  return sql`(select ${isVisible} from ${datasets} where ${datasets.id} = ${datasetId} + 0)`;
 }
 
 const selectVisibleIds = prepared((db) =>
@@ -45,7 +46,7 @@ export async function membersWithDatasets(db: Reader): Promise<string[]> {
 }
 
 /** A ready dataset never changes, so each is read once. Which ones are visible is asked every time. */
-const knownDatasets = new WeakMap<Reader, LRUCache<number, VisibleDataset>>();
+const knownDatasets = cachePerDatabase<VisibleDataset>({ max: 5000 });
 
 function withAge(row: DatasetRow): VisibleDataset {
   const importedOn = calendarDateOf(new Date(row.importedAt));
@@ -54,12 +55,12 @@ function withAge(row: DatasetRow): VisibleDataset {
 
 /** In the order of their import, placements included. */
 export async function visibleDatasets({ db }: Services, userId: string | null): Promise<VisibleDataset[]> {
-  const known = knownDatasets.get(db.read) ?? new LRUCache<number, VisibleDataset>({ max: 5000 });
-  knownDatasets.set(db.read, known);
+  const known = knownDatasets({ db });
   const visible: VisibleDataset[] = [];
   for (const id of await visibleDatasetIds(db.read, userId)) {
-    if (!known.has(id)) for (const row of await selectDataset(db.read, { id })) known.set(id, withAge(row));
-    const dataset = known.get(id);
+    const key = String(id);
+    if (!known.has(key)) for (const row of await selectDataset(db.read, { id })) known.set(key, withAge(row));
+    const dataset = known.get(key);
     if (dataset) visible.push(dataset);
   }
   return visible;

@@ -2,17 +2,17 @@ import { hash } from 'node:crypto';
 import { cellOf } from '@flipwright/core/geo';
 import type { UsableSale } from '@flipwright/core/properties';
 import { findMarkets, MODEL_VERSION, type Market } from '@flipwright/core/valuation/model';
+import { cachePerDatabase } from '../infra/database/cache';
 import type { Services } from '../infra/services';
 import { salesPerCell } from '../properties/coverage';
 import { visibleDatasets } from '../properties/datasets';
 import { cellsOfScope, readSales } from '../properties/read-sales';
 import { listScopes, type SalesScope } from '../properties/scope';
-import { cachePerDatabase } from './cache';
 
 /** A market, with the scope narrowed to the datasets that have sales in it. `key` is that of its model. */
 export type ScopedMarket = Market & SalesScope;
 
-const marketsByScope = cachePerDatabase<ScopedMarket[]>(200);
+const marketsByScope = cachePerDatabase<ScopedMarket[]>({ max: 200 });
 
 async function divide(services: Services, scope: SalesScope): Promise<ScopedMarket[]> {
   const inScope = (await visibleDatasets(services, scope.ownerId)).filter(({ id }) => scope.datasetIds.includes(id));

@@ -1,13 +1,13 @@
 import { fitMarket, MODEL_VERSION } from '@flipwright/core/valuation/model';
 import { eq, sql } from 'drizzle-orm';
+import { cachePerDatabase } from '../infra/database/cache';
 import { prepared } from '../infra/database/prepared';
 import type { Services } from '../infra/services';
 import { visibleDatasetIds } from '../properties/datasets';
-import { cachePerDatabase } from './cache';
 import { readMarketSales, type ScopedMarket } from './markets';
 import { valuationModels, type StoredModel } from './schema';
 
-const testedModels = cachePerDatabase<StoredModel>(500);
+const testedModels = cachePerDatabase<StoredModel>({ max: 500 });
 
 const selectModel = prepared((db) =>
   db

@@ -31,13 +31,12 @@ export function createApi(services: Services, authenticate: Authenticate): HttpA
   }
 
   async function answer(http: HttpContext, { endpoint, handle }: Route): Promise<Response> {
-    const context: PublicContext = {
-      ...services,
-      ...(await identify(http, endpoint)),
+    const request = {
       clientAddress: clientAddress(http, services.settings.TRUSTED_PROXIES),
-      header: (name) => http.req.header(name),
+      header: (name: string) => http.req.header(name),
       body: () => limitedBody(http.env.incoming, endpoint),
     };
+    const context: PublicContext = Object.assign(request, services, await identify(http, endpoint));
     return outputResponse(endpoint, await handle(context, await readInput(http, endpoint)));
   }
 

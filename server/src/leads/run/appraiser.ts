@@ -5,18 +5,16 @@ import type { Property } from '@flipwright/core/properties';
 import type { Services } from '../../infra/services';
 import { visibleDatasets } from '../../properties/datasets';
 import { scopeAmong } from '../../properties/scope';
-import { districtFinder } from './district';
+import { saleFinder } from '../../properties/search-comps';
 
-/** Values the listings of one district as one owner sees them. It gives null for a home that cannot be a lead. */
+/** Values listings as one owner sees them. It gives null for a home that cannot be a lead. */
 export async function openAppraiser(
   services: Services,
   ownerId: string | null,
-  district: readonly Property[],
 ): Promise<(property: Property) => Promise<ValuedListing | null>> {
   const today = services.clock.today();
   const visible = await visibleDatasets(services, ownerId);
   const real = visible.filter((dataset) => !dataset.isSample);
-  const finderFor = districtFinder(services, district);
 
   return async (property) => {
     const subject = listedSubjectOf(property, today);
@@ -28,7 +26,7 @@ export async function openAppraiser(
       subject,
       defaultFilters(subject.homeType),
       scope.asOf,
-      finderFor(scope, subject),
+      saleFinder(services, scope, subject),
     );
     return valueListing(subject, { comps, asOf: scope.asOf, isDated: scope.isDated });
   };

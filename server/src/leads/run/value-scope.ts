@@ -55,7 +55,7 @@ export async function valueScope(run: Run, scope: LeadScope, shared: SharedValue
   const homes: ValuedListing[] = [];
 
   for (const district of inDistricts(await homesOfScope(run, ownerId, shared))) {
-    const appraise = await openAppraiser(run, ownerId, district);
+    const appraise = await openAppraiser(run, ownerId);
     for (const properties of chunksOf(district, ROWS_PER_BATCH)) {
       const changed: Record<string, unknown>[] = [];
       const valuedBefore = homes.length;

@@ -1,13 +1,14 @@
 import { LRUCache } from 'lru-cache';
-import type { Database } from '../infra/database/database';
-import type { Services } from '../infra/services';
+import type { Database } from './database';
 
 /** For what never changes under its key. Keys are made of dataset ids, which mean nothing in another database. */
-export function cachePerDatabase<Value extends object>(max: number): (services: Services) => LRUCache<string, Value> {
+export function cachePerDatabase<Value extends object>(
+  limits: LRUCache.Options<string, Value, unknown>,
+): (holder: { db: Database }) => LRUCache<string, Value> {
   const caches = new WeakMap<Database, LRUCache<string, Value>>();
   return ({ db }) => {
     let cache = caches.get(db);
-    if (!cache) caches.set(db, (cache = new LRUCache({ max })));
+    if (!cache) caches.set(db, (cache = new LRUCache(limits)));
     return cache;
   };
 }

@@ -1,0 +1,87 @@
+import type { CalendarDate } from '@flipwright/core/calendar';
+import type { HomeType, StoredSale } from '@flipwright/core/properties';
+import { and, desc, eq, gte, isNotNull, min, sql, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { cachePerDatabase } from '../infra/database/cache';
+import { alias } from '../infra/database/columns';
+import type { Reader } from '../infra/database/database';
+import { prepared } from '../infra/database/prepared';
+import type { Services } from '../infra/services';
+import { saleColumns } from './read-sales';
+import { homeRecords as sale } from './schema';
+import type { SalesScope } from './scope';
+
+/** About 70 MB, which holds the last half year of a million sales. */
+const MOST_SALES_HELD = 200_000;
+
+export interface ShelvedSale extends StoredSale {
+  /** When the home next sold, whatever its facts were then. */
+  resoldOn: CalendarDate | null;
+}
+
+/** A scope's sales of one home type in one grid cell since a date, newest first. */
+interface Shelf {
+  from: CalendarDate;
+  sales: readonly ShelvedSale[];
+}
+
+const given = sql.placeholder;
+const later = alias(sale, 'later');
+/** By the scope's own list, so that a shelf is true to its key whatever is imported meanwhile. */
+const isInScope = (datasetId: SQLiteColumn): SQL => sql`${given('datasetIds')} like ('%,' || ${datasetId} || ',%')`;
+
+function resoldOn(db: Reader): SQL<CalendarDate | null> {
+  const isLater = and(
+    eq(later.propertyId, sale.propertyId),
+    sql`(${later.saleDate}, ${later.datasetId}, ${later.salePrice}) > (${sale.saleDate}, ${sale.datasetId}, ${sale.salePrice})`,
+    isNotNull(later.cell),
+    isInScope(later.datasetId),
+  );
+  const nextSaleDate = db
+    .select({ date: min(later.saleDate) })
+    .from(later)
+    .where(isLater);
+  const mayHaveResold = sql`${given('datasetCount')} > 1 or ${sale.hasSibling}`;
+  return sql`case when ${mayHaveResold} then ${nextSaleDate} end`;
+}
+
+const selectShelf = prepared((db) =>
+  db
+    .select({ ...saleColumns, resoldOn: resoldOn(db) })
+    .from(sale)
+    .where(
+      and(
+        eq(sale.cell, given('cell')),
+        eq(sale.homeType, given('homeType')),
+        gte(sale.saleDate, given('from')),
+        isInScope(sale.datasetId),
+      ),
+    )
+    .orderBy(desc(sale.saleDate)),
+);
+
+const shelvesOf = cachePerDatabase<Shelf>({
+  maxSize: MOST_SALES_HELD,
+  sizeCalculation: ({ sales }) => sales.length + 1,
+});
+
+/**
+ * It may reach back before `from`. Shared rows never change, and an import or a removal gives the scope another key,
+ * so their shelves are kept. A member's rows can take other ids, so theirs are read each time.
+ */
+export async function readShelf(
+  services: Services,
+  { key, ownerId, datasetIds }: SalesScope,
+  cell: number,
+  homeType: HomeType,
+  from: CalendarDate,
+): Promise<readonly ShelvedSale[]> {
+  const shelves = shelvesOf(services);
+  const name = `${cell} ${homeType} ${key}`;
+  const held = shelves.get(name);
+  if (held && held.from <= from) return held.sales;
+  const wanted = { cell, homeType, from, datasetIds: `,${datasetIds.join()},`, datasetCount: datasetIds.length };
+  const sales = (await selectShelf(services.db.read, wanted)) as ShelvedSale[];
+  if (ownerId === null) shelves.set(name, { from, sales });
+  return sales;
+}

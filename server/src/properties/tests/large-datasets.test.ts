@@ -1,0 +1,59 @@
+import { expect, test } from 'vitest';
+import { daysAgo, milesNorth, neighbors, seedMarket, soldHome } from '../../testing/market';
+import { startTestServer } from '../../testing/vitest';
+import { propertiesFeature } from '..';
+import { datasets, homeRecords } from '../schema';
+import { suggestAddresses } from '../search-addresses';
+import { searchComps } from '../search-comps';
+import { ROWS_WORTH_A_THREAD } from '../store/appenders';
+import { compCount, remove, SUBJECT } from './market-helpers';
+
+const ALONE = { parts: { features: [propertiesFeature] } };
+
+const farHomes = () =>
+  Array.from({ length: ROWS_WORTH_A_THREAD }, (_, at) =>
+    soldHome({
+      ...milesNorth(50),
+      parcelId: `far ${at}`,
+      address: `${1 + (at % 100)} Mill${Math.floor(at / 100)}x Rd`,
+    }),
+  );
+
+test('a large file is stored whole, and rows of one parcel are one home however far apart they are written', async () => {
+  const server = await startTestServer(ALONE);
+  // By street, these are the first row, one a few batches on, and the last.
+  const sales = ['Alder', 'Mill11y', 'Yew'].map((street, at) =>
+    soldHome({ parcelId: 'moved', address: `7 ${street} Rd`, date: daysAgo(10 + 10 * at), price: 300_000 + at }),
+  );
+  await seedMarket(server, [...farHomes(), ...sales]);
+  expect(await server.services.db.read.$count(homeRecords)).toBe(ROWS_WORTH_A_THREAD + 3);
+  expect((await searchComps(server.services, null, SUBJECT)).comps).toMatchObject([{ salePrice: 300_000 }]);
+  const found = await Promise.all(sales.map(({ address }) => suggestAddresses(server.services, null, address)));
+  expect(found.map(([first]) => first?.label.split(',')[0])).toEqual(sales.map(({ address }) => address));
+  expect(new Set(found.map(([first]) => first?.id)).size).toBe(1);
+}, 60_000);
+
+test('a large import that is swept away says so', async () => {
+  const server = await startTestServer(ALONE);
+  const onProgress = () =>
+    server.services.db.transaction(async (tx) => tx.update(datasets).set({ status: 'discarded' }));
+  await expect(seedMarket(server, farHomes(), { onProgress })).rejects.toThrow('interrupted');
+  expect(await server.services.db.read.$count(homeRecords)).toBeLessThanOrEqual(500);
+}, 60_000);
+
+test('the sales that a search keeps in memory follow imports, removals and longer periods', async () => {
+  const server = await startTestServer(ALONE);
+  const [resold, ...others] = neighbors(5, (at) => ({ parcelId: `${at + 1}` }));
+  await seedMarket(server, [resold!, ...others, soldHome({ date: daysAgo(500) })]);
+  expect(await compCount(server)).toBe(5);
+  const { appliedFilters } = await searchComps(server.services, null, SUBJECT);
+  const longer = await searchComps(server.services, null, SUBJECT, { ...appliedFilters, maxMonths: 24 });
+  expect([longer.comps.length, await compCount(server)]).toEqual([6, 5]);
+
+  const enlarged = { ...resold!, beds: 6, sale: { ...resold!.sale!, date: daysAgo(3), price: 500_000 } };
+  const { dataset } = await seedMarket(server, [enlarged]);
+  expect(await compCount(server)).toBe(4);
+  expect((await searchComps(server.services, null, SUBJECT, undefined, daysAgo(5))).comps).toHaveLength(5);
+  await remove(server, dataset);
+  expect(await compCount(server)).toBe(5);
+});
