@@ -1,5 +1,5 @@
 import { percentOf, roundDollars } from '../money';
-import { monthlyPayment } from './financing';
+import { holdbackOf, monthlyPayment } from './financing';
 import { returnOn, type Flip, type FlipResult } from './profit';
 
 /** `atClosing + rehab + holding + interest + principal` is `total`. */
@@ -28,7 +28,7 @@ export function cashNeeded(flip: Flip, result: FlipResult): CashNeeded {
   const { interest } = result.financing;
   const payment = monthlyPayment(financing);
   const principal = financing.interestOnly ? 0 : Math.max(0, roundDollars(payment * holdMonths) - interest);
-  const fronted = Math.min(result.rehab, financing.loanAmount);
+  const fronted = holdbackOf(financing.loanAmount, result.rehab);
   const rehab = result.rehab - fronted;
   const total = atClosing + rehab + holding + interest + principal;
   const monthly = percentOf(result.purchase, flip.assumptions.holdingPct) + roundDollars(payment);

@@ -51,3 +51,8 @@ export function financingCost(financing: Financing, months: number): FinancingCo
   const points = percentOf(financing.loanAmount, financing.points);
   return { interest, points, fees: financing.fees, total: interest + points + financing.fees };
 }
+
+/** The lender holds the rehab money back and repays it in draws, so it is not there at closing. */
+export function holdbackOf(loanAmount: number, rehab: number): number {
+  return Math.min(rehab, loanAmount);
+}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { numberBetween, percentOf, wholeNumberBetween } from '../money';
-import { financingCost, type Financing, type FinancingCost } from './financing';
+import { financingCost, holdbackOf, type Financing, type FinancingCost } from './financing';
 
 export const MAX_HOLD_MONTHS = 36;
 export const DEFAULT_HOLD_MONTHS = 6;
@@ -58,8 +58,7 @@ export function calculateFlip(flip: Flip): FlipResult {
   const totalCosts = purchase + rehab + buyClosing + holding + selling + financing.total;
   const profit = arv - totalCosts;
   const cashInvested = purchase + rehab + buyClosing - loanAmount;
-  // The lender holds the rehab money back and repays it in draws, so it is not there at closing.
-  const fundedAtClosing = loanAmount - Math.min(rehab, loanAmount);
+  const fundedAtClosing = loanAmount - holdbackOf(loanAmount, rehab);
   const cashToClose = purchase + buyClosing + financing.points + financing.fees - fundedAtClosing;
   const roiPct = returnOn(cashInvested, profit);
   return {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { calculateFlip, DEFAULT_ASSUMPTIONS, monthlyPayment, type Financing } from '../deals';
+import { calculateFlip, DEFAULT_ASSUMPTIONS, holdbackOf, monthlyPayment, type Financing } from '../deals';
 import { roundDollars } from '../money';
 import type { Answers } from './answers';
 import { scenarioOf, type Scenario } from './scenario';
@@ -37,7 +37,7 @@ export function loanCosts(financing: Financing, termMonths: number, scenario: Sc
     estCost: flip.financing.total,
     monthlyPayment: roundDollars(monthlyPayment(financing)),
     buyClosing: flip.buyClosing,
-    holdback: Math.min(scenario.rehabTotal, loanAmount),
+    holdback: holdbackOf(loanAmount, scenario.rehabTotal),
     cashToClose: flip.cashToClose,
   };
 }

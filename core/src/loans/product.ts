@@ -8,7 +8,7 @@ import { requiredText } from '../text';
 export const MAX_PRODUCTS = 100;
 
 /** Best first. */
-const CREDIT_BANDS = ['a', 'b', 'c'] as const;
+export const CREDIT_BANDS = ['a', 'b', 'c'] as const;
 export const creditBandSchema = z.enum(CREDIT_BANDS, 'Choose your credit range.');
 export type CreditBand = z.infer<typeof creditBandSchema>;
 

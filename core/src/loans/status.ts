@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 export const OPEN_STATUSES = ['submitted', 'in_review', 'pre_approved', 'conditionally_approved'] as const;
 export const SUBMITTED_STATUSES = [...OPEN_STATUSES, 'funded', 'declined', 'withdrawn'] as const;
-const APPLICATION_STATUSES = ['draft', ...SUBMITTED_STATUSES] as const;
+export const APPLICATION_STATUSES = ['draft', ...SUBMITTED_STATUSES] as const;
 export const applicationStatusSchema = z.enum(APPLICATION_STATUSES, 'Choose a status.');
 export type ApplicationStatus = z.infer<typeof applicationStatusSchema>;
 export type SubmittedStatus = (typeof SUBMITTED_STATUSES)[number];

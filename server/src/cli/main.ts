@@ -20,10 +20,9 @@ program
 for (const feature of FEATURES) feature.addCommands?.(program, withServices);
 
 // A reader that has seen enough, such as `head`, must not cut a command's work short.
-for (const stream of [process.stdout, process.stderr])
-  stream.on('error', (error) => {
-    if (systemCode(error) !== 'EPIPE') throw error;
-  });
+process.stdout.on('error', (error) => {
+  if (systemCode(error) !== 'EPIPE') throw error;
+});
 
 try {
   await program.parseAsync();

@@ -1,4 +1,5 @@
 import { html } from 'hono/html';
+import { COLORS } from '../pdf/style';
 
 export interface Link {
   label: string;
@@ -39,20 +40,22 @@ export async function letterAsHtml({
 }: Letter): Promise<string> {
   const page = await html`<!doctype html>
     <html lang="en">
-      <body style="margin:0;padding:24px;background:#FAF7F0;color:#1A2238;font:16px/1.5 Helvetica,Arial,sans-serif">
+      <body
+        style="margin:0;padding:24px;background:${COLORS.paper};color:${COLORS.ink};font:16px/1.5 Helvetica,Arial,sans-serif"
+      >
         <div style="max-width:560px;margin:auto">
-          <p style="font:600 22px Georgia,serif;padding-bottom:8px;border-bottom:1px solid #1A2238">Flipwright</p>
+          <p style="font:600 22px Georgia,serif;padding-bottom:8px;border-bottom:1px solid ${COLORS.ink}">Flipwright</p>
           ${paragraphs.map((paragraph) => html`<p>${paragraph}</p>`)}
           ${items.map(
             ({ label, detail, url }) =>
-              html`<p style="padding-bottom:12px;border-bottom:1px solid #DDD6C6">
-                <a href="${url}" style="color:#1F3A78;font-weight:600">${label}</a><br />${detail}
+              html`<p style="padding-bottom:12px;border-bottom:1px solid ${COLORS.rule}">
+                <a href="${url}" style="color:${COLORS.accent};font-weight:600">${label}</a><br />${detail}
               </p>`,
           )}
-          ${action && html`<p><a href="${action.url}" style="display:inline-block;padding:12px 20px;border-radius:4px;background:#1F3A78;color:#FFFFFF;text-decoration:none">${action.label}</a></p>`}
-          <p style="font-size:13px;color:#596075">
+          ${action && html`<p><a href="${action.url}" style="display:inline-block;padding:12px 20px;border-radius:4px;background:${COLORS.accent};color:${COLORS.onAccent};text-decoration:none">${action.label}</a></p>`}
+          <p style="font-size:13px;color:${COLORS.inkMuted}">
             ${footer}
-            ${unsubscribePageUrl && html`<a href="${unsubscribePageUrl}" style="color:#596075">Unsubscribe</a>`}
+            ${unsubscribePageUrl && html`<a href="${unsubscribePageUrl}" style="color:${COLORS.inkMuted}">Unsubscribe</a>`}
           </p>
         </div>
       </body>
