@@ -17,6 +17,7 @@ function inventedRow(index: number, userId: string, expertIds: string[]) {
   const at = new Date(Date.UTC(2024, 0, 1) + (index >> 1) * HOUR_MS).toISOString();
   const answers = inventedAnswers({
     name: NAMES[index % NAMES.length],
+    flipsCompleted: index % 4,
     address: `${1000 + index} ${STREETS[index % STREETS.length]}, Mesa AZ`,
     closingDate: index % 11 === 0 ? null : addDays('2027-01-01', (index * 37) % 90),
   });

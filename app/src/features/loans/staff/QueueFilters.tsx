@@ -79,7 +79,7 @@ export function QueueFilters({ queue, onSearch }: { queue: Queue; onSearch(): vo
           onPress={() => setShowsMore(!showsMore)}
         />
       </Row>
-      {(showsMore || !isCramped) && (
+      {(showsMore || !isCramped || filter.status !== 'open' || filter.show !== 'all') && (
         <>
           <Select
             label="Status"

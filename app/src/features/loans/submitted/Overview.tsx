@@ -39,15 +39,17 @@ function ExpertSection({ application: { expert }, onMessage }: OverviewProps): R
             {[email, phone].filter(Boolean).join(' · ')}
           </Text>
         </Column>
-        {phone && (
-          <IconButton
-            label={`Call ${name}`}
-            icon={Phone}
-            onPress={() => openLink(`tel:${phone.replace(/[^\d+]/g, '')}`)}
-          />
-        )}
-        <IconButton label={`Email ${name}`} icon={Mail} onPress={() => openLink(`mailto:${email}`)} />
-        <IconButton label={`Message ${name}`} icon={MessageSquare} onPress={onMessage} />
+        <Row gap="none">
+          {phone && (
+            <IconButton
+              label={`Call ${name}`}
+              icon={Phone}
+              onPress={() => openLink(`tel:${phone.replace(/[^\d+]/g, '')}`)}
+            />
+          )}
+          <IconButton label={`Email ${name}`} icon={Mail} onPress={() => openLink(`mailto:${email}`)} />
+          <IconButton label={`Message ${name}`} icon={MessageSquare} onPress={onMessage} />
+        </Row>
       </Row>
     </Section>
   );
