@@ -47,7 +47,7 @@ function valuesOf(schema: Schema): fc.Arbitrary<unknown> {
       valuesOf(schema.additionalProperties),
       { maxKeys: 3 },
     );
-  const fields = fieldsOf(schema).map(([name, field]) => [name, valuesOf(field)]);
+  const fields = fieldsOf(schema).map(([name, field]) => [name, valuesOf(field)] as const);
   return fc.record(Object.fromEntries(fields), { requiredKeys: schema.required ?? [] });
 }
 

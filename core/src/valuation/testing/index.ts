@@ -5,7 +5,7 @@ export const TOWN_CENTER = { lat: 40.2, lng: -82.9 };
 export const TYPICAL_HOME = {
   propertyId: null,
   ...TOWN_CENTER,
-  ...{ beds: 3, baths: 2, sqft: 1500, lotSqft: 6000, yearBuilt: 1985, homeType: 'single_family' },
+  ...{ beds: 3, baths: 2, sqft: 1500, lotSqft: 6000, yearBuilt: 1985, homeType: 'single_family' as const },
 } as const;
 
 type Home = Pick<UsableSale, 'lat' | 'lng' | 'sqft' | 'baths'>;

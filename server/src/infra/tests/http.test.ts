@@ -10,7 +10,7 @@ import { readSettings } from '../settings';
 
 test('the OpenAPI document describes every endpoint', async () => {
   const { url } = await startTestServer();
-  const { paths } = await (await fetch(`${url}/api/openapi.json`)).json();
+  const { paths } = JSON.parse(await (await fetch(`${url}/api/openapi.json`)).text());
   for (const { endpoint } of FEATURES.flatMap(({ routes }) => routes))
     expect(paths[`/api${endpoint.path}`][endpoint.method]).toMatchObject({
       summary: endpoint.summary,

@@ -119,7 +119,7 @@ test("the job's leads are those of analyzing each listing one by one, and Open A
           await member.call(saveAssumptions, plan.assumptions);
           const own =
             plan.ownRecords.length > 0 && (await seedMarket(server, plan.ownRecords, { ownerId: member.user.id }));
-          const ownIds = own ? await Promise.all(plan.ownRecords.map(own.idOf)) : [];
+          const ownIds = own ? await Promise.all([...plan.ownRecords].map(own.idOf)) : [];
           members.push({ ...plan, member, ids: new Set([...sharedIds, ...ownIds]) });
         }
         await runLeadsHere(server);

@@ -126,7 +126,9 @@ test('an admin shares one expert’s applications among the others, who each get
     const { applications } = await other.call(getQueue, {});
     expect(applications.filter(({ id }) => ids.includes(id))).toHaveLength(3);
     const subjects = server.sentMail.filter(({ to }) => to === other.user.email).map(({ subject }) => subject);
-    expect(subjects.filter((subject) => subject.includes('assigned'))).toEqual(['3 applications were assigned to you']);
+    expect(subjects.filter((subject) => subject?.includes('assigned'))).toEqual([
+      '3 applications were assigned to you',
+    ]);
   }
 });
 
