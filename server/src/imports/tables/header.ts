@@ -23,7 +23,8 @@ export function findHeader(rows: string[][]): Header | null {
   const mostKnown = Math.max(...candidates.map(({ known }) => known));
   const widest = Math.max(...candidates.map(({ width }) => width));
   const header = candidates.find(({ known, width }) => (mostKnown >= 2 ? known === mostKnown : width > widest * 0.6));
-  if (!header || header.width < 2) return null;
+  // One cell is a header only if it is a known name, as in a list of addresses.
+  if (!header || (header.width < 2 && header.known === 0)) return null;
   return { index: header.index, cells: header.cells, score: header.known * IMPORT_LIMITS.columns + header.width };
 }
 

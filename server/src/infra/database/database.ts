@@ -1,3 +1,4 @@
+import type { Table } from 'drizzle-orm';
 import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 
 type Drizzle = BaseSQLiteDatabase<'async', unknown>;
@@ -13,6 +14,8 @@ export interface Database {
    * It holds the write lock: it must be short, and must not open another transaction.
    */
   transaction<T>(work: (tx: Transaction) => Promise<T>): Promise<T>;
+  /** Says that a table has grown a lot, for a database that plans its queries by what it knows of the rows. */
+  noteGrowth(table: Table): Promise<void>;
   migrate(): Promise<void>;
   close(): Promise<void>;
 }

@@ -1,9 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { getTableName } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import { systemCode } from '../errors';
 import type { Logger } from '../logger';
 import type { Database, Reader, Transaction } from './database';
+import { quoted } from './identifiers';
 import { migrate } from './migrations';
 
 const CONFLICT_CODES = new Set(['40001', '40P01']);
@@ -72,6 +74,7 @@ export function openPostgres(connectionString: string, log: Logger): Database {
         }
       }
     },
+    noteGrowth: async (table) => void (await pool.query(`analyze (skip_locked) ${quoted(getTableName(table))}`)),
     migrate: () => migrate({ DATA_DIR: '', DATABASE_URL: connectionString }),
     close: () => pool.end(),
   };

@@ -66,6 +66,7 @@ export function openSqlite(dataFolder: string): SqliteDatabase {
       return result;
     },
     othersVersion: () => writer.pragma('data_version', { simple: true }) as number,
+    noteGrowth: async () => undefined,
     migrate: () => migrate({ DATA_DIR: dataFolder }),
     async close() {
       await queue;

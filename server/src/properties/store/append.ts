@@ -13,7 +13,7 @@ const IDS_PER_UPDATE = 500;
 const YIELD_EVERY_MS = 20;
 let yieldedAt = 0;
 
-const TABLES = { homeRecords, parcelPoints, addressTerms, cellCounts, zipCenters };
+export const TABLES = { homeRecords, parcelPoints, addressTerms, cellCounts, zipCenters };
 export type TableName = keyof typeof TABLES;
 export type NewRow<Name extends TableName> = Omit<(typeof TABLES)[Name]['$inferSelect'], 'id'>;
 

@@ -2,7 +2,7 @@ import { DIALECT } from '../../infra/database/dialect';
 import { outputOf, type WorkResult } from '../../infra/jobs/work-result';
 import type { Services } from '../../infra/services';
 import { APPEND_WORKER_BUNDLE } from '../../paths';
-import { append, type Addition } from './append';
+import { append, TABLES, type Addition, type TableName } from './append';
 
 export const ROWS_WORTH_A_THREAD = 30_000;
 /** Other writers wait for as long as a transaction takes: about 20 ms for the first, and 300 ms for the second. */
@@ -41,11 +41,24 @@ async function threadAppender({ settings }: Services): Promise<Appender> {
   };
 }
 
-export async function openAppender(services: Services, rowCount: number): Promise<Appender> {
-  if (DIALECT === 'sqlite' && rowCount >= ROWS_WORTH_A_THREAD) return threadAppender(services);
+/** PostgreSQL would scan the whole table for each batch's homes until it next looked at the table by itself. */
+function directAppender({ db }: Services): Appender {
+  const batchCounts = new Map<TableName, number>();
   return {
     rowsPerWrite: ROWS_PER_WRITE.amongOthers,
-    append: (addition) => append(services.db, addition),
+    async append(addition) {
+      await append(db, addition);
+      for (const [table] of addition.batches) {
+        const count = (batchCounts.get(table) ?? 0) + 1;
+        batchCounts.set(table, count);
+        const hasDoubled = count > 1 && Number.isInteger(Math.log2(count));
+        if (hasDoubled) await db.noteGrowth(TABLES[table]);
+      }
+    },
     close: async () => undefined,
   };
+}
+
+export async function openAppender(services: Services, rowCount: number): Promise<Appender> {
+  return DIALECT === 'sqlite' && rowCount >= ROWS_WORTH_A_THREAD ? threadAppender(services) : directAppender(services);
 }
