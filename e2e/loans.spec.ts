@@ -212,4 +212,7 @@ test('the Loans tab counts unread messages, and a decline keeps its reasons thro
   await page.getByRole('tab', { name: /Messages/ }).click();
   await expect(page.getByRole('status').getByText("You're offline.")).toBeVisible();
   await expect(page.getByRole('textbox', { name: 'Message' })).not.toBeEditable();
+  await button(page, 'Back').click();
+  await page.getByRole('button', { name: /7 Quillon St/ }).click();
+  await expect(page.getByText('Step 6 of 6')).toBeVisible();
 });

@@ -25,5 +25,5 @@ export function Section({ title, action, gap = 'md', children }: SectionProps): 
 }
 
 const useStyles = makeStyles((colors) => ({
-  heading: { minHeight: TOUCH_SIZE, alignContent: 'center', borderBottomWidth: 1, borderBottomColor: colors.ink },
+  heading: { minHeight: TOUCH_SIZE + 1, alignContent: 'center', borderBottomWidth: 1, borderBottomColor: colors.ink },
 }));

@@ -129,7 +129,8 @@ export const listAssignees = defineEndpoint({
   }),
 });
 
-export const MAX_ASSIGNED_AT_ONCE = 100;
+/** Each takes milliseconds of the write lock. */
+export const MAX_ASSIGNED_AT_ONCE = 50;
 
 export const assignApplications = defineEndpoint({
   method: 'put',

@@ -1,6 +1,6 @@
 import { listProducts } from '@flipwright/core/api/loan-products';
 import { listApplications } from '@flipwright/core/api/loans';
-import { isOpen, KIND_LABELS, type ApplicationSummary, type LoanProduct } from '@flipwright/core/loans';
+import { KIND_LABELS, type ApplicationSummary, type LoanProduct } from '@flipwright/core/loans';
 import { formatCount, formatMoney } from '@flipwright/core/money';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -23,9 +23,10 @@ import {
   space,
   Tappable,
   Text,
+  useIsCramped,
 } from '@/ui';
 import { StatusBadge } from './file/StatusBadge';
-import { useApplications } from './use-applications';
+import { isUnderWay, useApplications, useKeepOffline } from './use-applications';
 import { formatDay, homeLabel, priceLine } from './wording';
 
 const CHECK_ELIGIBILITY = { label: 'Check eligibility', onPress: () => router.push('/eligibility') };
@@ -35,7 +36,7 @@ function ApplicationRow({ application }: { application: ApplicationSummary }): R
   return (
     <Tappable onPress={() => router.push(`/application/${id}`)} style={useStyles().row}>
       <Column gap="xs" grow>
-        <Row justify="space-between" align="flex-start" wrap style={{ rowGap: 0 }}>
+        <Row justify="space-between" align="flex-start" wrap={useIsCramped()} style={{ rowGap: 0 }}>
           <Text variant="strong">{homeLabel(application)}</Text>
           {loanAmount !== null && <Text style={{ flexShrink: 0 }}>{formatMoney(loanAmount)}</Text>}
         </Row>
@@ -87,7 +88,7 @@ function ProductsOnOffer(): ReactNode {
 export function LoansScreen(): ReactNode {
   const query = useApplications();
   const footer = !!query.data?.applications.length && <Button kind="primary" {...CHECK_ELIGIBILITY} />;
-  const isUnderWay = ({ status }: ApplicationSummary): boolean => status === 'draft' || isOpen(status);
+  useKeepOffline(query.data?.applications);
   return (
     <Screen title="Loans" footer={footer} onRefresh={() => refresh(listApplications, listProducts)}>
       <QueryView query={query}>

@@ -1,13 +1,13 @@
 import { getDeal, type Deal } from '@flipwright/core/api/deals';
 import { listProducts } from '@flipwright/core/api/loan-products';
-import { isOpen, profitWith, TERMS_VALID_DAYS, type LoanProduct } from '@flipwright/core/loans';
+import { profitWith, TERMS_VALID_DAYS, type LoanProduct } from '@flipwright/core/loans';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsOnline } from '@/api/connection';
 import { useApiQuery } from '@/api/queries';
 import { Button, Column, Columns, ListRow, Notice, QueryView, Screen, Section, space, Text } from '@/ui';
-import { useApplications } from '../use-applications';
+import { isUnderWay, useApplications } from '../use-applications';
 import { priceLine } from '../wording';
 import { QuestionFields } from './QuestionFields';
 import { QuoteRow } from './QuoteRow';
@@ -23,7 +23,7 @@ interface EligibilityProps {
 
 function EarlierApplication({ dealId }: { dealId: string }): ReactNode {
   const earlier = useApplications().data?.applications.find(
-    (application) => application.dealId === dealId && (application.status === 'draft' || isOpen(application.status)),
+    (application) => application.dealId === dealId && isUnderWay(application),
   );
   if (!earlier) return null;
   const [message, label] =
