@@ -1,5 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import { STATE_NAMES, type Place, type StateCode } from '../geo';
+import { memoized } from '../text';
 import type { AddressQuery } from './query';
 import { doorNumbers, startsWithDirection, UNIT_WORDS, type StreetAddress } from './street-address';
 import { isDirection, isStreetType, plainWords, spellingsOf, standardWord } from './words';
@@ -13,22 +14,22 @@ export interface AddressMatch {
 }
 
 function isMisspelling(typed: string, word: string): boolean {
-  if (typed.length < 4 || word.length < typed.length - 2 || /\d/.test(typed + word)) return false;
+  if (word.length < typed.length - 2 || /\d/.test(typed) || /\d/.test(word)) return false;
   const slips = Math.min(distance(typed, word), distance(typed, word.slice(0, typed.length)));
   const hasSameLetters = (): boolean => [...typed].sort().join() === [...word].sort().join();
   return slips <= (typed.length < 8 ? 1 : 2) || (slips === 2 && hasSameLetters());
 }
 
 function likeness(typed: string, word: string, isLast: boolean): number {
-  if (standardWord(typed) === standardWord(word)) return SAME;
+  if (typed === word || standardWord(typed) === standardWord(word)) return SAME;
   // "55th" is finished, and so is "55" with more after it: neither begins 550th.
-  if (/^\d/.test(typed)) {
+  if (typed < 'a') {
     if (/^\d+[snr]$/.test(typed) && typed.slice(0, -1) === word) return BEGUN;
     return isLast && word.startsWith(typed) ? BEGUN : 0;
   }
   const forms = spellingsOf(word);
   if ((isLast || typed.length > 2) && forms.some((form) => form.startsWith(typed))) return BEGUN;
-  return forms.some((form) => isMisspelling(typed, form)) ? MISSPELLED : 0;
+  return typed.length > 3 && forms.some((form) => isMisspelling(typed, form)) ? MISSPELLED : 0;
 }
 
 export interface StreetMatch extends AddressMatch {
@@ -36,44 +37,57 @@ export interface StreetMatch extends AddressMatch {
   rest: string[];
 }
 
-/** Matches the leading words to a street's, in order. Null when they say nothing of its name. */
-export function matchStreet(typed: readonly string[], street: string): StreetMatch | null {
+type Role = 'name' | 'type' | 'direction';
+
+const partsOfStreet = memoized((street) => {
   const words = street.split(' ');
   const nameAt = startsWithDirection(words) ? 1 : 0;
-  const isType = (index: number): boolean => index > nameAt && isStreetType(words[index] ?? '');
-  const isName = (index: number): boolean =>
-    index === nameAt || (index > nameAt && !isType(index) && !isDirection(words[index] ?? ''));
+  const roles = words.map((word, index): Role => {
+    if (index === nameAt) return 'name';
+    return isDirection(word) ? 'direction' : isStreetType(word) ? 'type' : 'name';
+  });
+  return { words, roles, nameAt };
+});
+
+/** Matches the leading words to a street's, in order. Null when they say nothing of its name. */
+export function matchStreet(typed: readonly string[], street: string): StreetMatch | null {
+  const { words, roles, nameAt } = partsOfStreet(street);
   const scores = words.map(() => 0);
-  let [used, next] = [0, 0];
+  let used = 0;
+  let next = 0;
   for (const word of typed) {
-    const fits = words.map((own, index) => (scores[index] ? 0 : likeness(word, own, used === typed.length - 1)));
-    const inOrder = fits.findIndex((fit, index) => fit > 0 && index >= next);
+    let fit = 0;
+    const fitsAt = (own: string, index: number): number =>
+      (fit = scores[index] ? 0 : likeness(word, own, used === typed.length - 1));
+    let at = words.findIndex((own, index) => index >= next && fitsAt(own, index) > 0);
     // A direction is often put at the other end of the name.
-    const at = inOrder < 0 && isDirection(word) ? fits.indexOf(SAME) : inOrder;
+    if (at < 0 && isDirection(word)) at = words.findIndex((own, index) => fitsAt(own, index) === SAME);
     if (at < 0) break;
-    const isMoved = at < next || (isDirection(word) && used === 0 && at > nameAt && !isName(at) && typed.length > 1);
-    scores[at] = isMoved ? BEGUN : (fits[at] ?? 0);
+    const isMoved =
+      at < next || (used === 0 && at > nameAt && roles[at] !== 'name' && typed.length > 1 && isDirection(word));
+    scores[at] = isMoved ? BEGUN : fit;
     if (!isMoved) next = at + 1;
     used++;
   }
-  const rest = typed.slice(used);
-  if (rest.length > 0 && !scores.some((score, index) => score > 0 && isName(index))) return null;
+  if (used < typed.length && !scores.some((score, index) => score > 0 && roles[index] === 'name')) return null;
   // A file may leave out the street's type.
-  if (isStreetType(rest[0] ?? '') && !words.some((_, index) => isType(index))) rest.shift();
+  if (isStreetType(typed[used] ?? '') && !roles.includes('type')) used++;
   return {
-    score: scores.reduce((total, score, index) => total + (score || (isName(index) ? -1 : -0.5)), 0),
-    isFull: scores.every((score, index) => score === SAME || (score === 0 && isType(index))),
-    rest,
+    score: scores.reduce((total, score, index) => total + (score || (roles[index] === 'name' ? -1 : -0.5)), 0),
+    isFull: scores.every((score, index) => score === SAME || (score === 0 && roles[index] === 'type')),
+    rest: typed.slice(used),
   };
 }
+
+const wordsOfPlace = memoized(plainWords);
 
 function matchPlace(typed: readonly string[], { city, state, zip }: Place): AddressMatch | null {
   const match = { score: 0, isFull: true };
   if (typed.length === 0) return match;
-  const words = plainWords([city, state, STATE_NAMES[state as StateCode], zip].join(' '));
+  const words = wordsOfPlace([city, state, STATE_NAMES[state as StateCode], zip].join(' '));
   for (const [index, word] of typed.entries()) {
     const isLast = index === typed.length - 1;
-    const fit = Math.max(0, ...words.map((own) => likeness(word, own, isLast)));
+    const fit = words.includes(word) ? SAME : Math.max(0, ...words.map((own) => likeness(word, own, isLast)));
     const isZip = /^\d{5}$/.test(word) || (isLast && index > 0 && /^\d+$/.test(word));
     const isUnrecorded = isZip ? zip === null : city === null && !isStreetType(word) && !/\d/.test(word);
     // A ZIP code settles it, since one address goes by several city names.
@@ -93,13 +107,18 @@ export function matchNumber(typed: string, number: string): AddressMatch | null 
 }
 
 /** How well a reading fits a home, given how it fits the home's street. Null when they disagree. */
-export function matchHome(query: AddressQuery, street: StreetMatch, home: StreetAddress & Place): AddressMatch | null {
+export function matchHome(
+  query: AddressQuery,
+  street: StreetMatch,
+  home: StreetAddress,
+  where: Place,
+): AddressMatch | null {
   const [next = ''] = street.rest;
   const isUnitBegun = street.rest.length === 1 && [home.unit, ...UNIT_WORDS].some((word) => word.startsWith(next));
   const hasBareUnit = query.unit === '' && home.unit !== '' && (next === home.unit || isUnitBegun);
   const unit = hasBareUnit && next === home.unit ? home.unit : query.unit;
   const number = matchNumber(query.number, home.number);
-  const place = matchPlace(street.rest.slice(hasBareUnit ? 1 : 0), home);
+  const place = matchPlace(street.rest.slice(hasBareUnit ? 1 : 0), where);
   if (!number || !place || !home.unit.startsWith(unit)) return null;
   return {
     score: street.score + number.score + place.score + (unit === home.unit ? 1 : 0),

@@ -12,26 +12,25 @@ export function streetName(street: string): string {
 export const indexTerm = (door: string, name: string): string => `${door}|${name}`;
 
 /** Beginnings of the terms to look under, in ever wider rounds: the wider ones find misspelled names. */
-export function termPrefixRounds({ number, words }: AddressQuery): string[][] {
-  const [door = ''] = doorNumbers(number);
-  const [first = '', ...others] = words;
-  const names = isDirection(first) && others.length > 0 ? [others, words] : [words];
-  const oneWord = names.flatMap(([one = '', two]) => (isDirection(one) && two ? [] : [standardWord(one), one]));
-  const twoWords = names.flatMap(([one = '', two]) =>
-    two
-      ? [two, standardWord(two)].flatMap((next) => [
-          `${standardWord(one)} ${next}`,
-          ...(isDirection(one) && isStreetType(two) ? [`${one} ${next}`] : []),
-        ])
-      : [],
-  );
-  const rounds = [
-    // With no number to narrow it, one word can begin too many streets.
-    ...(door ? [[...oneWord, ...twoWords]] : [twoWords, oneWord]),
-    ...[4, 2].map((length) => names.map(([one = '']) => one.slice(0, length))),
-    door ? [''] : [],
-  ];
+export function* termPrefixRounds({ number, words }: AddressQuery): Generator<string[]> {
+  const door = doorNumbers(number)[0] ?? '';
+  const names = words.length > 1 && isDirection(words[0] ?? '') ? [words.slice(1), words] : [words];
+  const oneWord: string[] = [];
+  const twoWords: string[] = [];
+  for (const [one = '', two] of names) {
+    const standard = standardWord(one);
+    if (!isDirection(one) || !two) oneWord.push(standard, one);
+    for (const next of two ? [two, standardWord(two)] : []) {
+      twoWords.push(`${standard} ${next}`);
+      if (isDirection(one) && isStreetType(next)) twoWords.push(`${one} ${next}`);
+    }
+  }
   const tried: string[] = [];
   const isNew = (start: string): boolean => !tried.some((wider) => start.startsWith(wider)) && tried.push(start) > 0;
-  return rounds.map((round) => round.filter(isNew).map((start) => indexTerm(door, start)));
+  const round = (starts: string[]): string[] => starts.filter(isNew).map((start) => indexTerm(door, start));
+  // With no number to narrow it, one word can begin too many streets.
+  if (door) yield round(oneWord.concat(twoWords));
+  else yield* [round(twoWords), round(oneWord)];
+  for (const length of [4, 2]) yield round(names.map(([one = '']) => one.slice(0, length)));
+  if (door) yield round(['']);
 }

@@ -19,6 +19,8 @@ export interface Endpoint<Input extends z.ZodObject = z.ZodObject, Output extend
   output: Output;
   /** The body is a file's bytes. */
   upload?: boolean;
+  /** A POST only because its input is too much for an address: it changes nothing. */
+  onlyReads?: boolean;
   /** The largest body, where the default is too small. */
   maxBytes?: number;
 }

@@ -33,6 +33,7 @@ export const saveBuyBox = defineEndpoint({
 
 export const previewBuyBox = defineEndpoint({
   method: 'post',
+  onlyReads: true,
   path: '/buy-box/preview',
   summary: 'How many listings a buy box would match, and what each limit removes. Nothing is saved',
   access: 'signedIn',

@@ -15,6 +15,7 @@ export const listProducts = defineEndpoint({
 
 export const checkEligibility = defineEndpoint({
   method: 'post',
+  onlyReads: true,
   path: '/eligibility',
   summary: 'Eligibility, maximum loan and costs for each product on offer',
   access: 'signedIn',

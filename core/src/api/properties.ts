@@ -56,6 +56,7 @@ export type SearchSubject = z.infer<typeof searchSubjectSchema>;
 
 export const findComps = defineEndpoint({
   method: 'post',
+  onlyReads: true,
   path: '/comps',
   summary: 'Comparable sales for a subject, with the filters widened if fewer than 3 match',
   access: 'signedIn',

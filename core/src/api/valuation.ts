@@ -5,6 +5,7 @@ import { defineEndpoint } from './endpoint';
 
 export const getEstimate = defineEndpoint({
   method: 'post',
+  onlyReads: true,
   path: '/estimate',
   summary: 'As-is and renovated values with their 80% ranges and the sales behind them, or why there are none',
   access: 'signedIn',
@@ -16,6 +17,7 @@ export const MAX_RESALE_LOOKUPS = 1000;
 
 export const findResales = defineEndpoint({
   method: 'post',
+  onlyReads: true,
   path: '/resales',
   summary: "The quick resales of a subject's comps, with both prices",
   access: 'signedIn',

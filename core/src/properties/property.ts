@@ -61,7 +61,8 @@ export function subjectOf({ id, source: _source, ...property }: Property): Subje
 
 /** "12 Elm Ct, Mesa AZ" */
 export function addressLabel({ address, city, state }: Pick<Property, 'address' | 'city' | 'state'>): string {
-  return [address, [city, state].filter(Boolean).join(' ')].filter(Boolean).join(', ');
+  const place = city && state ? `${city} ${state}` : city || state;
+  return address && place ? `${address}, ${place}` : address || place || '';
 }
 
 export type ListedProperty = Property & { listing: Listing };

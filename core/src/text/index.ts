@@ -8,3 +8,4 @@ export function textUpTo(max: number): z.ZodString {
 export function requiredText(max: number, whenMissing: string): z.ZodString {
   return textUpTo(max).trim().min(1, whenMissing);
 }
+export { memoized } from './memoized';

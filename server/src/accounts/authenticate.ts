@@ -1,10 +1,11 @@
 import { beginSecondFactor, getSecurity, turnOnSecondFactor } from '@flipwright/core/api/account';
 import { getMe, signOut } from '@flipwright/core/api/auth';
 import type { Endpoint } from '@flipwright/core/api/endpoint';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { decodeJwt, jwtVerify } from 'jose';
 import { LRUCache } from 'lru-cache';
 import { HOUR_MS } from '../infra/clock';
+import { keptUntilWrite } from '../infra/database/cache';
 import { prepared } from '../infra/database/prepared';
 import { AppError } from '../infra/errors';
 import type { Authenticate } from '../infra/http/api';
@@ -29,18 +30,13 @@ const selectSession = prepared((db) =>
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .leftJoin(secondFactors, eq(secondFactors.userId, users.id))
-    .where(
-      and(
-        eq(sessions.id, sql.placeholder('sessionId')),
-        gt(sessions.lastSeenAt, sql.placeholder('idleSince')),
-        eq(users.isActive, true),
-      ),
-    ),
+    .where(and(eq(sessions.id, sql.placeholder('sessionId')), eq(users.isActive, true))),
 );
+const readSession = keptUntilWrite((db, sessionId: string) => selectSession(db, { sessionId }));
 
 export async function createAuthenticator({ db, clock, log }: Services): Promise<Authenticate> {
   const key = await secretKey(db, SIGNING_KEY);
-  // Only the signature's check is remembered. The session and the role are read on every request.
+  // Only the signature's check is remembered. The session and the role are checked on every request.
   const verifiedSessionIds = new LRUCache<string, string>({ max: 10_000 });
   const beingRenewed = new Set<string>();
 
@@ -64,17 +60,19 @@ export async function createAuthenticator({ db, clock, log }: Services): Promise
   return async (token, endpoint) => {
     const sessionId = verifiedSessionIds.get(token) ?? (await verify(token));
     if (!sessionId) throw sessionEnded();
-    const [session] = await selectSession(db.read, { sessionId, idleSince: clock.after(-SESSION_IDLE_MS) });
+    const [session] = await readSession(db, sessionId);
     if (!session && endpoint === getMe && !(await findAccount(db.read, 'id', decodeJwt(token).sub ?? '')))
       throw new AppError('account_deleted', 'This account has been deleted.');
-    if (!session || (session.hasSecondFactor && !session.passedSecondFactor)) throw sessionEnded();
-    const { hasSecondFactor, lastSeenAt, passedSecondFactor: _, ...user } = session;
+    const idleMs = session ? clock.date().getTime() - Date.parse(session.lastSeenAt) : Infinity;
+    if (!session || idleMs >= SESSION_IDLE_MS || (session.hasSecondFactor && !session.passedSecondFactor))
+      throw sessionEnded();
+    const { hasSecondFactor, lastSeenAt: _seen, passedSecondFactor: _passed, ...user } = session;
     if (!hasSecondFactor && !OPEN_DURING_SETUP.has(endpoint) && (await needsSecondFactor(db.read, user)))
       throw new AppError(
         'second_factor_setup_needed',
         'Staff must use two-step sign-in. Set it up in Profile to continue.',
       );
-    if (lastSeenAt < clock.after(-LAST_SEEN_PRECISION_MS)) renew(sessionId);
+    if (idleMs > LAST_SEEN_PRECISION_MS) renew(sessionId);
     return { user, sessionId };
   };
 }

@@ -2,7 +2,7 @@ import { calendarDateOf } from '@flipwright/core/calendar';
 import { oldFileDate, type Dataset, type FileAge } from '@flipwright/core/properties';
 import { and, asc, eq, isNull, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
-import { cachePerDatabase } from '../infra/database/cache';
+import { cachePerDatabase, keptUntilWrite } from '../infra/database/cache';
 import type { Reader } from '../infra/database/database';
 import { prepared } from '../infra/database/prepared';
 import type { Services } from '../infra/services';
@@ -39,6 +39,7 @@ const selectDataset = prepared((db) =>
 export async function visibleDatasetIds(db: Reader, userId: string | null): Promise<number[]> {
   return (await selectVisibleIds(db, { userId })).map(({ id }) => id);
 }
+const keptVisibleIds = keptUntilWrite(visibleDatasetIds);
 
 export async function membersWithDatasets(db: Reader): Promise<string[]> {
   const owners = await db.selectDistinct({ id: datasets.ownerId }).from(datasets).where(eq(datasets.status, 'ready'));
@@ -57,7 +58,7 @@ function withAge(row: DatasetRow): VisibleDataset {
 export async function visibleDatasets({ db }: Services, userId: string | null): Promise<VisibleDataset[]> {
   const known = knownDatasets({ db });
   const visible: VisibleDataset[] = [];
-  for (const id of await visibleDatasetIds(db.read, userId)) {
+  for (const id of await keptVisibleIds(db, userId)) {
     const key = String(id);
     if (!known.has(key)) for (const row of await selectDataset(db.read, { id })) known.set(key, withAge(row));
     const dataset = known.get(key);

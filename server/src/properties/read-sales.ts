@@ -1,9 +1,8 @@
 import type { CalendarDate } from '@flipwright/core/calendar';
 import { boundsOverlap, cellBounds, cellsIn, type Bounds } from '@flipwright/core/geo';
 import { distinctSales, HOME_TYPES, type StoredSale, type UsableSale } from '@flipwright/core/properties';
-import { and, between, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, between, inArray, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
-import { prepared } from '../infra/database/prepared';
 import type { Services } from '../infra/services';
 import { preparedForKeys } from './batches';
 import { salesPerCell } from './coverage';
@@ -48,7 +47,7 @@ export function salesInScope(rows: readonly SaleRow[], scope: SalesScope, subjec
   });
 }
 
-export const isBetween = (column: SQLiteColumn, low: string, high: string): SQL =>
+const isBetween = (column: SQLiteColumn, low: string, high: string): SQL =>
   between(column, sql.placeholder(low), sql.placeholder(high));
 
 const selectInCells = preparedForKeys(CELLS_PER_QUERY, (db, cells) =>
@@ -90,16 +89,4 @@ export async function readSales(
     : [...(await cellsOfScope(services, scope)).keys()].filter((cell) => boundsOverlap(bounds, cellBounds(cell)));
   const rows = await selectInCells(services.db.read, cells, { ...bounds, from, to, userId: scope.ownerId });
   return salesInScope(rows, scope);
-}
-
-const selectOfHome = prepared((db) =>
-  db
-    .select(saleColumns)
-    .from(homeRecords)
-    .where(and(eq(propertyId, sql.placeholder('propertyId')), isNotNull(homeRecords.cell))),
-);
-
-/** One home's usable sales, newest first. */
-export async function readSalesOf({ db }: Services, scope: SalesScope, id: string): Promise<UsableSale[]> {
-  return salesInScope(await selectOfHome(db.read, { propertyId: id }), scope);
 }

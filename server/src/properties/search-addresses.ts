@@ -34,7 +34,12 @@ export interface FoundAddress extends AddressMatch {
 const startsWithPrefix = (column: SQLiteColumn): SQL | undefined =>
   and(gte(column, sql.placeholder('prefix')), lt(column, sql.placeholder('end')));
 /** Keys hold nothing that sorts after a tilde. */
-const prefixRange = (prefix: string): { prefix: string; end: string } => ({ prefix, end: `${prefix}~` });
+const under = (prefix: string, userId: string | null, limit: number): Record<string, unknown> => ({
+  prefix,
+  end: `${prefix}~`,
+  userId,
+  limit,
+});
 
 const selectBuildings = prepared((db) =>
   db
@@ -65,13 +70,13 @@ async function findBuildings(
   const limit = query.words.length === 0 ? LIMITS.termsBeforeAName : LIMITS.termsPerPrefix;
   const buildings = new Map<string, StreetMatch>();
   for (const prefix of prefixes) {
-    for (const { keyPrefix } of await selectBuildings(db.read, { ...prefixRange(prefix), userId, limit })) {
+    for (const { keyPrefix } of await selectBuildings(db.read, under(prefix, userId, limit))) {
       const { street, number } = parseAddressKey(keyPrefix);
       const match = matchNumber(query.number, number) && matchStreet(query.words, street);
       if (match) buildings.set(keyPrefix, match);
     }
   }
-  return [...buildings].sort(([, a], [, b]) => b.score - a.score).slice(0, LIMITS.buildings);
+  return [...buildings].sort((a, b) => b[1].score - a[1].score).slice(0, LIMITS.buildings);
 }
 
 async function findHomes(
@@ -86,14 +91,14 @@ async function findHomes(
     if (found.length >= MAX_SUGGESTIONS && (!street.isFull || query.number === '')) break;
     if (street.rest.length > fewestLeftOver) continue;
     const isWholeStreet = query.number === '';
-    const range = prefixRange(isWholeStreet ? keyPrefix : keyPrefix + query.unit);
+    const prefix = isWholeStreet ? keyPrefix : keyPrefix + query.unit;
     // A place or a unit after the street picks among its homes, so more of them are read.
     const hasMore = street.rest.length > 0;
     const limit = (isWholeStreet ? street.isFull && hasMore : street.isFull || hasMore)
       ? LIMITS.rowsToPickFrom
       : LIMITS.rows;
-    for (const home of await selectHomes(services.db.read, { ...range, userId, limit })) {
-      const match = matchHome(query, street, Object.assign(home, parseAddressKey(home.addressKey ?? '')));
+    for (const home of await selectHomes(services.db.read, under(prefix, userId, limit))) {
+      const match = matchHome(query, street, parseAddressKey(home.addressKey ?? ''), home);
       if (!match) continue;
       fewestLeftOver = Math.min(fewestLeftOver, street.rest.length);
       found.push({ score: match.score, isFull: match.isFull, home, isSample: isSampleId(home.propertyId) });
@@ -130,11 +135,12 @@ export async function suggestAddresses(
   typed: string,
 ): Promise<Suggestion[]> {
   const best = (await searchAddresses(services, userId, typed)).slice(0, MAX_SUGGESTIONS);
-  return best.map(({ home, isSample }) => {
-    const label = addressLabel(home);
+  const labels = best.map(({ home }) => addressLabel(home));
+  return best.map(({ home, isSample }, at) => {
+    const label = labels[at] ?? '';
     // Condos are often on record without their units.
     const isRepeated = best.some(
-      (other) => other.home !== home && other.isSample === isSample && addressLabel(other.home) === label,
+      (other, otherAt) => otherAt !== at && other.isSample === isSample && labels[otherAt] === label,
     );
     const size = isRepeated && home.sqft ? ` (${home.sqft.toLocaleString('en-US')} sqft)` : '';
     return { id: home.propertyId, label: label + size, lat: home.lat, lng: home.lng, isSample };

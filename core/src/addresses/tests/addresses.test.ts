@@ -71,7 +71,7 @@ test('any text gives keys and search terms of plain characters', () => {
       ),
       (text) => {
         expect(keyOf(text) ?? '||').toMatch(/^[a-z\d ]*\|[\d /-]*\|[a-z\d]*$/);
-        for (const prefix of readAddressQuery(text).flatMap(termPrefixRounds).flat())
+        for (const prefix of readAddressQuery(text).flatMap((query) => [...termPrefixRounds(query)].flat()))
           expect(prefix).toMatch(/^\d*\|[a-z\d ]*$/);
       },
     ),
@@ -93,13 +93,13 @@ test('an address is found at every keystroke after its number, and is full at th
       const home = { ...parseStreetAddress(line), city: 'Des Moines', state: 'IA', zip: '50309' };
       const matchOf = (typed: string) => readAddressQuery(typed).map(matchReading).find(Boolean) ?? null;
       const matchReading = (query: AddressQuery) => {
-        const isFiled = termPrefixRounds(query)
+        const isFiled = [...termPrefixRounds(query)]
           .flat()
           .some((prefix) =>
             doorNumbers(home.number).some((door) => indexTerm(door, streetName(home.street)).startsWith(prefix)),
           );
         const street = matchStreet(query.words, home.street);
-        return isFiled && street ? matchHome(query, street, home) : null;
+        return isFiled && street ? matchHome(query, street, home, home) : null;
       };
       const full = line + place;
       for (let length = String(number).length; length < full.length; length++)

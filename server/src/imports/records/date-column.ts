@@ -1,7 +1,7 @@
 import { formatDate, type CalendarDate } from '@flipwright/core/calendar';
 import { DATE_ORDERS, type DateOrder } from '@flipwright/core/imports';
+import { memoized } from '@flipwright/core/text';
 import { invalidField } from '../../infra/errors';
-import { memoized } from '../../infra/memoized';
 import { quoted } from './cells';
 import { readDate, type DateReading } from './dates';
 

@@ -1,5 +1,5 @@
 import type { HomeType } from '@flipwright/core/properties';
-import { memoized } from '../../infra/memoized';
+import { memoized } from '@flipwright/core/text';
 import { quoted, wordsOf } from './cells';
 
 /** An `attached` home is a condo in one listing service and a townhouse in the next. */

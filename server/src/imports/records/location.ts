@@ -2,7 +2,7 @@ import { splitFullAddress } from '@flipwright/core/addresses';
 import { parseZip } from '@flipwright/core/geo';
 import { parseState } from '@flipwright/core/imports';
 import type { HomeRecord } from '@flipwright/core/properties';
-import { memoized } from '../../infra/memoized';
+import { memoized } from '@flipwright/core/text';
 import type { Row } from './row';
 
 type Location = Pick<HomeRecord, 'parcelId' | 'address' | 'city' | 'state' | 'zip' | 'lat' | 'lng'>;

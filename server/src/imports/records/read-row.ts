@@ -1,5 +1,5 @@
 import type { HomeRecord, Source } from '@flipwright/core/properties';
-import { memoized } from '../../infra/memoized';
+import { memoized } from '@flipwright/core/text';
 import type { TableRow } from '../tables/table';
 import { readFacts, readHomeType } from './facts';
 import { readLocation } from './location';

@@ -1,5 +1,5 @@
 import type { ListingStatus } from '@flipwright/core/properties';
-import { memoized } from '../../infra/memoized';
+import { memoized } from '@flipwright/core/text';
 import { wordsOf } from './cells';
 
 export type Standing = ListingStatus | 'sold' | 'rental' | 'unbuilt';

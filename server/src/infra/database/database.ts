@@ -14,6 +14,8 @@ export interface Database {
    * It holds the write lock: it must be short, and must not open another transaction.
    */
   transaction<T>(work: (tx: Transaction) => Promise<T>): Promise<T>;
+  /** It changes with every write, by any process. Null where asking would cost as much as a query. */
+  version(): number | null;
   /** Says that a table has grown a lot, for a database that plans its queries by what it knows of the rows. */
   noteGrowth(table: Table): Promise<void>;
   migrate(): Promise<void>;

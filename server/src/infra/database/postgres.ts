@@ -74,6 +74,7 @@ export function openPostgres(connectionString: string, log: Logger): Database {
         }
       }
     },
+    version: () => null,
     noteGrowth: async (table) => void (await pool.query(`analyze (skip_locked) ${quoted(getTableName(table))}`)),
     migrate: () => migrate({ DATA_DIR: '', DATABASE_URL: connectionString }),
     close: () => pool.end(),

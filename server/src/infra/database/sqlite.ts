@@ -11,7 +11,7 @@ export { SQLITE_FILE_NAME } from './sqlite-file';
 const LOCK_WAIT_MS = 3000;
 
 export interface SqliteDatabase extends Database {
-  /** It changes whenever another connection has written. */
+  /** Like `version`, but blind to this connection's own writes. */
   othersVersion(): number;
 }
 
@@ -32,6 +32,7 @@ export function openSqlite(dataFolder: string): SqliteDatabase {
   reader.pragma('cache_size = -48000');
   const writes = drizzle(withStableLimits(writer), { casing: 'snake_case' });
   const begin = writer.prepare('BEGIN IMMEDIATE');
+  const readersVersion = reader.prepare('PRAGMA data_version').pluck();
   let queue: Promise<unknown> = Promise.resolve();
 
   async function takeWriteLock(deadline: number): Promise<void> {
@@ -66,6 +67,7 @@ export function openSqlite(dataFolder: string): SqliteDatabase {
       return result;
     },
     othersVersion: () => writer.pragma('data_version', { simple: true }) as number,
+    version: () => readersVersion.get() as number,
     noteGrowth: async () => undefined,
     migrate: () => migrate({ DATA_DIR: dataFolder }),
     async close() {

@@ -45,10 +45,10 @@ export function createApi(services: Services, authenticate: Authenticate): HttpA
     let err: unknown;
     const response = await answer(http, route).catch((error: unknown) => errorResponse(asAppError((err = error))));
     // The route's pattern, not the address as asked for, which can hold a token or a home's address.
-    const { method, path } = route.endpoint;
+    const { method, path, onlyReads = method === 'get' } = route.endpoint;
     const line = { method, path, status: response.status, ms: Math.round(performance.now() - startedAt) };
     if (response.status >= 500) services.log.error({ ...line, err }, 'request failed');
-    else services.log[method === 'get' && response.status < 400 ? 'debug' : 'info'](line, 'request');
+    else services.log[onlyReads && response.status < 400 ? 'debug' : 'info'](line, 'request');
     return response;
   }
 

@@ -8,23 +8,31 @@ import { AppError } from '../errors';
 
 export type HttpContext = Context<{ Bindings: HttpBindings }>;
 
-export async function* limitedBody(
-  incoming: IncomingMessage,
-  { maxBytes = DEFAULT_MAX_BODY_BYTES }: Endpoint,
-): AsyncIterable<Uint8Array> {
-  const refuseOver = (size: number): void => {
-    if (size > maxBytes) throw new AppError('too_large', `That is too large. The limit is ${maxBytes / MEGABYTE} MB.`);
-  };
-  refuseOver(Number(incoming.headers['content-length'] ?? 0));
+function refuseOverLimit({ maxBytes = DEFAULT_MAX_BODY_BYTES }: Endpoint, size: number): void {
+  if (size > maxBytes) throw new AppError('too_large', `That is too large. The limit is ${maxBytes / MEGABYTE} MB.`);
+}
+
+const cutOff = (): AppError => new AppError('invalid_input', 'The request was cut off. Try again.');
+
+export async function* limitedBody(incoming: IncomingMessage, endpoint: Endpoint): AsyncIterable<Uint8Array> {
+  refuseOverLimit(endpoint, Number(incoming.headers['content-length'] ?? 0));
   let size = 0;
   try {
     for await (const chunk of incoming.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
-      refuseOver((size += chunk.length));
+      refuseOverLimit(endpoint, (size += chunk.length));
       yield chunk;
     }
   } catch (error) {
-    throw error instanceof AppError ? error : new AppError('invalid_input', 'The request was cut off. Try again.');
+    throw error instanceof AppError ? error : cutOff();
   }
+}
+
+/** A body that states its length cannot run past it, so it need not be counted as it comes. */
+function limitedText({ req, env: { incoming } }: HttpContext, endpoint: Endpoint): Promise<string> {
+  const length = incoming.headers['content-length'];
+  if (length === undefined) return text(limitedBody(incoming, endpoint));
+  refuseOverLimit(endpoint, Number(length));
+  return req.text().catch(() => Promise.reject(cutOff()));
 }
 
 // PostgreSQL cannot store it, and nobody types it.
@@ -39,7 +47,7 @@ async function readJson(http: HttpContext, endpoint: Endpoint): Promise<object> 
     http.req.url.includes('?')
   )
     return {};
-  const body = await text(limitedBody(http.env.incoming, endpoint));
+  const body = await limitedText(http, endpoint);
   refuseNul(body, /(?<!\\)(?:\\\\)*\\u0000/);
   try {
     return Object(JSON.parse(body || '{}')) as object;

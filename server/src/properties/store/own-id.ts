@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { cellOf, hasPoint } from '@flipwright/core/geo';
 import { cityKey, SAMPLE_ID_PREFIX } from '@flipwright/core/properties';
-import { memoized } from '../../infra/memoized';
+import { memoized } from '@flipwright/core/text';
 import { pack, type KeyedRecord } from './packed-record';
 
 const digest = (text: string, length: number): string => hash('sha1', text).slice(0, length);

@@ -4,7 +4,7 @@ import { daysAgo, home, milesNorth, neighbors, seedMarket, soldHome } from '../.
 import { startTestServer } from '../../testing/vitest';
 import { listDatasets } from '../datasets';
 import { readProperty } from '../read-property';
-import { readSalesOf } from '../read-sales';
+import { readSales } from '../read-sales';
 import { findScope } from '../scope';
 import { searchComps } from '../search-comps';
 import { sweepDatasetsJob } from '../sweep';
@@ -76,7 +76,9 @@ test('a sale that the county and the MLS both hold counts once, and the newer fa
   const earlier = soldHome({ ...OAK, parcelId: '42', date: daysAgo(200), price: 150_000, sqft: 1200 });
   await seedMarket(server, [earlier, soldHome({ ...OAK, parcelId: '42', date: daysAgo(25), sqft: 1200 })]);
   const id = await idOf(resale);
-  const sales = await readSalesOf(server.services, await findScope(server.services, null, SUBJECT), id);
+  const sales = (await readSales(server.services, await findScope(server.services, null, SUBJECT))).filter(
+    (sale) => sale.propertyId === id,
+  );
   expect(sales.map(({ salePrice, sqft }) => [salePrice, sqft])).toEqual([
     [300_000, 1800],
     [150_000, 1200],

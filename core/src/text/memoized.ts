@@ -1,6 +1,6 @@
 const MOST_HELD = 20_000;
 
-/** For judgments of a column whose few values repeat on every row. */
+/** For what is asked of the same few texts over and over, such as the cells of a column. */
 export function memoized<Result>(judge: (text: string) => Result): (text: string) => Result {
   const results = new Map<string, Result>();
   return (text) => {
