@@ -18,8 +18,10 @@ test('acceptance check 2: Best comps', async ({ server, openAs }) => {
   await button(page, 'Show all 8 comps').click();
   await expect(page.getByTestId('comp')).toHaveCount(8);
   await expect(page.getByText('Best', { exact: true })).toHaveCount(3);
-  await page.getByTitle('3 Birch Ln, $300,000').dispatchEvent('click');
-  await expect(page.getByTestId('comp').filter({ hasText: 'of 100' })).toContainText('3 Birch Ln');
+  const pin = page.getByTitle(/Birch Ln, \$/).first();
+  const [address] = (await pin.getAttribute('title'))!.split(',');
+  await pin.dispatchEvent('click');
+  await expect(page.getByTestId('comp').filter({ hasText: 'of 100' })).toContainText(address!);
   await checkScreen(page, 'analyzer-all-comps');
 });
 
@@ -71,7 +73,10 @@ test('acceptance check 5: Filter widening', async ({ server, openAs }) => {
   await expectFigures(page, { arv: '—' });
 });
 
-test('the size filter leaves out larger homes, which the best comps had already put in doubt', async ({ server, openAs }) => {
+test('the size filter leaves out larger homes, which the best comps had already put in doubt', async ({
+  server,
+  openAs,
+}) => {
   const subject = home();
   const larger = neighbors(4, { sqft: 2000, price: 600_000, date: daysAgo(150) });
   const { idOf } = await seedMarket(server, [subject, ...neighbors(3, { price: 300_000 }), ...larger]);

@@ -70,6 +70,7 @@ test('the cash, risk, fundable offer and assumptions of a financed deal', async 
   await tap(page, 'Close');
 
   await tap(page, /^Maximum offer/);
+  await expect(page.getByText('This price earns only $7,286.')).toBeVisible();
   await checkScreen(page, 'deal-offer');
   await page.getByRole('tab', { name: 'With my cash' }).click();
   await field(page, 'Cash on hand').fill('49,740');
@@ -78,6 +79,10 @@ test('the cash, risk, fundable offer and assumptions of a financed deal', async 
   ).toBeVisible();
   await expect(page.getByTestId('max-offer')).toHaveText(/^\$200,00\d$/);
   await checkScreen(page, 'deal-funding');
+  await page.reload();
+  await tap(page, 'What to offer');
+  await page.getByRole('tab', { name: 'With my cash' }).click();
+  await expect(field(page, 'Cash on hand')).toHaveValue('49,740');
   await tap(page, 'Close');
 
   await tap(page, /^Assumptions/);

@@ -79,8 +79,8 @@ test('a typed home that has since come on record is not its own comp once refres
     ...neighbors(3, { price: 330_000 }),
   ]);
   const page = await openAs(member, `/analyzer?dealId=${id}`);
-  await button(page, 'More').click();
-  await button(page, /^Refresh comps/).click();
+  await expect(page.getByText(/^These comps were found on/)).toBeVisible();
+  await button(page, 'Refresh comps').click();
   await expectFigures(page, { arv: '$352,000' });
   await expect(page.getByTestId('comp')).toHaveCount(3);
 });

@@ -1,5 +1,5 @@
-import { formatDate } from '../calendar';
-import { wideningNotice } from '../comps';
+import { daysBetween, formatDate, type CalendarDate } from '../calendar';
+import { wideningNotice, type CompSet } from '../comps';
 import { addressLabel, HOME_TYPE_LABELS, sizeLine, type Subject } from '../properties';
 import type { Worksheet } from './worksheet';
 
@@ -17,6 +17,13 @@ export function searchNotices({ subject, compSet, filters }: Worksheet): string[
     subject.isApproximate && 'The home is placed at the center of its ZIP code, so distances are approximate.',
     compSet.comps.length > 0 && wideningNotice(filters, compSet.appliedFilters),
   ].filter((notice) => typeof notice === 'string');
+}
+
+const FRESH_COMPS_DAYS = 30;
+
+/** A saved deal keeps its comps while the market moves on. Those from dated records say so already. */
+export function hasOldComps({ asOf, isDated, comps }: CompSet, today: CalendarDate): boolean {
+  return !isDated && comps.length > 0 && daysBetween(asOf, today) > FRESH_COMPS_DAYS;
 }
 
 /** What a reader must know about the data before trusting the figures. */

@@ -60,8 +60,9 @@ export function rehabTotalOf(rehab: Rehab): number {
   return rehab.mode === 'total' ? rehab.total : itemizedRehab(rehab).total;
 }
 
-/** "1,600 sqft × $2.25" */
-export function measureLabel({ quantity, unit, unitCost }: Measure): string {
+/** "1,600 sqft × $2.25". One of a thing has none, as it would only repeat the cost. */
+export function measureLabel({ quantity, unit, unitCost }: Measure): string | undefined {
+  if (quantity === 1 && unit === 'each') return undefined;
   const count = Number.isInteger(quantity) ? formatNumber(quantity) : String(quantity);
   const price = Number.isInteger(unitCost) ? formatMoney(unitCost) : `$${unitCost.toFixed(2)}`;
   const units = unit === 'each' ? '' : unit === 'bath' && quantity !== 1 ? ' baths' : ` ${unit}`;

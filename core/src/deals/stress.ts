@@ -1,4 +1,4 @@
-import { formatCount, formatPercent, percentOf } from '../money';
+import { formatCount, formatMoney, formatPercent, percentOf } from '../money';
 import { calculateFlip, MAX_HOLD_MONTHS, type Flip } from './profit';
 import { highestPassing } from './search';
 
@@ -73,6 +73,14 @@ export function stressTest(flip: Flip): StressTest {
     })),
     badCaseProfit: profitOf(withSetback(flip, BAD_CASE)),
   };
+}
+
+/** A loan lets a small profit meet a target ROI, so an offer can meet it and leave no room for error. */
+export function thinMarginNotice(flip: Flip): string | null {
+  const profit = profitOf(flip);
+  const lowerSale = withSetback(flip, { ...BAD_CASE, rehabOverrunPct: 0, extraMonths: 0 });
+  if (profitOf(lowerSale) >= 0) return null;
+  return `This price earns only ${formatMoney(profit)}. A sale ${-BAD_CASE.arvChangePct}% under the ARV would make it a loss.`;
 }
 
 export function cushionLabel({ cushionPct }: StressTest): string {

@@ -1,6 +1,6 @@
 import { daysBetween, formatDate, type CalendarDate } from '../calendar';
 import { DEFAULT_HOLD_MONTHS } from '../deals';
-import { formatCount, formatMoney } from '../money';
+import { formatCount, formatMoney, formatOutcome } from '../money';
 import { addressLabel } from '../properties';
 import type { BuyBox } from './buy-box';
 import type { Lead, LeadKind } from './lead';
@@ -29,9 +29,8 @@ export function describeBasis(kind: LeadKind, { rehabPerSqft }: BuyBox): string 
 export function describeSecondOpinion({ secondOpinion: opinion }: Lead): string {
   if (!('value' in opinion))
     return opinion.verdict === 'pending' ? 'Getting a second opinion…' : 'Too few sales here for a second opinion.';
-  const outcome = `${formatMoney(Math.abs(opinion.profit))} ${opinion.profit < 0 ? 'loss' : 'profit'}`;
   const opening = opinion.verdict === 'confirmed' ? 'Confirmed by the second opinion' : 'The two estimates disagree';
-  return `${opening}: renovated value ${formatMoney(opinion.value)}, for a ${outcome}.`;
+  return `${opening}: renovated value ${formatMoney(opinion.value)}, for a ${formatOutcome(opinion.profit)}.`;
 }
 
 /** Where the analyzer opens on a lead's own numbers. */

@@ -31,3 +31,8 @@ export function formatPercent(percent: number | null, decimals = 1): string {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
+
+/** "$12,600 loss" */
+export function formatOutcome(profit: number): string {
+  return `${formatMoney(Math.abs(profit))} ${profit < 0 ? 'loss' : 'profit'}`;
+}

@@ -7,7 +7,7 @@ import {
   type Preview,
 } from '@flipwright/core/imports';
 import { useState, type ReactNode } from 'react';
-import { Button, confirm, Disclosure, Select, Sheet, Text } from '@/ui';
+import { Button, confirmDiscard, Disclosure, Select, Sheet, Text } from '@/ui';
 
 const NO_COLUMN = '';
 
@@ -44,13 +44,7 @@ export function ColumnsSheet({ preview: { columns, mapping }, onSave, onClose }:
   }
 
   async function close(): Promise<void> {
-    const question = {
-      title: 'Discard your changes?',
-      message: 'The columns stay as they were.',
-      confirmLabel: 'Discard',
-      isDestructive: true,
-    };
-    if (!isChanged || (await confirm(question))) onClose();
+    if (!isChanged || (await confirmDiscard())) onClose();
   }
 
   const selectFor = (field: ImportField): ReactNode => (

@@ -1,6 +1,14 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { arvsIfToggled, breakEvenArv, breakEvenMonth, calculateFlip, profitChange, stressTest } from '..';
+import {
+  arvsIfToggled,
+  breakEvenArv,
+  breakEvenMonth,
+  calculateFlip,
+  profitChange,
+  stressTest,
+  thinMarginNotice,
+} from '..';
 import { arvFromComps } from '../../comps';
 import { anyFlip, CASH_FLIP, FINANCED_FLIP } from './flips';
 
@@ -14,6 +22,11 @@ test('the financed example loses 6,000 in the bad case, and from month 12', () =
   expect(byMonth.at(-1)).toEqual({ month: 12, profit: -3180 });
   expect(grid[1]).toEqual({ arvChangePct: 0, arv: 320_000, profits: [28_660, 24_660, 20_660, 16_660] });
   expect(grid[3]?.profits[0]).toBe(28_660 - 32_000 * 0.92);
+});
+
+test('a price is thin when a sale 5% lower, which costs 14,720, takes all its profit', () => {
+  expect(thinMarginNotice({ ...FINANCED_FLIP, rehabTotal: 53_940 })).toBeNull();
+  expect(thinMarginNotice({ ...FINANCED_FLIP, rehabTotal: 53_941 })).toContain('earns only $14,719');
 });
 
 test('a deal that loses from the start has no break-even month', () => {

@@ -82,7 +82,7 @@ export function writeRehab(pdf: PdfWriter, { worksheet: { rehab, subject }, resu
     ],
     [
       ...rehab.items.map(({ label, measure, cost }) => ({
-        cells: [label || 'Other work', measure ? measureLabel(measure) : '', formatMoney(cost)],
+        cells: [label || 'Other work', (measure && measureLabel(measure)) ?? '', formatMoney(cost)],
       })),
       ...(contingency > 0 ? [{ cells: ['Contingency', `${rehab.contingencyPct}%`, formatMoney(contingency)] }] : []),
       { cells: ['Rehab', perSqft, formatMoney(result.rehab)], isTotal: true },

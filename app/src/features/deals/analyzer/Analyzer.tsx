@@ -1,13 +1,15 @@
+import { hasPoint } from '@flipwright/core/geo';
 import { addressLabel } from '@flipwright/core/properties';
 import { useFocusEffect } from 'expo-router';
+import Binoculars from 'lucide-react-native/icons/binoculars';
 import { useCallback, useState, type ReactNode } from 'react';
 import { BackHandler, ScrollView } from 'react-native';
 import { LONG_PAGE } from '@/platform/long-page';
 import { CAN_SHOW_MAP } from '@/ui/map/PinMap';
-import { Column, Row, Screen, space, useIsCramped, useIsWide } from '@/ui';
+import { Column, IconButton, Row, Screen, space, useIsCramped, useIsWide } from '@/ui';
 import { AnalyzerMenu } from './AnalyzerMenu';
 import { AllComps } from './comps/AllComps';
-import { SearchFailure } from './comps/CompNotices';
+import { OldCompsNotice, SearchFailure } from './comps/CompNotices';
 import { CompSheets } from './comps/CompSheets';
 import { CompsPreview } from './comps/CompsPreview';
 import { Costs } from './Costs';
@@ -17,6 +19,7 @@ import { FurtherAnalysis } from './FurtherAnalysis';
 import { ResultBar } from './ResultBar';
 import { SaveButtons } from './SaveButtons';
 import { AnalyzerContext, useWorksheet, type AnalyzerStore } from './store';
+import { openStreetView } from './street-view';
 
 function DealPane({ children: comps }: { children?: ReactNode }): ReactNode {
   return (
@@ -25,6 +28,7 @@ function DealPane({ children: comps }: { children?: ReactNode }): ReactNode {
         {useIsCramped() && <ResultBar />}
         <SubjectFacts />
         <SearchFailure />
+        <OldCompsNotice />
         <DealInputs />
         {comps}
         <Costs />
@@ -72,7 +76,18 @@ function AnalyzerPage({ showsMap }: { showsMap: boolean }): ReactNode {
       backTo="/"
       width="wide"
       scrolls={false}
-      actions={<AnalyzerMenu />}
+      actions={
+        <>
+          {hasPoint(subject) && !subject.isSample && !subject.isApproximate && (
+            <IconButton
+              label="See this home in Street View"
+              icon={Binoculars}
+              onPress={() => openStreetView(subject)}
+            />
+          )}
+          <AnalyzerMenu />
+        </>
+      }
       pinned={!useIsCramped() && <ResultBar />}
       footer={<SaveButtons />}
     >

@@ -5,8 +5,9 @@ import type { Listing } from '@flipwright/core/properties';
 import Target from 'lucide-react-native/icons/target';
 import { useState, type ReactNode } from 'react';
 import { useCompArv } from '@/features/valuation/use-comp-arv';
-import { Button, Column, Columns, Row, Text } from '@/ui';
+import { Column, Columns } from '@/ui';
 import { LiveNumberField } from '@/ui/LiveNumberField';
+import { FieldFootnote } from '../tools/FieldFootnote';
 import { HighArvNotice } from '../tools/HighArvNotice';
 import { OfferSheet } from '../tools/OfferSheet';
 import { RehabEditor } from '../tools/rehab/RehabEditor';
@@ -43,11 +44,13 @@ function OfferLine(): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const { listing } = worksheet.subject;
   return (
-    <Row justify="space-between" gap="none" wrap>
-      <Text variant="note">{listing && listingLine(listing)}</Text>
-      <Button kind="quiet" icon={Target} label="What to offer" onPress={() => setIsOpen(true)} />
+    <>
+      <FieldFootnote
+        note={listing && listingLine(listing)}
+        action={{ icon: Target, label: 'What to offer', onPress: () => setIsOpen(true) }}
+      />
       {isOpen && <OfferSheet worksheet={worksheet} onChange={change} onClose={() => setIsOpen(false)} />}
-    </Row>
+    </>
   );
 }
 

@@ -43,6 +43,7 @@ function noteOn({ arv, flip, result }: Analysis): { text: string; tone?: Tone } 
   if (!flip || !result) return { text: 'Enter a purchase price.' };
   if (result.rehab === 0) return { text: 'No rehab is counted.', tone: 'caution' };
   if (flip.financing.loanAmount === 0) return { text: `Total costs ${formatMoney(result.totalCosts)}` };
+  if (result.financing.interest === 0) return { text: 'No loan interest is counted.', tone: 'caution' };
   const cash = cashNeeded(flip, result);
   return { text: `${formatPercent(cash.returnPct)} on all ${formatMoney(cash.total)} of cash needed` };
 }
@@ -70,10 +71,10 @@ export function ResultBar(): ReactNode {
   return (
     <Column gap="xs" style={styles.bar}>
       <Row
-        justify={isWide ? 'flex-start' : 'space-between'}
+        justify={isWide || isCramped ? 'flex-start' : 'space-between'}
         align="flex-start"
         wrap
-        style={{ columnGap: isWide ? 64 : space.sm, rowGap: 0 }}
+        style={{ columnGap: isWide ? 64 : isCramped ? space.xl : space.sm, rowGap: 0 }}
       >
         <Returns />
         <Figure

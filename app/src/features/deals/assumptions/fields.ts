@@ -10,8 +10,8 @@ export const ASSUMPTION_FIELDS: { name: keyof Assumptions; label: string; suffix
   {
     name: 'holdingPct',
     label: 'Holding',
-    suffix: '% of purchase a month',
-    hint: 'Property tax, insurance, utilities and dues',
+    suffix: '% a month',
+    hint: 'Of the purchase price, for tax, insurance, utilities and dues',
   },
   { name: 'sellingPct', label: 'Selling', suffix: '% of ARV', hint: 'Commissions, closing and concessions' },
 ];

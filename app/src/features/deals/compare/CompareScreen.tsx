@@ -58,7 +58,7 @@ export function CompareScreen(): ReactNode {
   const deals = query.data?.deals ?? [];
   const chosen = chosenAmong(deals, pickedIds);
   const ids = chosen.map(({ id }) => id);
-  const pick = { label: 'Choose deals', onPress: () => setIsPicking(true) };
+  const pick = { label: 'Choose', spokenLabel: 'Choose deals', onPress: () => setIsPicking(true) };
   const analyze = { label: 'Analyze an address', onPress: () => router.navigate('/') };
   const isCramped = useIsCramped();
   const isComparing = chosen.length > 1;

@@ -24,14 +24,17 @@ function TableRow({ label, children }: { label?: string; children: ReactNode }):
   );
 }
 
+const withoutCity = (label: string): string => label.replace(/, [^,]* [A-Z]{2}$/, '');
+
 export function CompareHeader({ deals }: { deals: DealSummary[] }): ReactNode {
   const styles = useStyles();
+  const isWide = useIsWide();
   return (
     <TableRow>
       {deals.map(({ id, label, isSample, datedAsOf }) => (
         <Tappable key={id} role="link" onPress={() => openSavedDeal(id)} style={[styles.cell, styles.headerCell]}>
-          <Text variant="label" tone="accent" align="right" numberOfLines={3}>
-            {label}
+          <Text variant={isWide ? 'label' : 'note'} tone="accent" align="right" numberOfLines={4}>
+            {isWide ? label : withoutCity(label)}
           </Text>
           {isSample && (
             <Text variant="note" tone="caution" align="right">

@@ -1,5 +1,5 @@
 import type { DealSummary } from '@flipwright/core/api/deals';
-import { formatSignedMoney } from '@flipwright/core/money';
+import { formatOutcome } from '@flipwright/core/money';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { Button, Checkbox, Column, Sheet, Text, TextField } from '@/ui';
@@ -11,11 +11,7 @@ const SEARCHABLE_FROM = 8;
 
 function detailOf(deal: DealSummary): string {
   const { profit, status } = deal;
-  const parts = [
-    priceLine(deal),
-    profit !== null && `${formatSignedMoney(profit)} profit`,
-    status === 'archived' && 'Archived',
-  ];
+  const parts = [priceLine(deal), profit !== null && formatOutcome(profit), status === 'archived' && 'Archived'];
   return parts.filter(Boolean).join(' · ');
 }
 

@@ -69,7 +69,7 @@ export function AddressField({
     <TextField
       label="Address"
       hidesLabel
-      placeholder={isOnline ? 'Type an address' : 'Analysis needs a connection'}
+      placeholder={isOnline ? 'Type an address' : 'Needs a connection'}
       icon={Search}
       suffix={text !== '' && clear}
       disabled={!isOnline}

@@ -1,5 +1,5 @@
 import type { DealSummary } from '@flipwright/core/api/deals';
-import { formatDate } from '@flipwright/core/calendar';
+import { calendarDateOf, formatDate } from '@flipwright/core/calendar';
 import { formatMoney, formatPercent } from '@flipwright/core/money';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
@@ -28,7 +28,7 @@ export function SavedDealRow({ deal, onMenu }: { deal: DealSummary; onMenu(deal:
           <Text variant="strong">{label}</Text>
           <Row wrap gap="xs">
             <Text variant="note" style={{ marginRight: space.xs }}>
-              {priceLine(deal)}
+              {`${priceLine(deal)} · ${formatDate(calendarDateOf(new Date(deal.updatedAt)))}`}
             </Text>
             {isSample && <SampleBadge />}
             {datedAsOf && <Badge label={`As of ${formatDate(datedAsOf)}`} mood="caution" />}

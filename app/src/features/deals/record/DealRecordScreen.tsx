@@ -68,7 +68,7 @@ function RecordForm({ deal, record }: { deal: Deal; record: DealRecord }): React
       </Section>
       <DealPhotos id={id} photos={record.photos} />
       <Section title="How it turned out">
-        <Columns minWidth={150}>
+        <Columns>
           <NumberField label="Actual sale price" kind="money" {...form.field<number | null>('actuals.salePrice')} />
           <NumberField label="Actual rehab" kind="money" {...form.field<number | null>('actuals.rehab')} />
           <NumberField label="Months held" kind="whole" {...form.field<number | null>('actuals.months')} />

@@ -47,6 +47,6 @@ export function Outcome({ flip, actuals }: { flip: Flip; actuals: Actuals }): Re
 
 const useStyles = makeStyles((colors) => ({
   row: { paddingVertical: space.sm, borderBottomWidth: 1, borderBottomColor: colors.rule },
-  label: { flex: 0.7 },
+  label: { flex: 0.9 },
   cell: { flex: 1 },
 }));

@@ -4,6 +4,7 @@ import {
   maxOffer,
   seventyPercentOffer,
   targetSchema,
+  thinMarginNotice,
   type Flip,
   type UnpricedFlip,
 } from '@flipwright/core/deals';
@@ -63,6 +64,7 @@ function Offer({ base, worksheet, onChange, onClose }: ToolSheetProps & { base: 
     isFunding && product && choices.cashOnHand !== null ? fundOffer(base, product, choices.cashOnHand, target) : null;
   const price = isFunding ? null : maxOffer(base, target);
   const offer: Flip | undefined = price === null ? funding?.offer?.flip : { ...base, purchasePrice: price };
+  const thinMargin = offer && thinMarginNotice(offer);
   const applyOffer = ({ purchasePrice, financing }: Flip): void => {
     onChange({ purchasePrice, ...(isFunding && { financing }) });
     onClose();
@@ -97,6 +99,7 @@ function Offer({ base, worksheet, onChange, onClose }: ToolSheetProps & { base: 
           )}
         </QueryView>
       )}
+      {thinMargin && <Notice mood="caution" message={thinMargin} />}
       {funding && product && <FundingNotes funding={funding} product={product} worksheet={worksheet} />}
       {!isFunding && !offer && (
         <Notice mood="caution" message="No price meets this target. Lower the target or the rehab." />

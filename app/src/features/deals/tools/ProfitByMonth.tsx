@@ -2,7 +2,7 @@ import type { StressTest } from '@flipwright/core/deals';
 import { formatCount, formatSignedMoney } from '@flipwright/core/money';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Column, makeStyles, Row, Text, toneOfAmount } from '@/ui';
+import { Column, makeStyles, Row, Text, toneOfAmount, useTextScale } from '@/ui';
 
 export function ProfitByMonth({
   byMonth,
@@ -12,6 +12,7 @@ export function ProfitByMonth({
   plannedMonth: number;
 }): ReactNode {
   const styles = useStyles();
+  const figure = { minWidth: 80 * useTextScale(), flexShrink: 0 };
   const profits = byMonth.map(({ profit }) => profit);
   const lowest = Math.min(0, ...profits);
   const span = Math.max(1, Math.max(0, ...profits) - lowest);
@@ -23,11 +24,7 @@ export function ProfitByMonth({
         const bar = { marginLeft: share(Math.min(0, profit) - lowest), width: share(Math.abs(profit)) };
         return (
           <Row key={month} role="listitem">
-            <Text
-              variant="label"
-              tone={isPlanned ? 'ink' : 'inkMuted'}
-              style={[styles.figure, isPlanned && styles.planned]}
-            >
+            <Text variant="label" tone={isPlanned ? 'ink' : 'inkMuted'} style={[figure, isPlanned && styles.planned]}>
               {formatCount(month, 'month')}
             </Text>
             <Column grow>
@@ -37,7 +34,7 @@ export function ProfitByMonth({
               variant="label"
               align="right"
               tone={toneOfAmount(profit)}
-              style={[styles.figure, isPlanned && styles.planned]}
+              style={[figure, isPlanned && styles.planned]}
             >
               {formatSignedMoney(profit)}
             </Text>
@@ -49,7 +46,6 @@ export function ProfitByMonth({
 }
 
 const useStyles = makeStyles((colors) => ({
-  figure: { minWidth: 80, flexShrink: 0 },
   planned: { fontWeight: '700' },
   bar: { height: 12, backgroundColor: colors.gain },
   loss: { backgroundColor: colors.loss },

@@ -1,14 +1,19 @@
-import type { Target } from '@flipwright/core/deals';
-import { useState } from 'react';
+import { targetSchema, type Target } from '@flipwright/core/deals';
+import { costSchema } from '@flipwright/core/money';
+import { useEffect } from 'react';
+import { proxy, useSnapshot } from 'valtio';
+import { z } from 'zod';
 import { onSessionEnd } from '@/api/session';
+import { cacheStore } from '@/platform/cache-store';
 
-export interface OfferChoices {
-  goal: 'roiPct' | 'profit';
-  roiPct: number;
-  profit: number;
-  productId: string | null;
-  cashOnHand: number | null;
-}
+const STORAGE_KEY = 'offer-choices';
+
+const offerChoicesSchema = targetSchema.extend({
+  goal: z.enum(['roiPct', 'profit']),
+  productId: z.string().nullable(),
+  cashOnHand: costSchema.nullable(),
+});
+export type OfferChoices = z.infer<typeof offerChoicesSchema>;
 
 const STARTING_CHOICES: OfferChoices = {
   goal: 'roiPct',
@@ -17,20 +22,25 @@ const STARTING_CHOICES: OfferChoices = {
   productId: null,
   cashOnHand: null,
 };
-let lastChoices = STARTING_CHOICES;
-onSessionEnd(() => (lastChoices = STARTING_CHOICES));
+const choices = proxy({ ...STARTING_CHOICES });
+onSessionEnd(() => Object.assign(choices, STARTING_CHOICES));
 
-function remember(choices: OfferChoices): OfferChoices {
-  lastChoices = choices;
-  return choices;
+async function restore(): Promise<void> {
+  const stored = await cacheStore.getItem(STORAGE_KEY);
+  if (stored) Object.assign(choices, offerChoicesSchema.safeParse(JSON.parse(stored)).data);
 }
 
-/** An investor's target and cash are the same from one address to the next, so they are kept while the app runs. */
+function choose(patch: Partial<OfferChoices>): void {
+  Object.assign(choices, patch);
+  void cacheStore.setItem(STORAGE_KEY, JSON.stringify(choices));
+}
+
+/** An investor's target and cash are the same from one address to the next, so the device keeps them until sign-out. */
 export function useOfferChoices(): [OfferChoices, (patch: Partial<OfferChoices>) => void] {
-  const [choices, setChoices] = useState(lastChoices);
-  return [choices, (patch) => setChoices(remember({ ...choices, ...patch }))];
+  useEffect(() => void restore(), []);
+  return [useSnapshot(choices, { sync: true }), choose];
 }
 
-export function targetOf(choices: OfferChoices): Target {
-  return { [choices.goal]: choices[choices.goal] };
+export function targetOf({ goal, ...amounts }: OfferChoices): Target {
+  return { [goal]: amounts[goal] };
 }

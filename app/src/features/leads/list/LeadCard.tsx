@@ -17,7 +17,21 @@ import { router } from 'expo-router';
 import { memo, useState, type ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
 import { openSavedDeal } from '@/features/deals/saved-deals';
-import { Badge, Button, Column, Figure, makeStyles, Row, SampleBadge, space, Text, toneOfAmount } from '@/ui';
+import {
+  Badge,
+  Button,
+  Column,
+  Columns,
+  Figure,
+  makeStyles,
+  Row,
+  SampleBadge,
+  space,
+  Text,
+  toneOfAmount,
+  useIsCramped,
+  useTextScale,
+} from '@/ui';
 import { dismiss, save } from './lead-actions';
 
 interface LeadCardProps {
@@ -57,6 +71,16 @@ function Badges({ lead, today }: Omit<LeadCardProps, 'box'>): ReactNode {
   );
 }
 
+/** Spread over one line, or with large text in two columns. */
+function Figures({ children }: { children: ReactNode }): ReactNode {
+  if (useIsCramped()) return <Columns minWidth={80}>{children}</Columns>;
+  return (
+    <Row gap="md" align="flex-start" justify="space-between" wrap>
+      {children}
+    </Row>
+  );
+}
+
 function Actions({ lead }: { lead: Lead }): ReactNode {
   const isOnline = useIsOnline();
   const [isSaving, setIsSaving] = useState(false);
@@ -91,7 +115,7 @@ export const LeadCard = memo(function LeadCard({ lead, box, today }: LeadCardPro
   return (
     <Column role="article" aria-label={leadLabel(lead)} gap="sm" style={useStyles().card}>
       <Row gap="md" align="flex-start" wrap style={{ rowGap: space.xs }}>
-        <Column gap="none" grow style={{ minWidth: 140 }}>
+        <Column gap="none" grow style={{ minWidth: 140 * useTextScale() }}>
           <Text variant="heading">{home.address || 'Address not given'}</Text>
           <Text variant="note">{joined(place, describeDaysOnMarket(lead, today))}</Text>
         </Column>
@@ -106,7 +130,7 @@ export const LeadCard = memo(function LeadCard({ lead, box, today }: LeadCardPro
         {joined(HOME_TYPE_LABELS[home.homeType], sizeLine(home))}
       </Text>
       <Badges lead={lead} today={today} />
-      <Row gap="md" align="flex-start" justify="space-between" wrap>
+      <Figures>
         <Figure
           isSmall
           label="Est. ARV"
@@ -121,7 +145,7 @@ export const LeadCard = memo(function LeadCard({ lead, box, today }: LeadCardPro
           tone={toneOfAmount(lead.estProfit)}
         />
         <Figure isSmall align="right" label="ROI" value={formatPercent(lead.estRoiPct)} />
-      </Row>
+      </Figures>
       <Column gap="xs">
         <Text variant="note" tone={OPINION_TONES[secondOpinion.verdict]}>
           {describeSecondOpinion(lead)}

@@ -2,11 +2,11 @@ import { SCORE_WEIGHTS, scoreParts, type Comp, type ScoreParts } from '@flipwrig
 import { hasPoint } from '@flipwright/core/geo';
 import { formatNumber } from '@flipwright/core/money';
 import { HOME_TYPE_LABELS } from '@flipwright/core/properties';
-import ExternalLink from 'lucide-react-native/icons/external-link';
+import Binoculars from 'lucide-react-native/icons/binoculars';
 import type { ReactNode } from 'react';
-import { Button, Column, ProgressBar, Row, space, Text, TOUCH_SIZE } from '@/ui';
-import { openStreetView } from '../../street-view';
+import { Button, Column, ProgressBar, Row, space, Text, TOUCH_SIZE, useTextScale } from '@/ui';
 import { useAnalyzer, useWorksheet } from '../store';
+import { openStreetView } from '../street-view';
 
 const PART_LABELS: Record<keyof ScoreParts, string> = {
   recency: 'Recency',
@@ -19,6 +19,7 @@ const asPoints = (share: number): string => (100 * share).toFixed(1);
 export function CompDetail({ comp }: { comp: Comp }): ReactNode {
   const { change } = useAnalyzer();
   const { subject, compSet, typedComps } = useWorksheet();
+  const scale = useTextScale();
   const parts = scoreParts(subject, comp, compSet.asOf);
   const facts = [
     HOME_TYPE_LABELS[comp.homeType],
@@ -34,7 +35,7 @@ export function CompDetail({ comp }: { comp: Comp }): ReactNode {
       <Text variant="label">Score {asPoints(comp.score)} of 100</Text>
       {(Object.keys(PART_LABELS) as (keyof ScoreParts)[]).map((part) => (
         <Row key={part} wrap style={{ rowGap: 0 }}>
-          <Text variant="note" style={{ width: 104 }}>
+          <Text variant="note" style={{ width: 104 * scale }}>
             {PART_LABELS[part]}
           </Text>
           <Column grow style={{ minWidth: 24 }}>
@@ -43,13 +44,13 @@ export function CompDetail({ comp }: { comp: Comp }): ReactNode {
           <Text
             variant="note"
             align="right"
-            style={{ minWidth: 72 }}
+            style={{ minWidth: 72 * scale }}
           >{`${asPoints(parts[part] * SCORE_WEIGHTS[part])} of ${Math.round(100 * SCORE_WEIGHTS[part])}`}</Text>
         </Row>
       ))}
       {hasPoint(comp) && !compSet.isSample && (
         <Row style={{ marginLeft: -space.sm }}>
-          <Button kind="quiet" icon={ExternalLink} label="Street View" onPress={() => openStreetView(comp)} />
+          <Button kind="quiet" icon={Binoculars} label="Street View" onPress={() => openStreetView(comp)} />
         </Row>
       )}
       {comp.isTyped && (

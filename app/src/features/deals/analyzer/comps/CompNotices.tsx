@@ -1,9 +1,11 @@
-import { searchNotices, type Worksheet } from '@flipwright/core/deals';
+import { calendarDateOf, formatDate } from '@flipwright/core/calendar';
+import { hasOldComps, searchNotices, type Worksheet } from '@flipwright/core/deals';
 import { hasPoint } from '@flipwright/core/geo';
 import type { ReactNode } from 'react';
+import { useIsOnline } from '@/api/connection';
 import { IMPORT_ACTION } from '@/features/imports/open-import';
 import { Notice } from '@/ui';
-import { DATA_UNAVAILABLE, searchAgain } from '../search-comps';
+import { DATA_UNAVAILABLE, refreshComps, searchAgain } from '../search-comps';
 import { useAnalyzer, useProgress, useWorksheet } from '../store';
 
 export function SearchFailure(): ReactNode {
@@ -15,6 +17,23 @@ export function SearchFailure(): ReactNode {
       title={DATA_UNAVAILABLE}
       message="You can still enter an ARV or your own comps."
       actions={[{ label: 'Try again', onPress: () => void searchAgain(store) }]}
+    />
+  );
+}
+
+export function OldCompsNotice(): ReactNode {
+  const store = useAnalyzer();
+  const { compSet } = useWorksheet();
+  const { search } = useProgress();
+  const isOnline = useIsOnline();
+  if (search?.hasFailed || !hasOldComps(compSet, calendarDateOf(new Date()))) return null;
+  return (
+    <Notice
+      mood="caution"
+      message={`These comps were found on ${formatDate(compSet.asOf)}. Homes may have sold since.`}
+      actions={[
+        { label: 'Refresh comps', busy: search !== null, disabled: !isOnline, onPress: () => void refreshComps(store) },
+      ]}
     />
   );
 }

@@ -34,7 +34,7 @@ export function PriceStrip({ comps }: { comps: ListedComp[] }): ReactNode {
   if (median === null || arv === null) return null;
   const prices = Float64Array.from(included, (comp) => comp.pricePerSqft).sort();
   const [low = 0, high = 0] = [prices[0], prices.at(-1)];
-  const place = (price: number): string => `${high === low ? 50 : 2 + (96 * (price - low)) / (high - low)}%`;
+  const place = (price: number): string => `${high === low ? 50 : 4 + (92 * (price - low)) / (high - low)}%`;
   const middle = HEIGHT / 2;
 
   return (

@@ -15,12 +15,10 @@ function overlaps(a: Point, b: Point, milesPerPixel: number): boolean {
 
 /** Comps show their prices in rank, where a price has room. The rest are dots. */
 export function compPins(home: Point, comps: ListedComp[], selectedId: string | null, milesPerPixel: number): MapPin[] {
-  const priced: Point[] = [];
+  const priced: Point[] = [home];
   const kindOf = (comp: ListedComp & Point): MapPin['kind'] => {
     if (!comp.included) return 'muted';
-    const inTheWay = comp.isBest ? priced : [home, ...priced];
-    if (priced.length >= MAX_PRICED_PINS || inTheWay.some((other) => overlaps(comp, other, milesPerPixel)))
-      return 'dot';
+    if (priced.length > MAX_PRICED_PINS || priced.some((other) => overlaps(comp, other, milesPerPixel))) return 'dot';
     priced.push(comp);
     return comp.isBest ? 'strong' : 'plain';
   };

@@ -1,15 +1,12 @@
 import { formatDate } from '@flipwright/core/calendar';
 import { factsLine } from '@flipwright/core/deals';
-import { hasPoint } from '@flipwright/core/geo';
 import { formatMoney } from '@flipwright/core/money';
 import type { Subject } from '@flipwright/core/properties';
-import Binoculars from 'lucide-react-native/icons/binoculars';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { useIsOnline } from '@/api/connection';
 import { Column, IconButton, Row, Text } from '@/ui';
 import { FormSheet } from '@/ui/FormSheet';
-import { openStreetView } from '../../street-view';
 import { searchAgain } from '../search-comps';
 import { useAnalyzer, useWorksheet } from '../store';
 import { FactsFields } from './FactsFields';
@@ -45,9 +42,6 @@ export function SubjectFacts(): ReactNode {
         <Text variant="label">{factsLine(subject)}</Text>
         <Text variant="note">{lastSaleLine(subject)}</Text>
       </Column>
-      {hasPoint(subject) && !subject.isSample && !subject.isApproximate && (
-        <IconButton label="See this home in Street View" icon={Binoculars} onPress={() => openStreetView(subject)} />
-      )}
       <IconButton label="Edit the facts" icon={Pencil} disabled={!isOnline} onPress={() => setIsEditing(true)} />
       {isEditing && <FactsSheet onClose={() => setIsEditing(false)} />}
     </Row>

@@ -2,8 +2,9 @@ import { itemizedRehab, ROUGH_REHAB_PER_SQFT, roughRehab, type Rehab } from '@fl
 import { costSchema, formatCount, formatMoney, MAX_PRICE } from '@flipwright/core/money';
 import Hammer from 'lucide-react-native/icons/hammer';
 import { useState, type ReactNode } from 'react';
-import { Button, Column, Field, Row, Tappable, Text, useControlStyles } from '@/ui';
+import { Column, Field, Tappable, Text, useControlStyles } from '@/ui';
 import { LiveNumberField } from '@/ui/LiveNumberField';
+import { FieldFootnote } from '../FieldFootnote';
 import type { WorksheetProps } from '../worksheet-props';
 import { RehabBuilder } from './RehabBuilder';
 
@@ -23,6 +24,17 @@ export function RehabEditor({ worksheet, onChange }: WorksheetProps): ReactNode 
     label: `Try ${formatMoney(ROUGH_REHAB_PER_SQFT)} per sqft`,
     onPress: () => change({ total: roughRehab(subject) }),
   };
+  const otherForm =
+    rehab.mode === 'total'
+      ? {
+          icon: Hammer,
+          label: rehab.items.length > 0 ? `Use my ${itemCount}` : 'Estimate by line items',
+          onPress: openBuilder,
+        }
+      : {
+          label: 'Use one total',
+          onPress: () => change({ mode: 'total', total: rehab.total || Math.min(itemized, MAX_PRICE) }),
+        };
 
   return (
     <Column gap="none">
@@ -50,23 +62,7 @@ export function RehabEditor({ worksheet, onChange }: WorksheetProps): ReactNode 
           </Tappable>
         </Field>
       )}
-      <Row justify="space-between" gap="none" wrap>
-        <Text variant="note">{total > 0 && `${formatMoney(total / subject.sqft)} per sqft`}</Text>
-        {rehab.mode === 'total' ? (
-          <Button
-            kind="quiet"
-            icon={Hammer}
-            label={rehab.items.length > 0 ? `Use my ${itemCount}` : 'Estimate by line items'}
-            onPress={openBuilder}
-          />
-        ) : (
-          <Button
-            kind="quiet"
-            label="Use one total"
-            onPress={() => change({ mode: 'total', total: rehab.total || Math.min(itemized, MAX_PRICE) })}
-          />
-        )}
-      </Row>
+      <FieldFootnote note={total > 0 ? `${formatMoney(total / subject.sqft)} per sqft` : null} action={otherForm} />
       {isBuilding && <RehabBuilder worksheet={worksheet} onChange={onChange} onClose={() => setIsBuilding(false)} />}
     </Column>
   );
