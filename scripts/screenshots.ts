@@ -45,7 +45,7 @@ async function takeShots(page: Page): Promise<Buffer[]> {
   await page.getByRole('textbox', { name: 'Address' }).fill('12 elm ct');
   await page
     .getByRole('button', { name: /^12 Elm Ct/ })
-    .filter({ hasNotText: 'ROI' })
+    .filter({ hasNotText: 'Saved deal' })
     .click();
   await page.getByLabel('Purchase price').fill('200000');
   await page.getByLabel('Rehab', { exact: true }).fill('40000');
