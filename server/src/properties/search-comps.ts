@@ -14,6 +14,7 @@ import type { Services } from '../infra/services';
 import { salesInScope } from './read-sales';
 import { findScope, type SalesScope } from './scope';
 import { readShelf, type ShelvedSale } from './shelves';
+import { noteSearch } from './stock-shelves';
 
 /** Finds each home's latest sale around a subject, among those with a like number of rooms. */
 export function saleFinder(services: Services, scope: SalesScope, subject: SearchSubject): SaleFinder {
@@ -42,6 +43,7 @@ export async function searchComps(
 ): Promise<CompSet> {
   const scope = await findScope(services, userId, subject, asOfAsked);
   const { asOf, isDated, isSample, isCovered } = scope;
+  noteSearch(services, scope, asOf);
   const { appliedFilters, comps } = hasPoint(subject)
     ? await selectComps(subject, filters, asOf, saleFinder(services, scope, subject))
     : { appliedFilters: filters, comps: [] };

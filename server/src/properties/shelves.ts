@@ -11,8 +11,8 @@ import { saleColumns } from './read-sales';
 import { homeRecords as sale } from './schema';
 import type { SalesScope } from './scope';
 
-/** About 70 MB, which holds the last half year of a million sales. */
-const MOST_SALES_HELD = 200_000;
+/** It holds what the usual searches of a million sales need. */
+export const MOST_SALES_HELD = 250_000;
 
 export interface ShelvedSale extends StoredSale {
   /** When the home next sold, whatever its facts were then. */
