@@ -21,7 +21,7 @@ export function useOpinion({ subject, plan }: Worksheet): { query: UseQueryResul
   const settledPlan = useDebounced(plan, TYPING_PAUSE_MS);
   const input = { subject: valuedHomeOf(subject), plan: settledPlan ?? undefined };
   const query = useQuery({
-    ...apiQuery(getEstimate, input, { keepPrevious: true, staleTime: FRESH_MS }),
+    ...apiQuery(getEstimate, input, { offline: true, keepPrevious: true, staleTime: FRESH_MS }),
     refetchInterval: ({ state: { data } }) =>
       data?.reason === 'fitting' || data?.estimate?.isBeingTested ? POLL_MS : false,
   });

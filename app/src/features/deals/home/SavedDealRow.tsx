@@ -28,7 +28,7 @@ export function SavedDealRow({ deal, onMenu }: { deal: DealSummary; onMenu(deal:
           <Text variant="strong">{label}</Text>
           <Row wrap gap="xs">
             <Text variant="note" style={{ marginRight: space.xs }}>
-              {`${priceLine(deal)} · ${formatDate(calendarDateOf(new Date(deal.updatedAt)))}`}
+              {`${priceLine(deal)} · saved ${formatDate(calendarDateOf(new Date(deal.updatedAt)))}`}
             </Text>
             {isSample && <SampleBadge />}
             {datedAsOf && <Badge label={`As of ${formatDate(datedAsOf)}`} mood="caution" />}

@@ -56,7 +56,7 @@ function Offer({ base, worksheet, onChange, onClose }: ToolSheetProps & { base: 
   const [view, setView] = useState<'target' | 'cash'>('target');
   const [choices, choose] = useOfferChoices();
   const isFunding = view === 'cash';
-  const productsQuery = useApiQuery(listProducts, {}, { enabled: isFunding });
+  const productsQuery = useApiQuery(listProducts, {}, { enabled: isFunding, offline: true });
   const products = productsQuery.data?.products ?? [];
   const product = products.find(({ id }) => id === choices.productId) ?? products[0];
   const target = targetOf(choices);
