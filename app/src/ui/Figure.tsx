@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Column } from './layout';
 import { Text } from './Text';
-import { useIsCramped, type Tone } from './theme';
+import { useIsCramped, useIsNarrow, type Tone } from './theme';
 
 interface FigureProps {
   label: string;
@@ -18,12 +18,18 @@ interface FigureProps {
 export function Figure({ label, value, note, tone, isSmall, testID, ...props }: FigureProps): ReactNode {
   // Figures then wrap, and each starts a line.
   const align = useIsCramped() ? undefined : props.align;
+  const isNarrow = useIsNarrow();
   return (
     <Column gap="none" style={{ flexShrink: 1 }}>
       <Text variant="note" align={align}>
         {label}
       </Text>
-      <Text variant={isSmall ? 'strong' : 'figure'} tone={tone} align={align} testID={testID}>
+      <Text
+        variant={isSmall ? 'strong' : isNarrow ? 'narrowFigure' : 'figure'}
+        tone={tone}
+        align={align}
+        testID={testID}
+      >
         {value}
       </Text>
       {note ? (

@@ -51,6 +51,7 @@ export const TOUCH_SIZE = 44;
 export const COLUMN_WIDTH = 720;
 export const WIDE_COLUMN_WIDTH = 1240;
 const WIDE_FROM = 960;
+const USUAL_PHONE_FROM = 360;
 const ROOMY_FROM = 280;
 
 export interface Theme {
@@ -96,6 +97,11 @@ const room = (): number => Dimensions.get('window').width / Math.max(1, textScal
 /** Whether there is room for two columns. */
 export function useIsWide(): boolean {
   return useSyncExternalStore(onRoomChange, () => room() >= WIDE_FROM);
+}
+
+/** Whether the window is narrower than most phones. */
+export function useIsNarrow(): boolean {
+  return useSyncExternalStore(onRoomChange, () => room() < USUAL_PHONE_FROM);
 }
 
 /** Whether large text or zoom leaves too little width for things to sit side by side. */

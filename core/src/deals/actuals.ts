@@ -1,5 +1,13 @@
 import { z } from 'zod';
-import { costSchema, formatMoney, formatPercent, formatSignedMoney, priceSchema, wholeNumberBetween } from '../money';
+import {
+  costSchema,
+  formatMoney,
+  formatPercent,
+  formatSignedMoney,
+  NO_FIGURE,
+  priceSchema,
+  wholeNumberBetween,
+} from '../money';
 import { calculateFlip, type Flip, type FlipResult } from './profit';
 
 /** How a flip turned out. Each is null until it is known. */
@@ -40,8 +48,8 @@ export function outcomeRows(flip: Flip, actuals: Actuals): OutcomeRow[] {
     return {
       label,
       forecast: planned === null ? 'n/a' : format(planned),
-      actual: real !== null ? format(real) : actual ? 'n/a' : '—',
-      difference: change === null ? '—' : `${change > 0 ? '+' : change < 0 ? '−' : ''}${size}`,
+      actual: real !== null ? format(real) : actual ? 'n/a' : NO_FIGURE,
+      difference: change === null ? NO_FIGURE : `${change > 0 ? '+' : change < 0 ? '−' : ''}${size}`,
     };
   }
   return [

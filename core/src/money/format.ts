@@ -1,5 +1,7 @@
 const wholeNumber = new Intl.NumberFormat('en-US', { maximumFractionDigits: 0 });
 const MINUS = '−';
+/** Stands where a figure cannot be worked out yet. */
+export const NO_FIGURE = '—';
 
 export function formatNumber(value: number): string {
   return wholeNumber.format(value);

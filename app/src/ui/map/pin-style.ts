@@ -19,6 +19,7 @@ export function pinStyle({ kind }: MapPin, isSelected: boolean, colors: Colors):
     strong: { fill: colors.accent, text: colors.onAccent, border: colors.surface, layer: 3, showsText: true },
     plain: { fill: colors.surface, text: colors.ink, border: colors.outline, layer: 2, showsText: true },
     muted: { fill: colors.paper, text: colors.inkMuted, border: colors.outline, layer: 0, showsText: false },
+    strongDot: { fill: colors.accent, text: colors.onAccent, border: colors.surface, layer: 2, showsText: false },
     dot: { fill: colors.outline, text: colors.onAccent, border: colors.surface, layer: 1, showsText: false },
   }[kind];
 }

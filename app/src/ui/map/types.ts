@@ -6,8 +6,8 @@ export interface MapPin extends Point {
   text: string;
   /** Read out by a screen reader. */
   label: string;
-  /** `dot` is a small pin that shows its text only when selected. */
-  kind: 'subject' | 'strong' | 'plain' | 'muted' | 'dot';
+  /** A dot is a small pin that shows its text only when selected. */
+  kind: 'subject' | 'strong' | 'plain' | 'muted' | 'dot' | 'strongDot';
 }
 
 export interface PinMapProps {

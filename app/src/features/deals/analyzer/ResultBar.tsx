@@ -1,6 +1,6 @@
 import { formatDate } from '@flipwright/core/calendar';
 import { cashNeeded, usesSampleData, type Analysis } from '@flipwright/core/deals';
-import { formatMoney, formatPercent } from '@flipwright/core/money';
+import { formatMoney, formatPercent, NO_FIGURE } from '@flipwright/core/money';
 import type { ReactNode } from 'react';
 import { useCompArv } from '@/features/valuation/use-comp-arv';
 import { useRangeBelowArv } from '@/features/valuation/use-opinion';
@@ -20,8 +20,6 @@ import {
 } from '@/ui';
 import { useWorksheet } from './store';
 import { useAnalysis } from './use-analysis';
-
-const NO_FIGURE = '—';
 
 function Returns(): ReactNode {
   const { result } = useAnalysis(useWorksheet());

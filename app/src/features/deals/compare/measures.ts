@@ -6,6 +6,7 @@ import {
   formatNumber,
   formatPercent,
   formatSignedMoney,
+  NO_FIGURE,
 } from '@flipwright/core/money';
 
 interface Measure {
@@ -45,7 +46,7 @@ export function compareWorksheets(worksheets: Worksheet[], isNarrow: boolean): M
     const best = better && new Set(known).size > 1 ? better(...known) : NaN;
     const cells = values.map((value) => ({
       value: value ?? null,
-      text: typeof value === 'number' ? format(value) : value === null && format === formatPercent ? 'n/a' : '—',
+      text: typeof value === 'number' ? format(value) : value === null && format === formatPercent ? 'n/a' : NO_FIGURE,
       isBest: value === best,
     }));
     return { label, cells, isProfit: format === formatSignedMoney };

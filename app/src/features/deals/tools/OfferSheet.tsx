@@ -9,7 +9,7 @@ import {
   type UnpricedFlip,
 } from '@flipwright/core/deals';
 import { fundOffer } from '@flipwright/core/funding';
-import { formatMoney } from '@flipwright/core/money';
+import { formatMoney, NO_FIGURE } from '@flipwright/core/money';
 import { useState, type ReactNode } from 'react';
 import { useApiQuery } from '@/api/queries';
 import { Button, Choice, Columns, Figure, Notice, optionsOf, QueryView, Sheet, Text, ViewTabs } from '@/ui';
@@ -25,7 +25,7 @@ const TITLE = 'Maximum offer';
 const VIEWS = optionsOf({ target: 'For my target', cash: 'With my cash' });
 const GOALS = optionsOf({ roiPct: 'ROI', profit: 'Profit' });
 
-const priceText = (price: number | null | undefined): string => (price ? formatMoney(price) : '—');
+const priceText = (price: number | null | undefined): string => (price ? formatMoney(price) : NO_FIGURE);
 
 function TargetFields({
   choices,

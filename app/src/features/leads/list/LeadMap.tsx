@@ -18,7 +18,9 @@ const HEIGHT_OF_THE_REST = 560;
 function pinOf(lead: Lead, rank: number): MapPin[] {
   const { home, secondOpinion } = lead;
   if (!hasPoint(home)) return [];
-  const kind = rank >= LABELED_PINS ? 'dot' : secondOpinion.verdict === 'confirmed' ? 'strong' : 'plain';
+  const [labeled, dot] =
+    secondOpinion.verdict === 'confirmed' ? (['strong', 'strongDot'] as const) : (['plain', 'dot'] as const);
+  const kind = rank < LABELED_PINS ? labeled : dot;
   const label = `${leadLabel(lead)}, ${formatMoney(lead.purchasePrice)}`;
   return [
     { id: lead.propertyId, lat: home.lat, lng: home.lng, text: formatMoneyShort(lead.purchasePrice), label, kind },

@@ -18,7 +18,8 @@ export function compPins(home: Point, comps: ListedComp[], selectedId: string | 
   const priced: Point[] = [home];
   const kindOf = (comp: ListedComp & Point): MapPin['kind'] => {
     if (!comp.included) return 'muted';
-    if (priced.length > MAX_PRICED_PINS || priced.some((other) => overlaps(comp, other, milesPerPixel))) return 'dot';
+    if (priced.length > MAX_PRICED_PINS || priced.some((other) => overlaps(comp, other, milesPerPixel)))
+      return comp.isBest ? 'strongDot' : 'dot';
     priced.push(comp);
     return comp.isBest ? 'strong' : 'plain';
   };
