@@ -3,7 +3,8 @@ import { getApplication, listApplications } from '@flipwright/core/api/loans';
 import { isOpen, type Application, type ApplicationSummary } from '@flipwright/core/loans';
 import { sum } from '@flipwright/core/money';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useMemo } from 'react';
+import { useOfflineCopies } from '@/api/offline-copies';
 import { apiQuery, queryClient, queryKeyOf, refresh, remember } from '@/api/queries';
 
 const LIST_POLL_MS = 20_000;
@@ -19,15 +20,9 @@ export function useApplications(): UseQueryResult<OutputOf<typeof listApplicatio
   });
 }
 
-/** So that those under way open offline too, even if they were never opened on this device. */
 export function useKeepOffline(applications: ApplicationSummary[] | undefined): void {
-  useEffect(() => {
-    for (const { id, updatedAt } of applications?.filter(isUnderWay).slice(0, KEPT_OFFLINE) ?? []) {
-      const query = apiQuery(getApplication, { id }, { offline: true });
-      if (queryClient.getQueryData<Application>(query.queryKey)?.updatedAt !== updatedAt)
-        void queryClient.prefetchQuery(query);
-    }
-  }, [applications]);
+  const underWay = useMemo(() => applications?.filter(isUnderWay).slice(0, KEPT_OFFLINE), [applications]);
+  useOfflineCopies(getApplication, underWay);
 }
 
 export function useUnreadMessageCount(): number {

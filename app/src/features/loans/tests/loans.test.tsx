@@ -1,13 +1,22 @@
 import type { Session } from '@flipwright/core/api/auth';
 import { saveProduct } from '@flipwright/core/api/loan-products';
 import { changeStatus } from '@flipwright/core/api/loan-staff';
-import { getApplication, sendMessage, startApplication, submitApplication } from '@flipwright/core/api/loans';
+import {
+  getApplication,
+  listApplications,
+  saveDraft,
+  sendMessage,
+  startApplication,
+  submitApplication,
+} from '@flipwright/core/api/loans';
 import { INVENTED_PRODUCT, inventedAnswers } from '@flipwright/core/loans/testing';
-import { screen, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
+import { Storage } from 'expo-sqlite/kv-store';
 import { Linking } from 'react-native';
+import { refresh } from '@/api/queries';
 import { backend } from '@/testing/backend';
-import { openAs, tap, type } from '@/testing/open-app';
+import { openAs, restartApp, tap, type } from '@/testing/open-app';
 
 jest.mock('expo-image-picker', () => ({
   requestMediaLibraryPermissionsAsync: async () => ({ granted: false, canAskAgain: false, status: 'denied' }),
@@ -92,4 +101,17 @@ test('acceptance check 11: Denied photo permission', async () => {
   await tap('Close');
   await tap('Next');
   expect(await screen.findByText('Step 6 of 6')).toBeOnTheScreen();
+});
+
+test('the offline copy of an application follows a change that was made while the app was closed', async () => {
+  const onDevice = async () => JSON.stringify(await Storage.multiGet(await Storage.getAllKeys()));
+  const member = await backend.addUser();
+  await startDraft(member);
+  await openAs(member, '/loans');
+  await waitFor(async () => expect(await onDevice()).toContain('480-555-0142'));
+  await backend.callAs(member, saveDraft, { id, answers: { phone: '480-555-0199' } });
+  restartApp('/loans');
+  await screen.findByText(/48 Larkspur Way/);
+  await refresh(listApplications);
+  await waitFor(async () => expect(await onDevice()).toContain('480-555-0199'));
 });
