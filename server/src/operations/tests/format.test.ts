@@ -20,7 +20,7 @@ import { restoreBackup } from '../restore';
 import { openForUse } from '../upgrade';
 import { environmentOf } from './command';
 import { FIXTURE, FIXTURES_FOLDER } from './format-fixture';
-import { blankInstall } from './installs';
+import { blankInstall, query } from './installs';
 
 async function expectFixtureIn(settings: Settings) {
   await (await openForUse(settings)).release();
@@ -62,4 +62,14 @@ describe.each(readdirSync(FIXTURES_FOLDER))('%s', (name) => {
     await restoreBackup(settings, join(FIXTURES_FOLDER, name, 'backup.tar.gz'));
     await expectFixtureIn(settings);
   });
+});
+
+test('an undecided application from the first format gains its deadline and its search words', async () => {
+  const settings = await blankInstall();
+  const migrations = readMigrations(settings).slice(0, 1);
+  await restoreBackup(settings, join(FIXTURES_FOLDER, 'format-1', 'backup.tar.gz'), { migrations });
+  await query(settings, "update applications set status = 'in_review', submitted_at = '2024-01-31T23:59:59.000Z'");
+  await (await openForUse(settings)).release();
+  const [rows] = await query(settings, 'select decide_by, search_text from applications');
+  expect(rows).toEqual([{ decide_by: '2024-03-01', search_text: expect.stringContaining(' larkspur') }]);
 });
