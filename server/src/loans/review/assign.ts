@@ -1,4 +1,4 @@
-import { OPEN_STATUSES } from '@flipwright/core/loans';
+import { isOpen, OPEN_STATUSES } from '@flipwright/core/loans';
 import { and, eq, inArray, max } from 'drizzle-orm';
 import { users } from '../../accounts/schema';
 import { isActiveStaff } from '../../accounts/users';
@@ -57,7 +57,7 @@ async function handOver(
     await tell(services, tx, assigned, 'staff', NOTICES.unassigned);
     return assigned;
   }
-  expert.openCount++;
+  if (isOpen(row.status)) expert.openCount++;
   expert.turn = await takeTurn(tx, expert.id);
   if (row.status === 'submitted')
     assigned = await recordMove(services, tx, assigned, { status: 'in_review', actorId, personId: expert.id });
@@ -83,6 +83,8 @@ export async function reassign(
 ): Promise<ApplicationRow> {
   const assigned = await handOver(services, tx, row, expert, actorId);
   const notice = assigned.status === row.status ? NOTICES.newExpert : statusNotice(assigned);
-  if (expert) await tell(services, tx, assigned, 'borrower', notice);
+  // Whoever withdrew or was declined has no application left to be looked after.
+  const isLookedAfter = isOpen(row.status) || row.status === 'funded';
+  if (expert && isLookedAfter) await tell(services, tx, assigned, 'borrower', notice);
   return assigned;
 }

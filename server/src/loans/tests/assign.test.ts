@@ -139,3 +139,13 @@ test('when one of several applications cannot be assigned, none is', async () =>
   expect((await admin.attempt(assignApplications, { ids, expertId: other.user.id })).status).toBe(400);
   expect((await expert.call(getLoanFile, { id })).expertId).toBe(expert.user.id);
 });
+
+test('handing on a withdrawn application sends its borrower no word of a new expert', async () => {
+  const { server, owner, admin, id } = await startReview();
+  await owner.call(withdrawApplication, { id });
+  await server.runJobs();
+  server.sentMail.length = 0;
+  await admin.call(assignApplications, { ids: [id], expertId: admin.user.id });
+  await server.runJobs();
+  expect(server.sentMail).toEqual([]);
+});
