@@ -34,7 +34,7 @@ export const datasets = table(
     homesFromId: integer(),
     pointsFromId: integer(),
     importedAt: text().notNull(),
-    /** An import that has stopped touching this was killed. */
+    /** When its rows last changed. An import that has stopped touching this was killed. */
     touchedAt: text().notNull(),
     firstSaleDate: text(),
     lastSaleDate: text(),

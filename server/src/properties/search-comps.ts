@@ -13,17 +13,18 @@ import { boundsAround, cellsNear, hasPoint } from '@flipwright/core/geo';
 import type { Services } from '../infra/services';
 import { salesInScope } from './read-sales';
 import { findScope, type SalesScope } from './scope';
-import { readShelf, type ShelvedSale } from './shelves';
+import { shelvesOf, type ShelvedSale } from './shelves';
 import { noteSearch } from './stock-shelves';
 
 /** Finds each home's latest sale around a subject, among those with a like number of rooms. */
 export function saleFinder(services: Services, scope: SalesScope, subject: SearchSubject): SaleFinder {
   return async ({ center, filters, from, to }) => {
     const { south, north, west, east } = boundsAround(center, filters.maxMiles);
+    const readShelf = await shelvesOf(services, scope);
     const found: ShelvedSale[] = [];
     for (const cell of cellsNear(center, filters.maxMiles))
       for (const homeType of new Set(filters.homeTypes))
-        for (const sale of await readShelf(services, scope, cell, homeType, from)) {
+        for (const sale of await readShelf(cell, homeType, from)) {
           if (sale.saleDate < from) break;
           if (sale.lat < south || sale.lat > north || sale.lng < west || sale.lng > east) continue;
           const isLatest = sale.saleDate <= to && (sale.resoldOn === null || sale.resoldOn > to);

@@ -1,14 +1,14 @@
 import type { CalendarDate } from '@flipwright/core/calendar';
 import type { HomeType, StoredSale } from '@flipwright/core/properties';
-import { and, desc, eq, gte, isNotNull, min, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, isNotNull, max, min, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
-import { cachePerDatabase } from '../infra/database/cache';
+import { cachePerDatabase, keptUntilWrite } from '../infra/database/cache';
 import { alias } from '../infra/database/columns';
 import type { Reader } from '../infra/database/database';
 import { prepared } from '../infra/database/prepared';
 import type { Services } from '../infra/services';
 import { saleColumns } from './read-sales';
-import { homeRecords as sale } from './schema';
+import { datasets, homeRecords as sale } from './schema';
 import type { SalesScope } from './scope';
 
 /** It holds what the usual searches of a million sales need. */
@@ -60,28 +60,35 @@ const selectShelf = prepared((db) =>
     .orderBy(desc(sale.saleDate)),
 );
 
-const shelvesOf = cachePerDatabase<Shelf>({
+const keptShelves = cachePerDatabase<Shelf>({
   maxSize: MOST_SALES_HELD,
   sizeCalculation: ({ sales }) => sales.length + 1,
 });
 
-/**
- * It may reach back before `from`. Shared rows never change, and an import or a removal gives the scope another key,
- * so their shelves are kept. A member's rows can take other ids, so theirs are read each time.
- */
-export async function readShelf(
-  services: Services,
-  { key, ownerId, datasetIds }: SalesScope,
-  cell: number,
-  homeType: HomeType,
-  from: CalendarDate,
-): Promise<readonly ShelvedSale[]> {
-  const shelves = shelvesOf(services);
-  const name = `${cell} ${homeType} ${key}`;
-  const held = shelves.get(name);
-  if (held && held.from <= from) return held.sales;
-  const wanted = { cell, homeType, from, datasetIds: `,${datasetIds.join()},`, datasetCount: datasetIds.length };
-  const sales = (await selectShelf(services.db.read, wanted)) as ShelvedSale[];
-  if (ownerId === null) shelves.set(name, { from, sales });
-  return sales;
+/** The one change that ready rows see: a member's take other ids when a shared file arrives. */
+const lastRelinked = keptUntilWrite(async (db, ownerId: string) => {
+  const isTheirs = and(eq(datasets.ownerId, ownerId), eq(datasets.status, 'ready'));
+  const [files] = await db
+    .select({ touchedAt: max(datasets.touchedAt) })
+    .from(datasets)
+    .where(isTheirs);
+  return files?.touchedAt;
+});
+
+/** What it gives may reach back before `from`. */
+export type ReadShelf = (cell: number, homeType: HomeType, from: CalendarDate) => Promise<readonly ShelvedSale[]>;
+
+/** Shelves stay in memory. An import or a removal gives the scope another key, so none is ever out of date. */
+export async function shelvesOf(services: Services, { key, ownerId, datasetIds }: SalesScope): Promise<ReadShelf> {
+  const shelves = keptShelves(services);
+  const edition = ownerId === null ? key : `${key} ${await lastRelinked(services.db, ownerId)}`;
+  return async (cell, homeType, from) => {
+    const name = `${cell} ${homeType} ${edition}`;
+    const held = shelves.get(name);
+    if (held && held.from <= from) return held.sales;
+    const wanted = { cell, homeType, from, datasetIds: `,${datasetIds.join()},`, datasetCount: datasetIds.length };
+    const sales = (await selectShelf(services.db.read, wanted)) as ShelvedSale[];
+    shelves.set(name, { from, sales });
+    return sales;
+  };
 }

@@ -7,7 +7,7 @@ import type { Services } from '../infra/services';
 import { chunksOf } from './batches';
 import { cellsOfScope } from './read-sales';
 import type { SalesScope } from './scope';
-import { MOST_SALES_HELD, readShelf } from './shelves';
+import { MOST_SALES_HELD, shelvesOf } from './shelves';
 
 const SEARCHES_BEFORE_STOCKING = 20;
 const CELLS_PER_PAUSE = 8;
@@ -20,12 +20,12 @@ async function stockShelves(services: Services, scope: SalesScope, asOf: Calenda
     const months = homeType === 'single_family' ? defaultFilters(homeType).maxMonths : WIDENED_MONTHS;
     return { homeType, from: addMonths(asOf, -months) };
   });
+  const readShelf = await shelvesOf(services, scope);
   let size = 0;
   for (const cells of chunksOf((await cellsOfScope(services, scope)).keys(), CELLS_PER_PAUSE)) {
     await sleep(1, undefined, { ref: false });
     for (const cell of cells)
-      for (const { homeType, from } of shelves)
-        size += 1 + (await readShelf(services, scope, cell, homeType, from)).length;
+      for (const { homeType, from } of shelves) size += 1 + (await readShelf(cell, homeType, from)).length;
     if (size >= MOST_SALES_HELD) return;
   }
 }

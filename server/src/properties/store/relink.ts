@@ -50,7 +50,7 @@ function sharedIdOf(pairs: Pair[]): string | undefined {
  * A shared file is never matched against members' files, so it can give one of their homes a second id. Before it
  * becomes visible, their rows take the id that they would have been given had it come first.
  */
-export async function relinkMembersHomes({ db }: Services, dataset: DatasetRow): Promise<void> {
+export async function relinkMembersHomes({ db, clock }: Services, dataset: DatasetRow): Promise<void> {
   if (dataset.ownerId !== null || dataset.isSample) return;
   const isMembers = and(isNotNull(datasets.ownerId), eq(datasets.status, 'ready'));
   const files = await db.read.select({ id: datasets.id, ownerId: datasets.ownerId }).from(datasets).where(isMembers);
@@ -60,6 +60,7 @@ export async function relinkMembersHomes({ db }: Services, dataset: DatasetRow):
     const moves = [...homes].map(([from, pairs]) => ({ from, to: sharedIdOf(pairs) })).filter(({ to }) => to);
     for (const batch of chunksOf(moves, HOMES_PER_WRITE))
       await db.transaction(async (tx) => {
+        await tx.update(datasets).set({ touchedAt: clock.now() }).where(inArray(datasets.id, ownIds));
         for (const { from, to } of batch)
           await tx
             .update(own)

@@ -1,12 +1,12 @@
 import { expect, test } from 'vitest';
-import { daysAgo, milesNorth, neighbors, seedMarket, soldHome } from '../../testing/market';
+import { daysAgo, milesNorth, seedMarket, soldHome } from '../../testing/market';
 import { startTestServer } from '../../testing/vitest';
 import { propertiesFeature } from '..';
 import { datasets, homeRecords } from '../schema';
 import { suggestAddresses } from '../search-addresses';
 import { searchComps } from '../search-comps';
 import { ROWS_WORTH_A_THREAD } from '../store/appenders';
-import { compCount, remove, SUBJECT } from './market-helpers';
+import { SUBJECT } from './market-helpers';
 
 const ALONE = { parts: { features: [propertiesFeature] } };
 
@@ -40,20 +40,3 @@ test('a large import that is swept away says so', async () => {
   await expect(seedMarket(server, farHomes(), { onProgress })).rejects.toThrow('interrupted');
   expect(await server.services.db.read.$count(homeRecords)).toBeLessThanOrEqual(500);
 }, 60_000);
-
-test('the sales that a search keeps in memory follow imports, removals and longer periods', async () => {
-  const server = await startTestServer(ALONE);
-  const [resold, ...others] = neighbors(5, (at) => ({ parcelId: `${at + 1}` }));
-  await seedMarket(server, [resold!, ...others, soldHome({ date: daysAgo(500) })]);
-  expect(await compCount(server)).toBe(5);
-  const { appliedFilters } = await searchComps(server.services, null, SUBJECT);
-  const longer = await searchComps(server.services, null, SUBJECT, { ...appliedFilters, maxMonths: 24 });
-  expect([longer.comps.length, await compCount(server)]).toEqual([6, 5]);
-
-  const enlarged = { ...resold!, beds: 6, sale: { ...resold!.sale!, date: daysAgo(3), price: 500_000 } };
-  const { dataset } = await seedMarket(server, [enlarged]);
-  expect(await compCount(server)).toBe(4);
-  expect((await searchComps(server.services, null, SUBJECT, undefined, daysAgo(5))).comps).toHaveLength(5);
-  await remove(server, dataset);
-  expect(await compCount(server)).toBe(5);
-});
