@@ -12,6 +12,7 @@ import {
   withSession,
 } from '@flipwright/server/testing/accounts';
 import type { Page } from '@playwright/test';
+import { storedOnDevice } from './support/actions';
 import { checkScreen, expect, test } from './support/fixtures';
 
 const email = 'pat@example.com';
@@ -44,11 +45,6 @@ async function addAuthenticator(page: Page, server: Parameters<typeof nextCode>[
   await type(page, '6-digit code', nextCode(server, key));
   await tap(page, 'Turn on');
   return (await page.getByTestId('recovery-codes').innerText()).split('\n');
-}
-
-/** Everything that the browser keeps for the app. */
-async function storedOnDevice(page: Page) {
-  return JSON.stringify(await page.context().storageState({ indexedDB: true }));
 }
 
 test('acceptance check 12: Account deletion', async ({ server, openAs }) => {

@@ -3,6 +3,7 @@ import { getDeal, listDeals, saveDeal } from '@flipwright/core/api/deals';
 import { neighbors, seedMarket, soldHome, TOWN } from '@flipwright/server/testing/market';
 import { INVENTED_SUBJECT, saveInventedDeal } from '@flipwright/server/testing/worksheets';
 import SqliteConnection from 'better-sqlite3';
+import { storedOnDevice } from './support/actions';
 import { button, expectFigures, fillIn } from './support/analyzer';
 import { checkScreen, expect, test } from './support/fixtures';
 
@@ -33,6 +34,8 @@ test('a deal is edited, duplicated, archived and deleted', async ({ server, open
   await checkScreen(page, 'analyze-deals');
   await choose('Archive');
   await expect(rows).toHaveCount(1);
+  const doomed = (await member.call(listDeals, {})).deals.find(({ status }) => status !== 'archived')!;
+  await expect.poll(() => storedOnDevice(page)).toContain(doomed.id);
   await rows.click();
   await button(page, 'More').click();
   await checkScreen(page, 'analyzer-menu');
@@ -41,6 +44,7 @@ test('a deal is edited, duplicated, archived and deleted', async ({ server, open
   await button(page, 'Show 1 archived deal').click();
   await expect(rows).toHaveCount(1);
   expect((await member.call(listDeals, {})).deals.map(({ status }) => status)).toEqual(['archived']);
+  await expect.poll(() => storedOnDevice(page)).not.toContain(doomed.id);
 });
 
 test('an edit made elsewhere is never overwritten', async ({ server, openAs }) => {

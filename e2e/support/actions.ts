@@ -6,3 +6,8 @@ export const press = (page: Page, name: string | RegExp) => button(page, name).l
 export const type = (page: Page, label: string, text: string) =>
   page.getByLabel(label, { exact: true }).last().fill(text);
 export const see = (page: Page, text: string) => expect(page.getByText(text).last()).toBeVisible();
+
+/** Everything that the browser keeps for the app. */
+export async function storedOnDevice(page: Page) {
+  return JSON.stringify(await page.context().storageState({ indexedDB: true }));
+}

@@ -1,6 +1,7 @@
 import type { Endpoint, InputOf, OutputOf } from '@flipwright/core/api/endpoint';
-import { experimental_createQueryPersister } from '@tanstack/react-query-persist-client';
+import { experimental_createQueryPersister, PERSISTER_KEY_PREFIX } from '@tanstack/react-query-persist-client';
 import {
+  hashKey,
   keepPreviousData,
   QueryClient,
   useQuery,
@@ -90,5 +91,6 @@ export async function remember<E extends Endpoint>(
 
 /** Takes an answer off the device, as when its record has been deleted. */
 export function forget<E extends Endpoint>(endpoint: E, input: InputOf<E>): Promise<void> {
-  return offlineCopies.removeQueries({ queryKey: queryKeyOf(endpoint, input), exact: true });
+  // The persister's own removal needs a store that lists its entries, and would read every one.
+  return cacheStore.removeItem(`${PERSISTER_KEY_PREFIX}-${hashKey(queryKeyOf(endpoint, input))}`);
 }

@@ -1,3 +1,4 @@
+import { getDealRecord } from '@flipwright/core/api/deal-records';
 import {
   deleteDeal,
   duplicateDeal,
@@ -47,7 +48,7 @@ export function DealActions({ deal: { id, label, status }, onDone, onDeleted }: 
     async onSuccess() {
       finish('Deal deleted.');
       onDeleted?.();
-      await forget(getDeal, { id });
+      await Promise.all([forget(getDeal, { id }), forget(getDealRecord, { id })]);
     },
   });
   const disabled = !useIsOnline() || duplicate.isPending || archive.isPending || remove.isPending;

@@ -1,4 +1,4 @@
-import { deleteDraft, listApplications, submitApplication } from '@flipwright/core/api/loans';
+import { deleteDraft, getApplication, listApplications, submitApplication } from '@flipwright/core/api/loans';
 import { calendarDateOf } from '@flipwright/core/calendar';
 import {
   answerErrors,
@@ -10,6 +10,7 @@ import {
 } from '@flipwright/core/loans';
 import { useEffect } from 'react';
 import { ApiError, call } from '@/api/client';
+import { forget } from '@/api/queries';
 import { useAction } from '@/ui/actions';
 import { confirm, goBack, showToast, useForm, type FieldBinding, type Form } from '@/ui';
 import { showApplication } from '../use-applications';
@@ -57,6 +58,7 @@ export function useDraft(application: Application): Draft {
     async () => {
       await call(deleteDraft, { id });
       await saver.discard();
+      await forget(getApplication, { id });
     },
     { refreshes: [listApplications], onSuccess: () => goBack('/loans') },
   );

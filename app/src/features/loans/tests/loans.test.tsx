@@ -103,7 +103,7 @@ test('acceptance check 11: Denied photo permission', async () => {
   expect(await screen.findByText('Step 6 of 6')).toBeOnTheScreen();
 });
 
-test('the offline copy of an application follows a change that was made while the app was closed', async () => {
+test('the offline copy of a draft follows a change made while the app was closed, and goes with the draft', async () => {
   const onDevice = async () => JSON.stringify(await Storage.multiGet(await Storage.getAllKeys()));
   const member = await backend.addUser();
   await startDraft(member);
@@ -114,4 +114,9 @@ test('the offline copy of an application follows a change that was made while th
   await screen.findByText(/48 Larkspur Way/);
   await refresh(listApplications);
   await waitFor(async () => expect(await onDevice()).toContain('480-555-0199'));
+
+  await tap(/48 Larkspur Way/);
+  await tap('Delete draft');
+  await tap('Delete');
+  await waitFor(async () => expect(await onDevice()).not.toContain('480-555-0199'));
 });
