@@ -39,7 +39,7 @@ export function errorMessage(error: unknown): string {
   return error instanceof ApiError ? error.message : 'Something went wrong. Try again.';
 }
 
-export interface CallOptions {
+interface CallOptions {
   file?: PickedFile;
   /** From 0 to 1. */
   onProgress?(share: number): void;

@@ -2,7 +2,7 @@ import { calendarDateSchema, formatDate } from '@flipwright/core/calendar';
 import { useState, type ReactNode } from 'react';
 import { TextField, type TextFieldProps } from './TextField';
 
-export interface DateFieldProps extends Omit<TextFieldProps, 'value' | 'onChange'> {
+interface DateFieldProps extends Omit<TextFieldProps, 'value' | 'onChange'> {
   /** A calendar date; null when blank; otherwise the text as typed, which no date schema accepts. */
   value: string | null;
   onChange(value: string | null): void;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { TOUCH_SIZE, useTheme } from './theme';
 
-export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress(): void;
   style?: StyleProp<ViewStyle>;
   /** For a control with a fill of its own, which fades when pressed. */

@@ -33,7 +33,7 @@ const variants = StyleSheet.create(
 const shared = StyleSheet.create({ text: { fontVariant: ['tabular-nums'], flexShrink: 1 } });
 const HEADING_LEVELS: Record<string, number> = { title: 1, heading: 2 };
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   tone?: Tone;
   align?: 'left' | 'center' | 'right';

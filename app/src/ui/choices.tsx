@@ -169,7 +169,7 @@ export function CheckMark({ isOn }: { isOn: boolean }): ReactNode {
   );
 }
 
-export interface CheckboxProps extends FieldProps {
+interface CheckboxProps extends FieldProps {
   value: boolean;
   onChange(value: boolean): void;
   disabled?: boolean;

@@ -54,7 +54,7 @@ const WIDE_FROM = 960;
 const USUAL_PHONE_FROM = 360;
 const ROOMY_FROM = 280;
 
-export interface Theme {
+interface Theme {
   colors: Colors;
   isDark: boolean;
 }

@@ -1,7 +1,7 @@
 import { roundDollars } from '../money';
 import { compareComps, type Comp } from './comp';
 
-export const BEST_COMP_COUNT = 3;
+const BEST_COMP_COUNT = 3;
 
 export function median(values: readonly number[]): number | null {
   const sorted = Float64Array.from(values).sort();

@@ -46,7 +46,7 @@ export function fitsSize(subjectSqft: number, sqft: number, { sqftDeltaPct }: Co
 }
 
 export const WIDENED_MONTHS = 12;
-export const WIDENED_MILES = 2;
+const WIDENED_MILES = 2;
 
 /** The filters to try, in order, until enough comps are found. */
 export function wideningSteps(filters: CompFilters): CompFilters[] {

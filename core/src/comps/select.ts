@@ -52,7 +52,7 @@ function matchesFacts(subject: CompSubject, sale: UsableSale, filters: CompFilte
   );
 }
 
-export function matchComps(subject: CompSubject, sales: readonly UsableSale[], query: SaleQuery): Comp[] {
+function matchComps(subject: CompSubject, sales: readonly UsableSale[], query: SaleQuery): Comp[] {
   const comps: Comp[] = [];
   for (const sale of latestSalePerHome(sales, query)) {
     if (sale.propertyId === subject.propertyId || !matchesFacts(subject, sale, query.filters)) continue;

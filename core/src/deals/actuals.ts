@@ -27,7 +27,7 @@ export function actualResult(forecast: Flip, { rehab, months, salePrice }: Actua
   return calculateFlip({ ...forecast, rehabTotal: rehab, holdMonths: months, arv: salePrice });
 }
 
-export interface OutcomeRow {
+interface OutcomeRow {
   label: string;
   forecast: string;
   actual: string;

@@ -2,7 +2,7 @@ import { formatCount, formatMoney, formatPercent, percentOf } from '../money';
 import { calculateFlip, MAX_HOLD_MONTHS, type Flip } from './profit';
 import { highestPassing } from './search';
 
-export interface Setback {
+interface Setback {
   arvChangePct: number;
   rehabOverrunPct: number;
   extraMonths: number;

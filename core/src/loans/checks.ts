@@ -6,7 +6,7 @@ import type { ProjectFigures, Scenario } from './scenario';
 /** In the order in which they run. */
 export const CHECK_NAMES = ['experience', 'credit', 'amount', 'minimum', 'state'] as const;
 
-export interface Shortfall {
+interface Shortfall {
   check: (typeof CHECK_NAMES)[number];
   reason: string;
   /** The smallest change that passes this check. */
@@ -15,7 +15,7 @@ export interface Shortfall {
   loanAmount: number | null;
 }
 
-export interface LoanLimit {
+interface LoanLimit {
   amount: number;
   /** Which limit is the lowest, in words. */
   basis: string;

@@ -25,7 +25,7 @@ export type Scenario = z.infer<typeof scenarioSchema>;
 export type ProjectFigures = Pick<Scenario, 'purchasePrice' | 'rehabTotal' | 'arv'>;
 
 export const loanRatiosSchema = z.object({ loanToCostPct: z.number(), loanToArvPct: z.number() });
-export type LoanRatios = z.infer<typeof loanRatiosSchema>;
+type LoanRatios = z.infer<typeof loanRatiosSchema>;
 
 export function loanRatios(loanAmount: number, { purchasePrice, rehabTotal, arv }: ProjectFigures): LoanRatios {
   return { loanToCostPct: (loanAmount * 100) / (purchasePrice + rehabTotal), loanToArvPct: (loanAmount * 100) / arv };

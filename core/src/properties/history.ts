@@ -18,7 +18,7 @@ export function oldFileDate({ importedOn, madeFrom, madeUntil }: FileAge): Calen
 }
 
 /** A stored row about a home. */
-export interface Sighting extends Omit<HomeRecord, 'parcelId' | 'sale' | 'listing'> {
+interface Sighting extends Omit<HomeRecord, 'parcelId' | 'sale' | 'listing'> {
   salePrice: number | null;
   saleDate: CalendarDate | null;
   isNonMarket: boolean;

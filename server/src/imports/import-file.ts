@@ -11,7 +11,7 @@ import { rememberMapping } from './remembered-mappings';
 /** Roughly the part of an import's time that goes to reading; the rest is writing. */
 const READING_SHARE = 0.35;
 
-export interface Importer {
+interface Importer {
   /** Null for the command line and the inbox. */
   actorId: string | null;
   /** Runs in the transaction that makes the data visible. What it throws undoes the import. */

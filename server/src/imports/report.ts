@@ -23,7 +23,7 @@ function missingColumnsWarning(missing: string[], hasParcels: boolean): string {
   return `This file cannot give comps by itself: it has no column for ${names}.${advice}`;
 }
 
-export interface ReportParts {
+interface ReportParts {
   reader: RecordReader;
   tally: Tally;
   choices: ImportChoices;

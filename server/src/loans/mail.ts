@@ -10,7 +10,7 @@ import { publicLink } from '../infra/settings';
 import type { ApplicationRow } from './schema';
 
 /** It names an application by its reference alone: never a message's text, an amount or a home. */
-export interface Notice {
+interface Notice {
   subject: string;
   paragraphs: string[];
   /** Null for a notice that the law requires, which cannot be muted. */

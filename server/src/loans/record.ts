@@ -27,7 +27,7 @@ export async function addEvent(
   await tx.insert(applicationEvents).values({ applicationId: id, kind, status, personId, at: clock.now() });
 }
 
-export interface Move extends Partial<ApplicationRow> {
+interface Move extends Partial<ApplicationRow> {
   status: ApplicationStatus;
   /** Null for the server. */
   actorId: string | null;

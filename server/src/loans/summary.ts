@@ -7,7 +7,7 @@ const { answers, consent, pricing, decline, searchText, ...lightColumns } = getT
 
 /** Needs a left join of `users` on the expert. */
 export const summaryColumns = { ...lightColumns, expertName: users.name };
-export type SummaryRow = Pick<ApplicationRow, keyof typeof lightColumns> & { expertName: string | null };
+type SummaryRow = Pick<ApplicationRow, keyof typeof lightColumns> & { expertName: string | null };
 
 export function summaryOf(row: SummaryRow, side: Side): ApplicationSummary {
   return {

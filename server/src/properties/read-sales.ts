@@ -35,7 +35,7 @@ const {
 export const saleColumns = {
   datasetId, propertyId, address, lat, lng, beds, baths, sqft, lotSqft, yearBuilt, homeType, salePrice, saleDate,
 };
-export type SaleRow = { [Key in keyof StoredSale]: StoredSale[Key] | null };
+type SaleRow = { [Key in keyof StoredSale]: StoredSale[Key] | null };
 
 /** Each sale of the scope once. The rows must have a cell, which only a usable sale has. */
 export function salesInScope(rows: readonly SaleRow[], scope: SalesScope, subjectId?: string | null): UsableSale[] {

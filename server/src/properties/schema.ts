@@ -18,7 +18,7 @@ import {
  * Only a `ready` dataset is visible. A `removed` one is waiting to be emptied, and is then `retired`: it keeps the
  * few ids that a later import could not work out again. A `discarded` one is waiting to be deleted whole.
  */
-export type DatasetStatus = 'importing' | 'ready' | 'removed' | 'retired' | 'discarded';
+type DatasetStatus = 'importing' | 'ready' | 'removed' | 'retired' | 'discarded';
 
 export const datasets = table(
   'datasets',

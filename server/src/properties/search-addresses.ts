@@ -20,13 +20,13 @@ import type { Services } from '../infra/services';
 import { inVisibleDataset } from './datasets';
 import { addressTerms, homeRecords, type HomeRow } from './schema';
 
-export const MAX_SUGGESTIONS = 8;
+const MAX_SUGGESTIONS = 8;
 /** These bound the work of a search, however many homes there are. */
 const LIMITS = { termsPerPrefix: 100, termsBeforeAName: 12, buildings: 12, rows: 16, rowsToPickFrom: 600 };
 
 type HomeEntry = Pick<HomeRow, 'propertyId' | 'address' | 'city' | 'state' | 'lat' | 'lng' | 'sqft'>;
 
-export interface FoundAddress extends AddressMatch {
+interface FoundAddress extends AddressMatch {
   home: HomeEntry;
   isSample: boolean;
 }

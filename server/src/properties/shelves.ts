@@ -76,7 +76,7 @@ const lastRelinked = keptUntilWrite(async (db, ownerId: string) => {
 });
 
 /** What it gives may reach back before `from`. */
-export type ReadShelf = (cell: number, homeType: HomeType, from: CalendarDate) => Promise<readonly ShelvedSale[]>;
+type ReadShelf = (cell: number, homeType: HomeType, from: CalendarDate) => Promise<readonly ShelvedSale[]>;
 
 /** Shelves stay in memory. An import or a removal gives the scope another key, so none is ever out of date. */
 export async function shelvesOf(services: Services, { key, ownerId, datasetIds }: SalesScope): Promise<ReadShelf> {

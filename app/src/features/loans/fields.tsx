@@ -5,7 +5,7 @@ import { ANSWER_LABELS } from './file/AnswerRows';
 
 // The groups that the questionnaire and the application share.
 
-export interface FieldsProps<Name extends keyof Answers> {
+interface FieldsProps<Name extends keyof Answers> {
   field<Each extends Name>(name: Each): FieldBinding<Answers[Each]>;
 }
 

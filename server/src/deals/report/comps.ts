@@ -20,21 +20,22 @@ const COLUMNS: Column[] = [
   { title: 'Per sqft', weight: 0.9, align: 'right' },
 ];
 
+/** Sold, miles, beds and baths, sqft, price, and price per sqft. */
+export function compFigures(comp: RankedComp): string[] {
+  return [
+    formatDate(comp.saleDate),
+    comp.distanceMi.toFixed(2),
+    `${comp.beds}/${comp.baths}`,
+    formatNumber(comp.sqft),
+    formatMoney(comp.salePrice),
+    formatMoney(comp.pricePerSqft),
+  ];
+}
+
 function compRow(comp: RankedComp, number: string): TableRow {
   const marks = [comp.isBest && 'Best', comp.isTyped && 'typed in'].filter(Boolean).join(', ');
   const address = `${comp.address || 'No address on record'}${marks && ` (${marks})`}`;
-  return {
-    cells: [
-      number,
-      { text: address, isStrong: comp.isBest },
-      formatDate(comp.saleDate),
-      comp.distanceMi.toFixed(2),
-      `${comp.beds}/${comp.baths}`,
-      formatNumber(comp.sqft),
-      formatMoney(comp.salePrice),
-      formatMoney(comp.pricePerSqft),
-    ],
-  };
+  return { cells: [number, { text: address, isStrong: comp.isBest }, ...compFigures(comp)] };
 }
 
 function method({ worksheet, arvComputed }: ReportedDeal, included: RankedComp[]): string {

@@ -42,7 +42,7 @@ export const kindOfHome = memoized((text): Kind | null => {
   return KINDS.find(([pattern]) => pattern.test(words))?.[1] ?? null;
 });
 
-export interface TypeCells {
+interface TypeCells {
   type: string;
   style: string;
   units: number | null;

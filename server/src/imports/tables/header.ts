@@ -6,7 +6,7 @@ import type { TableRow } from './table';
 
 export const HEADER_SEARCH_ROWS = 30;
 
-export interface Header {
+interface Header {
   index: number;
   cells: string[];
   /** Higher for a likelier header: known names count first, then width. */

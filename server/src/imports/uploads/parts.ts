@@ -12,7 +12,7 @@ import type { ImportFile } from '../tables/table';
 const PART_BYTES = 4 * MEGABYTE;
 const CHUNK_BYTES = 64 * 1024;
 
-export interface StoredParts {
+interface StoredParts {
   size: number;
   partKeys: string[];
 }

@@ -10,7 +10,7 @@ import { withStableLimits } from './stable-limits';
 export { SQLITE_FILE_NAME } from './sqlite-file';
 const LOCK_WAIT_MS = 3000;
 
-export interface SqliteDatabase extends Database {
+interface SqliteDatabase extends Database {
   /** Like `version`, but blind to this connection's own writes. */
   othersVersion(): number;
 }

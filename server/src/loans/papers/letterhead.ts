@@ -10,7 +10,7 @@ export function footerOf({ reference }: Application, lender: Lender | null): str
   return [lender?.name, `Application ${reference}`].filter(Boolean).join(' · ');
 }
 
-export interface Heading {
+interface Heading {
   title: string;
   lender: Lender | null;
   date: CalendarDate;

@@ -11,6 +11,7 @@ import {
 } from '@flipwright/core/loans';
 import { formatCount, formatMoney, formatNumber } from '@flipwright/core/money';
 import { HOME_TYPE_LABELS } from '@flipwright/core/properties';
+import { compFigures } from '../../deals/report/comps';
 import { AppError } from '../../infra/errors';
 import { renderPdf, type PdfWriter } from '../../infra/pdf';
 import { footerOf, writeLetterhead } from './letterhead';
@@ -18,7 +19,7 @@ import { footerOf, writeLetterhead } from './letterhead';
 /** Of each group. Drawing more would keep others' PDFs waiting; "Download my data" has them all. */
 const MAX_PRINTED_COMPS = 150;
 
-export interface Snapshot {
+interface Snapshot {
   valuation: LoanValuation;
   worksheet: Worksheet;
 }
@@ -38,12 +39,7 @@ function writeComps(pdf: PdfWriter, title: string, comps: RankedComp[]): void {
     comps.slice(0, MAX_PRINTED_COMPS).map((comp) => ({
       cells: [
         `${comp.address || 'No address on record'}${comp.isTyped ? ' (entered by the applicant)' : ''}`,
-        formatDate(comp.saleDate),
-        comp.distanceMi.toFixed(2),
-        `${comp.beds}/${comp.baths}`,
-        formatNumber(comp.sqft),
-        formatMoney(comp.salePrice),
-        formatMoney(comp.pricePerSqft),
+        ...compFigures(comp),
       ],
     })),
   );

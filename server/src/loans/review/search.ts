@@ -39,7 +39,7 @@ export async function indexWords(tx: Transaction, row: ApplicationRow): Promise<
 const startsWith = (prefix: string): SQL | undefined =>
   and(gte(applicationWords.word, prefix), lt(applicationWords.word, prefix + LAST_CHARACTER));
 
-export interface Search {
+interface Search {
   /** Holds for the applications that have a word starting with each word of the text. */
   condition: SQL | undefined;
   /** The condition names a short list of ids. */

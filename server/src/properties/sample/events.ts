@@ -3,7 +3,7 @@ import type { HomeRecord } from '@flipwright/core/properties';
 import type { Dice } from './dice';
 import type { InventedHome } from './homes';
 
-export const HISTORY_DAYS = 3 * 365;
+const HISTORY_DAYS = 3 * 365;
 const YEARLY_GROWTH = 1.035;
 const FLIPPED_SHARE = 0.07;
 const RESOLD_SHARE = 0.04;

@@ -23,7 +23,7 @@ export interface InventedHome {
   value: number;
 }
 
-export interface Neighborhood {
+interface Neighborhood {
   index: number;
   /** Of its south-west corner, from the market's center. */
   milesEast: number;

@@ -8,7 +8,7 @@ const MAX_PLACES_COUNTED = 10_000;
 const FEWEST_TELLING_DAYS = 3;
 const QUIET_GAPS = 3;
 
-export type DatasetFacts = Pick<
+type DatasetFacts = Pick<
   DatasetRow,
   'firstSaleDate' | 'lastSaleDate' | 'madeFrom' | 'madeUntil' | 'places' | 'counts' | 'unplacedCount'
 >;

@@ -15,7 +15,7 @@ interface Measure {
   isProfit?: boolean;
 }
 
-export interface MeasureGroup {
+interface MeasureGroup {
   title: string;
   measures: Measure[];
 }

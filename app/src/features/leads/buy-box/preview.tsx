@@ -22,7 +22,7 @@ import {
 } from '@/ui';
 
 /** The count, or why there is none. */
-export type LivePreview = OutputOf<typeof previewBuyBox> | string;
+type LivePreview = OutputOf<typeof previewBuyBox> | string;
 
 export function usePreview(values: BuyBox): LivePreview {
   const settled = useDebounced(values, 200);

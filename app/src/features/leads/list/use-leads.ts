@@ -22,7 +22,7 @@ export function filterCount({ confirmed, priceCuts, homeType }: Arrangement): nu
 }
 
 type Pages = InfiniteData<LeadPage>;
-export type LeadsQuery = UseInfiniteQueryResult<Pages>;
+type LeadsQuery = UseInfiniteQueryResult<Pages>;
 type Options = UseInfiniteQueryOptions<LeadPage, Error, Pages, readonly unknown[], string | undefined>;
 
 /** The pages of a list that have been loaded. Those of a plain list stay on the device. */

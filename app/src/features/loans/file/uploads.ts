@@ -12,7 +12,7 @@ import type { PickedFile } from '@/platform/contracts';
 import { showToast } from '@/ui';
 import { APPLICATION_VIEWS } from './use-messages';
 
-export interface Upload {
+interface Upload {
   documentId: string;
   applicationId: string;
   kind: DocumentKind;

@@ -4,7 +4,7 @@ import { formatCount } from '@flipwright/core/money';
 
 const CLOSING_SOON_DAYS = 7;
 
-export interface Countdown {
+interface Countdown {
   text: string;
   /** Set once the day is near or past. */
   tone?: 'caution' | 'loss';

@@ -7,7 +7,7 @@ import { apiQuery, queryClient, useApiQuery } from '@/api/queries';
 import { useDebounced, useForm, type Form } from '@/ui';
 
 /** What is known of a home before its facts are typed. */
-export type KnownHome = Partial<Omit<Property, 'id' | 'source'> & Pick<Subject, 'propertyId' | 'isApproximate'>>;
+type KnownHome = Partial<Omit<Property, 'id' | 'source'> & Pick<Subject, 'propertyId' | 'isApproximate'>>;
 
 const factsFormSchema = homeFactsSchema.omit({ lotSqft: true }).extend({
   fullAddress: z.string().trim().max(200, 'Use at most 200 characters.'),
