@@ -177,6 +177,17 @@ describe('a file of parcel points', () => {
   });
 });
 
+test('ids come out the same in every version, as saved deals and leads hold them', async () => {
+  const records = [soldHome({ address: '7 Alder Rd' }), soldHome({ address: '', parcelId: '7129300520' })];
+  const { idOf } = await seedMarket(await startTestServer(), records);
+  expect(await Promise.all(records.map(idOf))).toMatchInlineSnapshot(`
+    [
+      "pef3aldedbb8f01a6b2819",
+      "pef35b9f062f7ffe11cc9",
+    ]
+  `);
+});
+
 test('a later sale with other facts hides the earlier one, however far apart the file has them', async () => {
   const server = await startTestServer();
   const between = Array.from({ length: 600 }, () => home());
