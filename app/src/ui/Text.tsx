@@ -20,7 +20,7 @@ const VARIANTS = {
   display: { size: 34, lineHeight: 40, face: headingFont, maxScale: 1.25 },
   title: { size: 28, lineHeight: 34, face: headingFont, maxScale: 1.4 },
   figure: { size: 24, lineHeight: 30, face: headingFont, maxScale: 1.5 },
-  narrowFigure: { size: 20, lineHeight: 26, face: headingFont, maxScale: 1.8 },
+  narrowFigure: { size: 19, lineHeight: 25, face: headingFont, maxScale: 1.8 },
   heading: { size: 19, lineHeight: 25, face: headingFont, maxScale: 1.7 },
   body: { size: 16, lineHeight: 22 },
   strong: { size: 16, lineHeight: 22, face: { fontWeight: '600' } },

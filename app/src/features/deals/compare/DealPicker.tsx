@@ -1,4 +1,5 @@
 import type { DealSummary } from '@flipwright/core/api/deals';
+import { formatDate } from '@flipwright/core/calendar';
 import { formatOutcome } from '@flipwright/core/money';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
@@ -10,8 +11,14 @@ const MAX_SHOWN = 40;
 const SEARCHABLE_FROM = 8;
 
 function detailOf(deal: DealSummary): string {
-  const { profit, status } = deal;
-  const parts = [priceLine(deal), profit !== null && formatOutcome(profit), status === 'archived' && 'Archived'];
+  const { profit, status, isSample, datedAsOf } = deal;
+  const parts = [
+    priceLine(deal),
+    profit !== null && formatOutcome(profit),
+    datedAsOf && `as of ${formatDate(datedAsOf)}`,
+    isSample && 'Sample data',
+    status === 'archived' && 'Archived',
+  ];
   return parts.filter(Boolean).join(' · ');
 }
 

@@ -61,6 +61,6 @@ const useStyles = makeStyles((colors) => ({
   row: { gap: space.xs, paddingVertical: space.md, borderBottomWidth: 1, borderBottomColor: colors.rule },
   name: { marginRight: TOUCH_SIZE },
   // Thirds, but a long figure takes more and never breaks.
-  figure: { minWidth: '32%', paddingRight: space.xs },
+  figure: { minWidth: '32%', paddingRight: space.md },
   menu: { position: 'absolute', top: 0, right: 0 },
 }));

@@ -10,7 +10,7 @@ import {
 import { formatMoney, formatPercent } from '@flipwright/core/money';
 import type { ReactNode } from 'react';
 import { Columns, Figure, LedgerRow, Notice, Section, Sheet } from '@/ui';
-import { Ledger, MissingInput } from './parts';
+import { DataNote, Ledger, MissingInput } from './parts';
 import type { ToolSheetProps } from './worksheet-props';
 
 function Cash({ flip, result }: { flip: Flip; result: FlipResult }): ReactNode {
@@ -57,6 +57,7 @@ export function CashSheet({ worksheet, onClose }: ToolSheetProps): ReactNode {
   const { flip, result } = analyzeWorksheet(worksheet);
   return (
     <Sheet title="Cash needed" onClose={onClose}>
+      <DataNote worksheet={worksheet} />
       {flip && result ? <Cash flip={flip} result={result} /> : <MissingInput worksheet={worksheet} />}
     </Sheet>
   );

@@ -119,7 +119,7 @@ export const LeadCard = memo(function LeadCard({ lead, box, today }: LeadCardPro
           <Text variant="heading">{home.address || 'Address not given'}</Text>
           <Text variant="note">{joined(place, describeDaysOnMarket(lead, today))}</Text>
         </Column>
-        <Column gap="none" align="flex-end">
+        <Column gap="none" align={useIsCramped() ? 'flex-start' : 'flex-end'}>
           <Text variant="strong" style={{ paddingVertical: 1.5 }}>
             {formatMoney(lead.purchasePrice)}
           </Text>

@@ -5,26 +5,26 @@ import { formatMoney, formatMoneyShort, formatNumber } from '@flipwright/core/mo
 import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import type { MapPin, PinMapProps } from '@/ui/map/types';
+import { labelRoom } from '@/ui/map/label-room';
 import { PinMap } from '@/ui/map/PinMap';
 import { space, Text } from '@/ui';
 import { LeadCard } from './LeadCard';
 
-/** More labels than this cover each other, so the rest are dots. */
-const LABELED_PINS = 20;
+const MAX_LABELS = 20;
 const MAX_PINS = 300;
 /** The bars and one card, which stays in view under the map. */
 const HEIGHT_OF_THE_REST = 560;
 
-function pinOf(lead: Lead, rank: number): MapPin[] {
-  const { home, secondOpinion } = lead;
-  if (!hasPoint(home)) return [];
-  const [labeled, dot] =
-    secondOpinion.verdict === 'confirmed' ? (['strong', 'strongDot'] as const) : (['plain', 'dot'] as const);
-  const kind = rank < LABELED_PINS ? labeled : dot;
-  const label = `${leadLabel(lead)}, ${formatMoney(lead.purchasePrice)}`;
-  return [
-    { id: lead.propertyId, lat: home.lat, lng: home.lng, text: formatMoneyShort(lead.purchasePrice), label, kind },
-  ];
+function pinsOf(leads: Lead[], miles: number, height: number): MapPin[] {
+  const takeRoom = labelRoom({ miles, height }, MAX_LABELS);
+  return leads.slice(0, MAX_PINS).flatMap((lead): MapPin[] => {
+    const { home, secondOpinion, propertyId: id, purchasePrice } = lead;
+    if (!hasPoint(home)) return [];
+    const isConfirmed = secondOpinion.verdict === 'confirmed';
+    const kind = takeRoom(home) ? (isConfirmed ? 'strong' : 'plain') : isConfirmed ? 'strongDot' : 'dot';
+    const label = `${leadLabel(lead)}, ${formatMoney(purchasePrice)}`;
+    return [{ id, lat: home.lat, lng: home.lng, text: formatMoneyShort(purchasePrice), label, kind }];
+  });
 }
 
 function focusOn(points: readonly Point[]): PinMapProps['focus'] {
@@ -42,11 +42,18 @@ interface LeadMapProps {
 }
 
 export function LeadMap({ leads, total, box, today }: LeadMapProps): ReactNode {
-  const pins = useMemo(() => leads.slice(0, MAX_PINS).flatMap(pinOf), [leads]);
-  const [focus] = useState(() => focusOn(pins));
+  const height = Math.max(220, useWindowDimensions().height - HEIGHT_OF_THE_REST);
+  const [focus] = useState(() =>
+    focusOn(
+      leads
+        .slice(0, MAX_PINS)
+        .map(({ home }) => home)
+        .filter(hasPoint),
+    ),
+  );
+  const pins = useMemo(() => pinsOf(leads, focus.miles, height), [leads, focus, height]);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selected = leads.find((lead) => lead.propertyId === selectedId) ?? leads[0];
-  const height = Math.max(220, useWindowDimensions().height - HEIGHT_OF_THE_REST);
   return (
     <ScrollView contentContainerStyle={{ paddingHorizontal: space.lg, paddingBottom: space.xl }}>
       <PinMap

@@ -21,7 +21,7 @@ export function CompMap({ comps, height }: { comps: ListedComp[]; height: number
     return {
       focus: { ...home, miles },
       circle: { ...home, miles: compSet.appliedFilters.maxMiles },
-      pins: compPins(home, comps, selectedCompId, (2 * miles) / height),
+      pins: compPins({ ...home, miles }, comps, selectedCompId, height),
     };
   }, [subject, compSet, comps, selectedCompId, miles, height]);
 

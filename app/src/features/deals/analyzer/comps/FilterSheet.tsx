@@ -1,8 +1,9 @@
-import { compFiltersSchema, defaultFilters, sqftRange, wideningNotice, type CompFilters } from '@flipwright/core/comps';
+import { compFiltersSchema, defaultFilters, sqftRange, type CompFilters } from '@flipwright/core/comps';
 import { compArvOf } from '@flipwright/core/deals';
 import { formatCount, formatMoney, formatNumber } from '@flipwright/core/money';
 import { useEffect, type ReactNode } from 'react';
 import { Button, Column, Columns, MultiChoice, NumberField, Sheet, Text, useDebounced, useForm } from '@/ui';
+import { DataNote } from '../../tools/parts';
 import { HOME_TYPE_OPTIONS } from '../facts/FactsFields';
 import { searchAgain } from '../search-comps';
 import { useAnalyzer, useProgress, useWorksheet, type AnalyzerStore } from '../store';
@@ -32,8 +33,7 @@ function Outcome(): ReactNode {
   const worksheet = useWorksheet();
   const { search } = useProgress();
   const arvComputed = compArvOf(worksheet);
-  const { comps, appliedFilters } = worksheet.compSet;
-  const widening = wideningNotice(worksheet.filters, appliedFilters);
+  const { comps } = worksheet.compSet;
   if (search?.hasFailed) return <SearchFailure />;
   return (
     <Column gap="none" role="status">
@@ -41,7 +41,7 @@ function Outcome(): ReactNode {
         variant="strong"
         tone={search ? 'inkMuted' : 'ink'}
       >{`${formatCount(comps.length, 'comp')}${arvComputed === null ? '' : ` · ARV ${formatMoney(arvComputed)}`}`}</Text>
-      {widening && <Text variant="note">{widening}</Text>}
+      <DataNote worksheet={worksheet} />
     </Column>
   );
 }
