@@ -16,7 +16,7 @@ function RemoveButton({ dataset, onRemoved }: { dataset: Dataset; onRemoved(): v
   const removal = useApiMutation(dataset.isPrivate ? removeOwnDataset : removeSharedDataset, {
     onSuccess() {
       onRemoved();
-      showToast('Dataset removed');
+      showToast('Dataset removed.');
       void queryClient.invalidateQueries();
     },
   });

@@ -62,7 +62,7 @@ export function LeadRunsScreen(): ReactNode {
   const query = useApiQuery(listLeadRuns, {}, { refetchInterval: POLL_MS, enabled: useUser().role === 'admin' });
   const start = useApiMutation(startLeadRun, {
     refreshes: [listLeadRuns],
-    onSuccess: () => showToast('A run is starting'),
+    onSuccess: () => showToast('A run is starting.'),
   });
   const nextRunAt = query.data?.nextRunAt;
   return (

@@ -23,7 +23,7 @@ function Editor({ saved }: { saved: BuyBox }): ReactNode {
     async onSubmit(box) {
       await remember(getBuyBox, {}, { buyBox: await call(saveBuyBox, box) });
       await refresh(listLeads);
-      showToast('Buy box saved');
+      showToast('Buy box saved.');
       setIsDone(true);
     },
   });

@@ -19,7 +19,7 @@ export function dismiss({ propertyId, home }: Lead): Promise<void> {
   return attempt(async () => {
     await changeHeldLead(propertyId, () => null);
     await call(dismissLead, { propertyId });
-    showToast(`Dismissed ${home.address || 'the home'}`, { action: { label: 'Undo', onPress: undo } });
+    showToast(`Dismissed ${home.address || 'the home'}.`, { action: { label: 'Undo', onPress: undo } });
   });
 }
 
@@ -28,6 +28,6 @@ export function save({ propertyId }: Lead): Promise<void> {
     const { dealId } = await call(saveLead, { propertyId });
     await changeHeldLead(propertyId, (lead) => ({ ...lead, state: 'saved', dealId }));
     void refresh(listDeals);
-    showToast('Saved to your deals', { action: { label: 'Open', onPress: () => openSavedDeal(dealId) } });
+    showToast('Saved to your deals.', { action: { label: 'Open', onPress: () => openSavedDeal(dealId) } });
   });
 }

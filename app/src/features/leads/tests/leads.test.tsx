@@ -35,7 +35,7 @@ test('acceptance check 7: Lead job', async () => {
   expect(screen.getAllByText(/^\d+\.\d%$/).map((roi) => roi.props.children)).toEqual(['40.2%', '17.1%']);
 
   await tap(/^Dismiss, 1 Bargain/);
-  await screen.findByText('Dismissed 1 Bargain St');
+  await screen.findByText('Dismissed 1 Bargain St.');
   await runLeadJob();
   restartApp('/leads');
   await expectLeads('2 Enough St');
