@@ -1,5 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+import { BLOCK_ON_WEB } from '@/platform/block';
 import { textSize } from '@/platform/text-size';
 import { Button, type ButtonProps } from './Button';
 import { Field, useControlStyles, type FieldProps } from './Field';
@@ -61,24 +62,26 @@ export function TextField({
             {prefix}
           </Text>
         ) : null}
-        <TextInput
-          aria-label={label}
-          aria-invalid={!!error}
-          aria-disabled={disabled}
-          editable={!disabled}
-          placeholderTextColor={colors.inkMuted}
-          onChangeText={onChange}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={() => {
-            setIsFocused(false);
-            onBlur?.();
-          }}
-          style={[styles.input, input.multiline && [styles.multiline, !startsShort && styles.tall]]}
-          {...input}
-        />
+        <View style={styles.slot}>
+          <TextInput
+            aria-label={label}
+            aria-invalid={!!error}
+            aria-disabled={disabled}
+            editable={!disabled}
+            placeholderTextColor={colors.inkMuted}
+            onChangeText={onChange}
+            onFocus={(event) => {
+              setIsFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={() => {
+              setIsFocused(false);
+              onBlur?.();
+            }}
+            style={[styles.input, input.multiline ? [styles.multiline, !startsShort && styles.tall] : styles.oneLine]}
+            {...input}
+          />
+        </View>
         {typeof suffix === 'string' ? (
           <Text tone="inkMuted" align="right" style={!isCramped && styles.affix}>
             {suffix}
@@ -94,9 +97,12 @@ export function TextField({
 }
 
 const useStyles = makeStyles((colors) => ({
+  slot: { flex: 1, minWidth: 36, ...BLOCK_ON_WEB },
+  // Of a set size and outside any flex box, so that a browser lays out only the field at a keystroke.
+  oneLine: { ...Platform.select<object>({ web: { contain: 'size layout', height: '1.4em' } }) },
   input: {
-    flex: 1,
-    minWidth: 36,
+    ...BLOCK_ON_WEB,
+    width: '100%',
     minHeight: TOUCH_SIZE,
     padding: 0,
     fontSize: textSize(16),

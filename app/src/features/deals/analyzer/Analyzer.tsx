@@ -4,7 +4,7 @@ import { useFocusEffect } from 'expo-router';
 import Binoculars from 'lucide-react-native/icons/binoculars';
 import { useCallback, useState, type ReactNode } from 'react';
 import { BackHandler, ScrollView } from 'react-native';
-import { LONG_PAGE } from '@/platform/long-page';
+import { BLOCK_ON_WEB } from '@/platform/block';
 import { CAN_SHOW_MAP } from '@/ui/map/PinMap';
 import { Column, IconButton, Row, Screen, space, useIsCramped, useIsWide } from '@/ui';
 import { AnalyzerMenu } from './AnalyzerMenu';
@@ -23,7 +23,8 @@ import { openStreetView } from './street-view';
 
 function DealPane({ children: comps }: { children?: ReactNode }): ReactNode {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" style={LONG_PAGE}>
+    // As a flex box, Chromium takes five times as long to lay this out again when one figure changes.
+    <ScrollView keyboardShouldPersistTaps="handled" style={BLOCK_ON_WEB}>
       <Column gap="lg" style={{ padding: space.lg, paddingTop: space.sm }}>
         {useIsCramped() && <ResultBar />}
         <SubjectFacts />

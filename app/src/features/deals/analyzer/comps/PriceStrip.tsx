@@ -1,5 +1,6 @@
 import { arvFromComps, medianPricePerSqft } from '@flipwright/core/comps';
 import { formatCount, formatMoney, formatNumber, formatPercent } from '@flipwright/core/money';
+import { groupBy } from '@flipwright/core/properties';
 import type { ReactNode } from 'react';
 import Svg, { Circle, Line } from 'react-native-svg';
 import { Column, Row, Text, useTheme } from '@/ui';
@@ -7,7 +8,8 @@ import { useWorksheet } from '../store';
 import type { ListedComp } from './use-comps';
 
 const HEIGHT = 28;
-const MAX_DOTS = 250;
+/** Comps at nearly one price share a darker dot, so any number of them is cheap to draw. */
+const STEPS = 46;
 const WORRYING_GAP_PCT = 10;
 
 /** The median takes in every street within the filters, and the nearest may sell for much less. */
@@ -34,7 +36,9 @@ export function PriceStrip({ comps }: { comps: ListedComp[] }): ReactNode {
   if (median === null || arv === null) return null;
   const prices = Float64Array.from(included, (comp) => comp.pricePerSqft).sort();
   const [low = 0, high = 0] = [prices[0], prices.at(-1)];
-  const place = (price: number): string => `${high === low ? 50 : 4 + (92 * (price - low)) / (high - low)}%`;
+  const place = (price: number): string =>
+    `${high === low ? 50 : 4 + (92 / STEPS) * Math.round((STEPS * (price - low)) / (high - low))}%`;
+  const dots = groupBy(included, (comp) => place(comp.pricePerSqft));
   const middle = HEIGHT / 2;
 
   return (
@@ -45,18 +49,13 @@ export function PriceStrip({ comps }: { comps: ListedComp[] }): ReactNode {
         <Column grow>
           <Svg width="100%" height={HEIGHT}>
             <Line x1="0" x2="100%" y1={middle} y2={middle} stroke={colors.rule} />
+            {[...dots].map(([x, { length }]) => (
+              <Circle key={x} cx={x} cy={middle} r={3.5} fill={colors.outline} fillOpacity={1 - 0.55 ** length} />
+            ))}
             {included
-              .slice(0, MAX_DOTS)
-              .reverse()
-              .map(({ propertyId, pricePerSqft, isBest }) => (
-                <Circle
-                  key={propertyId}
-                  cx={place(pricePerSqft)}
-                  cy={middle}
-                  r={isBest ? 5 : 3.5}
-                  fill={isBest ? colors.accent : colors.outline}
-                  fillOpacity={isBest ? 1 : 0.45}
-                />
+              .filter((comp) => comp.isBest)
+              .map(({ propertyId, pricePerSqft }) => (
+                <Circle key={propertyId} cx={place(pricePerSqft)} cy={middle} r={5} fill={colors.accent} />
               ))}
             <Line x1={place(median)} x2={place(median)} y1={0} y2={HEIGHT} stroke={colors.ink} strokeWidth={2} />
           </Svg>
