@@ -18,7 +18,8 @@ export function compPins(
   takeRoom(home);
   const kindOf = (comp: ListedComp & Point): MapPin['kind'] => {
     if (!comp.included) return 'muted';
-    if (takeRoom(comp)) return comp.isBest ? 'strong' : 'plain';
+    // Farther out, the map's edge would cut the price.
+    if (comp.distanceMi <= home.miles && takeRoom(comp)) return comp.isBest ? 'strong' : 'plain';
     return comp.isBest ? 'strongDot' : 'dot';
   };
   const sold = comps.flatMap((comp, rank) => {
