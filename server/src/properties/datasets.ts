@@ -46,7 +46,7 @@ export async function membersWithDatasets(db: Reader): Promise<string[]> {
   return owners.flatMap(({ id }) => id ?? []);
 }
 
-/** A ready dataset never changes, so each is read once. Which ones are visible is asked every time. */
+/** What is read here of a ready dataset never changes, so each is read once. */
 const knownDatasets = cachePerDatabase<VisibleDataset>({ max: 5000 });
 
 function withAge(row: DatasetRow): VisibleDataset {

@@ -53,9 +53,9 @@ export async function valueScope(run: Run, scope: LeadScope, shared: SharedValue
     (await readScopeValues(run.db.read, scope)).map(({ propertyId, home }) => [propertyId, jsonOf(home)]),
   );
   const homes: ValuedListing[] = [];
+  const appraise = await openAppraiser(run, ownerId);
 
   for (const district of inDistricts(await homesOfScope(run, ownerId, shared))) {
-    const appraise = await openAppraiser(run, ownerId);
     for (const properties of chunksOf(district, ROWS_PER_BATCH)) {
       const changed: Record<string, unknown>[] = [];
       const valuedBefore = homes.length;
