@@ -1,6 +1,7 @@
 import { addMonths as addLocalMonths } from 'date-fns/addMonths';
 import { lightFormat } from 'date-fns/lightFormat';
 import { z } from 'zod';
+import { memoized } from '../text';
 
 /** YYYY-MM-DD. It has no time zone, and compares correctly as text. */
 export type CalendarDate = string;
@@ -13,19 +14,8 @@ export const timestampSchema = z.iso.datetime();
 export const DAY_MS = 86_400_000;
 const MONTH_NAMES = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 
-/** Every sale's date passes through here, often several times, and a market has only a few thousand. */
-const dayNumbers = new Map<CalendarDate, number>();
-const MOST_DAYS_HELD = 20_000;
-
-/** Days since 1970-01-01. */
-export function dayNumber(date: CalendarDate): number {
-  let day = dayNumbers.get(date);
-  if (day === undefined) {
-    if (dayNumbers.size >= MOST_DAYS_HELD) dayNumbers.clear();
-    dayNumbers.set(date, (day = Date.parse(date) / DAY_MS));
-  }
-  return day;
-}
+/** Days since 1970-01-01. Every sale's date passes through here, and a market has only a few thousand. */
+export const dayNumber: (date: CalendarDate) => number = memoized((date) => Date.parse(date) / DAY_MS);
 
 export function dateOfDayNumber(day: number): CalendarDate {
   return new Date(day * DAY_MS).toISOString().slice(0, 10);
