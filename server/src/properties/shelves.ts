@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@flipwright/core/calendar';
 import type { HomeType, StoredSale } from '@flipwright/core/properties';
+import { memoized } from '@flipwright/core/text';
 import { and, desc, eq, gte, isNotNull, max, min, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { cachePerDatabase, keptUntilWrite } from '../infra/database/cache';
@@ -75,6 +76,8 @@ const lastRelinked = keptUntilWrite(async (db, ownerId: string) => {
   return files?.touchedAt;
 });
 
+const sharedText = memoized((text) => text);
+
 /** What it gives may reach back before `from`. */
 type ReadShelf = (cell: number, homeType: HomeType, from: CalendarDate) => Promise<readonly ShelvedSale[]>;
 
@@ -88,6 +91,8 @@ export async function shelvesOf(services: Services, { key, ownerId, datasetIds }
     if (held && held.from <= from) return held.sales;
     const wanted = { cell, homeType, from, datasetIds: `,${datasetIds.join()},`, datasetCount: datasetIds.length };
     const sales = (await selectShelf(services.db.read, wanted)) as ShelvedSale[];
+    // The driver gives each row its own copy of these, which is a fifth of a sale's size.
+    for (const each of sales) Object.assign(each, { homeType, saleDate: sharedText(each.saleDate) });
     shelves.set(name, { from, sales });
     return sales;
   };

@@ -1,16 +1,14 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { addMonths, type CalendarDate } from '@flipwright/core/calendar';
 import { defaultFilters, WIDENED_MONTHS } from '@flipwright/core/comps';
 import { HOME_TYPES } from '@flipwright/core/properties';
+import { betweenRequests } from '../infra/between-requests';
 import { cachePerDatabase } from '../infra/database/cache';
 import type { Services } from '../infra/services';
-import { chunksOf } from './batches';
 import { cellsOfScope } from './read-sales';
 import type { SalesScope } from './scope';
 import { MOST_SALES_HELD, shelvesOf } from './shelves';
 
 const SEARCHES_BEFORE_STOCKING = 20;
-const CELLS_PER_PAUSE = 8;
 
 const searchCounts = cachePerDatabase<{ count: number }>({ max: 10 });
 
@@ -22,10 +20,8 @@ async function stockShelves(services: Services, scope: SalesScope, asOf: Calenda
   });
   const readShelf = await shelvesOf(services, scope);
   let size = 0;
-  for (const cells of chunksOf((await cellsOfScope(services, scope)).keys(), CELLS_PER_PAUSE)) {
-    await sleep(1, undefined, { ref: false });
-    for (const cell of cells)
-      for (const { homeType, from } of shelves) size += 1 + (await readShelf(cell, homeType, from)).length;
+  for await (const cell of betweenRequests((await cellsOfScope(services, scope)).keys())) {
+    for (const { homeType, from } of shelves) size += 1 + (await readShelf(cell, homeType, from)).length;
     if (size >= MOST_SALES_HELD) return;
   }
 }
