@@ -11,10 +11,8 @@ export function streetName(street: string): string {
 /** What a building is filed under in the address index, such as "2109|kenwood blvd". A street has no number. */
 export const indexTerm = (door: string, name: string): string => `${door}|${name}`;
 
-/** Beginnings of the terms to look under, in ever wider rounds: the wider ones find misspelled names. */
-export function* termPrefixRounds({ number, words }: AddressQuery): Generator<string[]> {
-  const door = doorNumbers(number)[0] ?? '';
-  const names = words.length > 1 && isDirection(words[0] ?? '') ? [words.slice(1), words] : [words];
+/** How a name may begin in the index, by its first word and by its first two. */
+function startsOf(names: readonly string[][]): { oneWord: string[]; twoWords: string[] } {
   const oneWord: string[] = [];
   const twoWords: string[] = [];
   for (const [one = '', two] of names) {
@@ -25,9 +23,20 @@ export function* termPrefixRounds({ number, words }: AddressQuery): Generator<st
       if (isDirection(one) && isStreetType(next)) twoWords.push(`${one} ${next}`);
     }
   }
+  return { oneWord, twoWords };
+}
+
+/** Beginnings of the terms to look under, in ever wider rounds: the wider ones find misspelled names. */
+export function* termPrefixRounds({ number, words }: AddressQuery): Generator<string[]> {
+  const door = doorNumbers(number)[0] ?? '';
+  const names = words.length > 1 && isDirection(words[0] ?? '') ? [words.slice(1), words] : [words];
   const tried: string[] = [];
   const isNew = (start: string): boolean => !tried.some((wider) => start.startsWith(wider)) && tried.push(start) > 0;
   const round = (starts: string[]): string[] => starts.filter(isNew).map((start) => indexTerm(door, start));
+  // Once two words are finished, the other streets that share the first are wanted only if nothing fits both.
+  const [first = '', second = '', third] = names[0] ?? [];
+  if (door && third) yield round([`${standardWord(first)} ${standardWord(second)}`]);
+  const { oneWord, twoWords } = startsOf(names);
   // With no number to narrow it, one word can begin too many streets.
   if (door) yield round(oneWord.concat(twoWords));
   else yield* [round(twoWords), round(oneWord)];

@@ -1,3 +1,4 @@
+import type { User } from '@flipwright/core/accounts';
 import { beginSecondFactor, getSecurity, turnOnSecondFactor } from '@flipwright/core/api/account';
 import { getMe, signOut } from '@flipwright/core/api/auth';
 import type { Endpoint } from '@flipwright/core/api/endpoint';
@@ -32,7 +33,20 @@ const selectSession = prepared((db) =>
     .leftJoin(secondFactors, eq(secondFactors.userId, users.id))
     .where(and(eq(sessions.id, sql.placeholder('sessionId')), eq(users.isActive, true))),
 );
-const readSession = keptUntilWrite((db, sessionId: string) => selectSession(db, { sessionId }));
+
+interface Session {
+  user: User;
+  lastSeenMs: number;
+  hasSecondFactor: boolean | null;
+  passedSecondFactor: boolean;
+}
+
+const readSession = keptUntilWrite(async (db, sessionId: string): Promise<Session | undefined> => {
+  const [row] = await selectSession(db, { sessionId });
+  if (!row) return undefined;
+  const { lastSeenAt, hasSecondFactor, passedSecondFactor, ...user } = row;
+  return { user: Object.freeze(user), lastSeenMs: Date.parse(lastSeenAt), hasSecondFactor, passedSecondFactor };
+});
 
 export async function createAuthenticator({ db, clock, log }: Services): Promise<Authenticate> {
   const key = await secretKey(db, SIGNING_KEY);
@@ -60,13 +74,13 @@ export async function createAuthenticator({ db, clock, log }: Services): Promise
   return async (token, endpoint) => {
     const sessionId = verifiedSessionIds.get(token) ?? (await verify(token));
     if (!sessionId) throw sessionEnded();
-    const [session] = await readSession(db, sessionId);
+    const session = await readSession(db, sessionId);
     if (!session && endpoint === getMe && !(await findAccount(db.read, 'id', decodeJwt(token).sub ?? '')))
       throw new AppError('account_deleted', 'This account has been deleted.');
-    const idleMs = session ? clock.date().getTime() - Date.parse(session.lastSeenAt) : Infinity;
+    const idleMs = session ? clock.epochMs() - session.lastSeenMs : Infinity;
     if (!session || idleMs >= SESSION_IDLE_MS || (session.hasSecondFactor && !session.passedSecondFactor))
       throw sessionEnded();
-    const { hasSecondFactor, lastSeenAt: _seen, passedSecondFactor: _passed, ...user } = session;
+    const { user, hasSecondFactor } = session;
     if (!hasSecondFactor && !OPEN_DURING_SETUP.has(endpoint) && (await needsSecondFactor(db.read, user)))
       throw new AppError(
         'second_factor_setup_needed',

@@ -4,7 +4,7 @@ import * as templatesApi from '@flipwright/core/api/deal-templates';
 import * as api from '@flipwright/core/api/deals';
 import { eq } from 'drizzle-orm';
 import type { Feature } from '../infra/feature';
-import { route } from '../infra/http/route';
+import { quick, route } from '../infra/http/route';
 import { addAnalyzeCommand } from './analyze/command';
 import { readAssumptions, saveAssumptions } from './assumptions';
 import { exportComps, exportDeals } from './csv';
@@ -21,7 +21,7 @@ import { deleteTemplate, listTemplates, saveTemplate } from './templates';
 
 export const dealsFeature: Feature = {
   routes: [
-    route(api.listDeals, async ({ db, user }) => ({ deals: await listDeals(db.read, user.id) })),
+    quick(route(api.listDeals, async ({ db, user }) => ({ deals: await listDeals(db.read, user.id) }))),
     route(api.getDeal, ({ db, user }, { id }) => openDeal(db.read, user.id, id)),
     route(api.saveDeal, saveDeal),
     route(api.setDealStatus, setDealStatus),

@@ -8,8 +8,12 @@ export class Clock {
   /** Zero outside tests. An offset, unlike a fake, can be handed to a worker thread. */
   constructor(public offsetMs = 0) {}
 
+  epochMs(): number {
+    return Date.now() + this.offsetMs;
+  }
+
   date(): Date {
-    return new Date(Date.now() + this.offsetMs);
+    return new Date(this.epochMs());
   }
 
   now(): Timestamp {
@@ -17,7 +21,7 @@ export class Clock {
   }
 
   after(milliseconds: number): Timestamp {
-    return new Date(this.date().getTime() + milliseconds).toISOString();
+    return new Date(this.epochMs() + milliseconds).toISOString();
   }
 
   today(): CalendarDate {

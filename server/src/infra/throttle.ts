@@ -28,7 +28,7 @@ export function networkOf(clientAddress: string): string {
 const keyOf = (limit: RateLimit, who: string): string => digestOf(`${limit.name}\n${who}`);
 
 function tooManyTries(clock: Clock, resetsAt: string): AppError {
-  const retryAfterSeconds = Math.max(1, Math.ceil((Date.parse(resetsAt) - clock.date().getTime()) / SECOND_MS));
+  const retryAfterSeconds = Math.max(1, Math.ceil((Date.parse(resetsAt) - clock.epochMs()) / SECOND_MS));
   const wait = formatCount(Math.ceil(retryAfterSeconds / 60), 'minute');
   return new AppError('too_many_requests', `Too many tries. Try again in ${wait}.`, { retryAfterSeconds });
 }

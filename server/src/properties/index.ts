@@ -1,7 +1,7 @@
 import * as api from '@flipwright/core/api/properties';
 import { found } from '../infra/errors';
 import type { Feature } from '../infra/feature';
-import { route } from '../infra/http/route';
+import { quick, route } from '../infra/http/route';
 import { listDatasets } from './datasets';
 import { readProperty } from './read-property';
 import { discardDatasetsOf } from './remove-dataset';
@@ -13,14 +13,18 @@ import { findZipCenter } from './zip-center';
 
 export const propertiesFeature: Feature = {
   routes: [
-    route(api.geocode, async (context, { q }) => ({ results: await suggestAddresses(context, context.user.id, q) })),
+    quick(
+      route(api.geocode, async (context, { q }) => ({ results: await suggestAddresses(context, context.user.id, q) })),
+    ),
     route(api.getZipCenter, async (context, { zip }) => ({
       center: await findZipCenter(context, context.user.id, zip),
     })),
     route(api.getProperty, async (context, wanted) =>
       found(await readProperty(context, context.user.id, wanted), 'property'),
     ),
-    route(api.findComps, (context, { subject, filters }) => searchComps(context, context.user.id, subject, filters)),
+    quick(
+      route(api.findComps, (context, { subject, filters }) => searchComps(context, context.user.id, subject, filters)),
+    ),
   ],
   jobs: [sweepDatasetsJob, emptyDatasetsJob, refreshSampleJob, buildSampleJob],
   on: { accountDeleting: (services, tx, { userId }) => discardDatasetsOf(services, tx, userId) },

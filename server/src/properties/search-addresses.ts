@@ -16,7 +16,6 @@ import { and, asc, gte, lt, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { prepared } from '../infra/database/prepared';
 import type { Services } from '../infra/services';
-
 import { inVisibleDataset } from './datasets';
 import { addressTerms, homeRecords, type HomeRow } from './schema';
 
@@ -43,9 +42,10 @@ const under = (prefix: string, userId: string | null, limit: number): Record<str
 
 const selectBuildings = prepared((db) =>
   db
-    .selectDistinct({ term: addressTerms.term, keyPrefix: addressTerms.keyPrefix })
+    .select({ keyPrefix: addressTerms.keyPrefix })
     .from(addressTerms)
     .where(and(startsWithPrefix(addressTerms.term), inVisibleDataset(addressTerms.datasetId)))
+    .groupBy(addressTerms.term, addressTerms.keyPrefix)
     .orderBy(asc(addressTerms.term), asc(addressTerms.keyPrefix))
     .limit(sql.placeholder('limit')),
 );

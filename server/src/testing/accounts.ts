@@ -24,7 +24,7 @@ export const mailedCode = (server: TestServer, email: string) => lastMatch(serve
 /** Waits for the authenticator's next code, by moving the server's clock. */
 export function nextCode(server: TestServer, key: string) {
   server.advanceClock(30_000);
-  return TOTP.generate({ secret: Secret.fromBase32(key), timestamp: server.services.clock.date().getTime() });
+  return TOTP.generate({ secret: Secret.fromBase32(key), timestamp: server.services.clock.epochMs() });
 }
 
 export async function enroll(server: TestServer, user: TestClient) {

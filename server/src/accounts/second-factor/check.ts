@@ -37,7 +37,7 @@ async function useAuthenticatorCode(
   factor: SecondFactor,
   token: string,
 ): Promise<boolean> {
-  const timestamp = services.clock.date().getTime();
+  const timestamp = services.clock.epochMs();
   const drift = TOTP.validate({ token, secret: Secret.fromBase32(factor.key), timestamp, window: 1 });
   const step = drift === null ? 0 : TOTP.counter({ timestamp }) + drift;
   const isRight = await judgeGuess(services, tx, [[AUTHENTICATOR_MISSES, factor.userId]], step > factor.lastStep);

@@ -40,12 +40,19 @@ export function directRunner({ stmt, query, fields }: DrizzleStatement): ((value
   if (!fields || !decoders?.every((decoder) => decoder !== undefined)) return undefined;
   const names = fields.flatMap(({ path }) => path);
   const blank: Values = Object.fromEntries(names.map((name) => [name, null]));
+  const fill = (row: Values, at: number, cell: unknown): Values => {
+    if (cell !== null) row[names[at] as string] = decoders[at]?.mapFromDriverValue(cell);
+    return row;
+  };
+  if (names.length === 1) {
+    stmt.pluck();
+    return (values) => stmt.all(filled(values)).map((cell) => fill({ ...blank }, 0, cell));
+  }
   stmt.raw();
   return (values) =>
     (stmt.all(filled(values)) as unknown[][]).map((cells) => {
       const row = { ...blank };
-      for (let at = 0; at < cells.length; at++)
-        if (cells[at] !== null) row[names[at] as string] = decoders[at]?.mapFromDriverValue(cells[at]);
+      for (let at = 0; at < cells.length; at++) fill(row, at, cells[at]);
       return row;
     });
 }

@@ -5,6 +5,7 @@ import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import { AppError, asAppError } from '../errors';
 import type { Services } from '../services';
+import { gatherArrivals } from './arrivals';
 import { clientAddress, limitedBody, readInput, type HttpContext } from './request';
 import { errorResponse, outputResponse } from './response';
 import type { Identity, PublicContext, Route } from './route';
@@ -20,6 +21,8 @@ function roleMayCall(role: Role, access: Access): boolean {
 }
 
 export function createApi(services: Services, authenticate: Authenticate): HttpApp {
+  const waitForOthers = gatherArrivals();
+
   async function identify(http: HttpContext, endpoint: Endpoint): Promise<Identity | undefined> {
     if (endpoint.access === 'public') return undefined;
     const token = /^Bearer (\S+)$/i.exec(http.req.header('authorization') ?? '')?.[1];
@@ -42,6 +45,7 @@ export function createApi(services: Services, authenticate: Authenticate): HttpA
 
   async function answerAndLog(http: HttpContext, route: Route): Promise<Response> {
     const startedAt = performance.now();
+    if (route.isQuick) await waitForOthers();
     let err: unknown;
     const response = await answer(http, route).catch((error: unknown) => errorResponse(asAppError((err = error))));
     // The route's pattern, not the address as asked for, which can hold a token or a home's address.

@@ -59,7 +59,8 @@ async function readJson(http: HttpContext, endpoint: Endpoint): Promise<object> 
 export async function readInput(http: HttpContext, endpoint: Endpoint): Promise<Record<string, unknown>> {
   refuseNul(http.req.url, /%00/);
   const body = sendsJson(endpoint) ? await readJson(http, endpoint) : {};
-  const parsed = endpoint.input.safeParse({ ...http.req.query(), ...body, ...http.req.param() });
+  // The query has no prototype: that makes it slow to spread, and safe to assign any key to.
+  const parsed = endpoint.input.safeParse(Object.assign(http.req.query(), body, http.req.param()));
   if (parsed.success) return parsed.data;
   const fields = Object.fromEntries(Object.entries(fieldErrors(parsed.error)).slice(-50));
   const [first] = parsed.error.issues;

@@ -26,6 +26,7 @@ type Handler<Context, E extends Endpoint> = (context: Context, input: ParsedInpu
 export interface Route {
   endpoint: Endpoint;
   handle(context: PublicContext, input: Record<string, unknown>): Promise<unknown>;
+  isQuick?: boolean;
 }
 
 export function publicRoute<E extends Endpoint>(endpoint: E, handle: Handler<PublicContext, E>): Route {
@@ -36,3 +37,9 @@ export function route<E extends Endpoint>(endpoint: E, handle: Handler<SignedInC
   if (endpoint.access === 'public') throw new Error(`${endpoint.path} has no signed-in user: use publicRoute`);
   return { endpoint, handle };
 }
+
+/**
+ * For a frequent read of well under a millisecond: those that arrive together are answered together. Longer work would
+ * be slowed by that, as its garbage would live longer.
+ */
+export const quick = (read: Route): Route => ({ ...read, isQuick: true });

@@ -22,6 +22,7 @@ test.for([
   ['/api/nothing', '{}', 404, 'not_found'],
   ['/api/auth/sign-in', '{"email":', 400, 'invalid_input'],
   ['/api/auth/sign-in', '{"email":"a\\u0000@example.com","password":"x"}', 400, 'invalid_input'],
+  ['/api/auth/sign-in', '{"__proto__":{"email":"a@example.com","password":"x"}}', 400, 'invalid_input'],
   ['/api/auth/sign-in', ' '.repeat(300_000), 413, 'too_large'],
 ] as const)('an error at %s has the one shape (%#)', async ([path, body, status, code]) => {
   const { url } = await startTestServer();

@@ -9,7 +9,7 @@ const ADDRESSES = [
   '4417 S 55TH ST', '4417 N 55TH ST', '4417 S 550TH ST', '4417 S 5TH ST', '2260 E FENWOOD BL', '310 W DELLS ST, Unit 4A',
   '310 W DELLS ST, Unit 4B', '310 W DELLS ST, Unit 4B2', '208 Oak St', '208 1/2 Oak St', '9 Pine St Apt 15E', '9 Pine St E',
   '40 South St E', '40 E South St', '40 S East St', "6 O'Neil Ct", '3136-3138 N Hazlett Av', '88 Broadway', '1 Main St',
-  '70 Martin Luther King Jr Dr',
+  '70 Martin Luther King Jr Dr', '12 Ash Hill Rd', '12 Ash Mill Rd',
 ];
 let server: TestServer;
 let member: TestUser;
@@ -47,6 +47,8 @@ test.each([
   ["O'Neil", "6 O'Neil Ct"],
   ['3138 hazlett', '3136-3138 N Hazlett Av'],
   ['88 Broadway St', '88 Broadway'],
+  ['88 Broadway St Larkfield', '88 Broadway'],
+  ['40 South St E Larkfield', '40 South St E'],
   ['70 king dr', '70 Martin Luther King Jr Dr'],
   ['1 Main St, Salem OR', '1 Main St, Salem OR'],
 ])('"%s" suggests %s first', async (typed, address) => expect((await suggested(typed))[0]).toBe(address));
@@ -54,8 +56,10 @@ test.each([
 test.each([
   ['208 1/2 Oak St', ['208 1/2 Oak St']],
   ['4417 south 55th', ['4417 S 55TH ST']],
+  ['12 Ash Hill Rd', ['12 Ash Hill Rd']],
+  ['12 Ash Hilll Rd', ['12 Ash Hill Rd']],
+  ['12 Ash Rd', ['12 Ash Hill Rd', '12 Ash Mill Rd']],
   ['209 Oak St', []],
-
   ['208 Oak St, Tulsa OK', []],
 ])('"%s" suggests only %j', async (typed, addresses) => expect(await suggested(typed)).toEqual(addresses));
 
