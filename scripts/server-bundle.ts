@@ -10,6 +10,8 @@ export const SERVER_BUNDLE: BuildOptions = {
     cli: 'server/src/cli/main.ts',
     worker: 'server/src/worker.ts',
     'append-worker': 'server/src/append-worker.ts',
+    'checkpoint-worker': 'server/src/checkpoint-worker.ts',
+    'spool-worker': 'server/src/spool-worker.ts',
     'csv-worker': 'server/src/csv-worker.ts',
     'pdf-worker': 'server/src/pdf-worker.ts',
   },

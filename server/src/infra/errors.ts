@@ -58,3 +58,10 @@ export function asAppError(error: unknown): AppError {
 export function isOutage(error: unknown): boolean {
   return ['busy', 'storage_full'].includes(asAppError(error).code);
 }
+
+/** For work that runs meanwhile. Its failure is thrown by whatever waits for it, and does not end the process before. */
+export function awaitedLater<Result>(work: Promise<Result> | Result): Promise<Result> {
+  const promise = Promise.resolve(work);
+  promise.catch(() => undefined);
+  return promise;
+}

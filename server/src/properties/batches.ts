@@ -1,6 +1,6 @@
-import { sql, type Placeholder } from 'drizzle-orm';
+import type { Placeholder } from 'drizzle-orm';
 import type { Reader } from '../infra/database/database';
-import { prepared } from '../infra/database/prepared';
+import { numberedSlot, prepared } from '../infra/database/prepared';
 
 export function* chunksOf<Item>(items: Iterable<Item>, size: number): Generator<Item[]> {
   let chunk: Item[] = [];
@@ -26,19 +26,17 @@ export function preparedForKeys<Row>(
     keys: Placeholder[],
   ) => { prepare(name?: string): { execute(values?: Record<string, unknown>): Promise<Row[]> } },
 ): KeyedQuery<Row> {
-  const names = Array.from({ length: slotCount }, (_, slot) => `key${slot}`);
   const select = prepared((db) =>
     build(
       db,
-      names.map((name) => sql.placeholder(name)),
+      Array.from({ length: slotCount }, (_, slot) => numberedSlot(slot)),
     ),
   );
   return async (db, keys, values) => {
     const pages: Row[][] = [];
-    for (const chunk of chunksOf(keys, slotCount)) {
-      const filled = { ...values };
-      names.forEach((name, slot) => (filled[name] = chunk[slot] ?? null));
-      pages.push(await select(db, filled));
+    for (const chunk of chunksOf<string | number | null>(keys, slotCount)) {
+      while (chunk.length < slotCount) chunk.push(null);
+      pages.push(await select(db, Object.assign(chunk, values)));
     }
     return pages.length === 1 ? (pages[0] ?? []) : pages.flat();
   };

@@ -4,6 +4,7 @@ import { and, eq, or } from 'drizzle-orm';
 import type { Reader, Transaction } from '../infra/database/database';
 import { announce } from '../infra/feature';
 import type { Services } from '../infra/services';
+import { chunksOf } from './batches';
 import { describeDataset, isOwnedBy, visibleDatasets, type DatasetRow } from './datasets';
 import { discardDatasets } from './remove-dataset';
 import { datasets } from './schema';
@@ -13,6 +14,7 @@ import { relinkMembersHomes } from './store/relink';
 import { Spool } from './store/spool';
 import { Summary } from './store/summary';
 import { writeRecords } from './store/write-records';
+import { ROWS_PER_BATCH } from './store/writer';
 
 export interface NewDataset {
   name: string;
@@ -118,12 +120,12 @@ export async function storeDataset(
   let dataset: DatasetRow | undefined;
   try {
     const summary = new Summary(clock.today());
-    for await (const records of batches)
-      for (const record of records) {
-        spool.add(record);
-        summary.add(record);
+    for await (const batch of batches)
+      for (const records of chunksOf(batch, ROWS_PER_BATCH)) {
+        for (const record of records) summary.add(record);
+        await spool.add(records);
       }
-    const header = { name, ownerId, isSample, fingerprint: spool.fingerprint(), ...summary.facts(observedOn) };
+    const header = { name, ownerId, isSample, fingerprint: await spool.fingerprint(), ...summary.facts(observedOn) };
     const twin = await findTwin(db.read, header);
     if (twin) return await outcome(twin, true);
 
@@ -141,6 +143,6 @@ export async function storeDataset(
     if (dataset) await abandon(services, dataset).catch(() => undefined);
     throw error;
   } finally {
-    spool.close();
+    await spool.close();
   }
 }

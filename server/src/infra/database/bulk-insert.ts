@@ -1,8 +1,8 @@
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Transaction } from './database';
-import { prepared } from './prepared';
-import type { Values } from './sqlite-statement';
+import { numberedSlot, prepared } from './prepared';
+import { insertRunner, type Values } from './sqlite-statement';
 
 const ROWS_PER_STATEMENT = 25;
 
@@ -18,9 +18,12 @@ export function packRows(rows: readonly object[]): string {
 export function bulkInsert(table: SQLiteTable): (tx: Transaction, packedRows: string) => Promise<void> {
   const columns = Object.keys(getTableColumns(table)).filter((name) => name !== 'id');
   const slotsOf = (row: number): Record<string, SQL> =>
-    Object.fromEntries(columns.map((name, at) => [name, sql`${sql.placeholder(String(row * columns.length + at))}`]));
+    Object.fromEntries(columns.map((name, at) => [name, sql`${numberedSlot(row * columns.length + at)}`]));
   const statements = Array.from({ length: ROWS_PER_STATEMENT + 1 }, (_, rowCount) =>
-    prepared((tx: Transaction) => tx.insert(table).values(Array.from({ length: rowCount }, (_, row) => slotsOf(row)))),
+    prepared(
+      (tx: Transaction) => tx.insert(table).values(Array.from({ length: rowCount }, (_, row) => slotsOf(row))),
+      insertRunner,
+    ),
   );
   return async (tx, packedRows) => {
     const [names, ...rows] = JSON.parse(packedRows) as Grid;

@@ -15,7 +15,7 @@ interface SqliteDatabase extends Database {
   othersVersion(): number;
 }
 
-export function openSqlite(dataFolder: string): SqliteDatabase {
+export function openSqlite(dataFolder: string, writerPragmas: readonly string[] = []): SqliteDatabase {
   const file = sqliteFile(dataFolder);
   const writer = new SqliteConnection(file, { timeout: LOCK_WAIT_MS });
   writer.pragma('journal_mode = WAL');
@@ -27,6 +27,9 @@ export function openSqlite(dataFolder: string): SqliteDatabase {
   writer.pragma('temp_store = MEMORY');
   // The driver's own wait would block the whole process; takeWriteLock waits without doing so.
   writer.pragma('busy_timeout = 0');
+  // In bytes. A large import leaves a much longer log.
+  writer.pragma('journal_size_limit = 16000000');
+  for (const pragma of writerPragmas) writer.pragma(pragma);
   const reader = new SqliteConnection(file, { readonly: true, timeout: 200 });
   // In KB. It holds the last half year of a million sales' comps index.
   reader.pragma('cache_size = -48000');

@@ -12,9 +12,6 @@ export interface WorkOrder {
   clockOffsetMs: number;
 }
 
-/** With a limit of 2 GB or more, V8 lets a heap grow to four times what is in use before it collects. */
-const HEAP = { maxOldGenerationSizeMb: 1900 };
-
 /** The task must be among a feature's `jobs` or `tasks`. It gets services, and a database connection, of its own. */
 export function runInWorker<Input, Output>(
   { settings, clock }: Services,
@@ -25,7 +22,7 @@ export function runInWorker<Input, Output>(
   const workerData: WorkOrder = { taskName: task.name, input, settings, clockOffsetMs: clock.offsetMs };
   return new Promise<WorkResult<Output>>((resolve, reject) => {
     signal?.throwIfAborted();
-    const worker = new Worker(WORKER_BUNDLE, { workerData, execArgv: [], resourceLimits: HEAP });
+    const worker = new Worker(WORKER_BUNDLE, { workerData, execArgv: [] });
     const terminate = (): void => void worker.terminate();
     signal?.addEventListener('abort', terminate);
     worker.once('message', resolve);

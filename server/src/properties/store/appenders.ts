@@ -1,5 +1,5 @@
 import { DIALECT } from '../../infra/database/dialect';
-import { outputOf, type WorkResult } from '../../infra/jobs/work-result';
+import { openHelperThread } from '../../infra/jobs/helper-thread';
 import type { Services } from '../../infra/services';
 import { APPEND_WORKER_BUNDLE } from '../../paths';
 import { append, TABLES, type Addition, type TableName } from './append';
@@ -15,29 +15,19 @@ export interface Appender {
   close(): Promise<void>;
 }
 
-/** Whether another connection has written since the addition before. */
-export type AppendReply = WorkResult<boolean>;
-
 /** SQLite writes on the thread that calls it. With one of its own, the next rows are prepared meanwhile. */
 async function threadAppender({ settings }: Services): Promise<Appender> {
-  const { Piscina } = await import('piscina');
-  const thread = new Piscina<Addition, AppendReply>({
-    filename: APPEND_WORKER_BUNDLE,
-    workerData: settings.DATA_DIR,
-    execArgv: [],
-    minThreads: 1,
-    maxThreads: 1,
-    resourceLimits: { maxYoungGenerationSizeMb: 12 },
-  });
+  const thread = await openHelperThread(APPEND_WORKER_BUNDLE, settings.DATA_DIR);
   let othersWroteAt = -Infinity;
   return {
     get rowsPerWrite() {
       return ROWS_PER_WRITE[performance.now() - othersWroteAt > ALONE_AFTER_MS ? 'alone' : 'amongOthers'];
     },
     async append(addition) {
-      if (outputOf(await thread.run(addition))) othersWroteAt = performance.now();
+      const haveOthersWritten = await thread.call<boolean>('appendAddition', addition);
+      if (haveOthersWritten) othersWroteAt = performance.now();
     },
-    close: () => thread.destroy(),
+    close: thread.close,
   };
 }
 

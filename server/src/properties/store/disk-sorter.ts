@@ -16,7 +16,7 @@ export class DiskSorter {
 
   add(line: string): void {
     if (this.pending.push(line) < LINES_PER_INSERT) return;
-    this.insertMany.run(this.pending);
+    this.insertMany.run(...this.pending);
     this.pending = [];
   }
 

@@ -3,7 +3,7 @@ import type { HomeKeys, HomeRecord } from '@flipwright/core/properties';
 export type KeyedRecord = HomeRecord & HomeKeys;
 
 /** Arrays are half the size of objects, and do not depend on the order in which a reader set the fields. */
-export function pack(record: HomeRecord, { parcelKey, addressKey }: HomeKeys): string {
+export function packFacts(record: HomeRecord): string {
   const {
     address,
     city,
@@ -23,10 +23,14 @@ export function pack(record: HomeRecord, { parcelKey, addressKey }: HomeKeys): s
   } = record;
   // prettier-ignore
   return JSON.stringify([
-    parcelKey, addressKey, address, city, state, zip, lat, lng, beds, baths, sqft, lotSqft, yearBuilt, homeType, source,
+    address, city, state, zip, lat, lng, beds, baths, sqft, lotSqft, yearBuilt, homeType, source,
     sale && [sale.price, sale.date, sale.isNonMarket],
     listing && [listing.price, listing.status, listing.listedOn, listing.originalPrice],
   ]);
+}
+
+export function withKeys({ parcelKey, addressKey }: HomeKeys, packedFacts: string): string {
+  return `${JSON.stringify([parcelKey, addressKey]).slice(0, -1)},${packedFacts.slice(1)}`;
 }
 
 export function unpack(packed: string): KeyedRecord {

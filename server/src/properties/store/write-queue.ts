@@ -1,5 +1,6 @@
 import type { Clock } from '../../infra/clock';
 import { packRows } from '../../infra/database/bulk-insert';
+import { awaitedLater } from '../../infra/errors';
 import type { Addition, NewRow, TableName } from './append';
 import type { Appender } from './appenders';
 
@@ -48,8 +49,7 @@ export class WriteQueue {
     await this.writing;
     [this.sent, this.next] = [this.next, new Gathered()];
     const { batches, continuedIds } = this.sent;
-    this.writing = this.appender.append({ datasetId: this.datasetId, now: this.clock.now(), batches, continuedIds });
-    // Its failure is thrown by whatever waits for it next.
-    this.writing.catch(() => undefined);
+    const addition = { datasetId: this.datasetId, now: this.clock.now(), batches, continuedIds };
+    this.writing = awaitedLater(this.appender.append(addition));
   }
 }

@@ -45,7 +45,7 @@ export async function writeRecords(
 ): Promise<void> {
   await writeDataset(services, importer.id, spool.rowCount, async (writer) => {
     let rowCount = 0;
-    for (const batch of spool.batches(ROWS_PER_BATCH)) {
+    for await (const batch of spool.batches(ROWS_PER_BATCH)) {
       await writer.addPoints(batch.filter(isParcelPoint).filter(hasPoint));
       const homes = batch.filter((record) => !isParcelPoint(record));
       await writer.addAddresses(homes);

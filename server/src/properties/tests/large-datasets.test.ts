@@ -3,6 +3,7 @@ import { daysAgo, milesNorth, seedMarket, soldHome } from '../../testing/market'
 import { startTestServer } from '../../testing/vitest';
 import { propertiesFeature } from '..';
 import { datasets, homeRecords } from '../schema';
+import { storeDataset } from '../store-dataset';
 import { suggestAddresses } from '../search-addresses';
 import { searchComps } from '../search-comps';
 import { ROWS_WORTH_A_THREAD } from '../store/appenders';
@@ -31,6 +32,25 @@ test('a large file is stored whole, and rows of one parcel are one home however 
   const found = await Promise.all(sales.map(({ address }) => suggestAddresses(server.services, null, address)));
   expect(found.map(([first]) => first?.label.split(',')[0])).toEqual(sales.map(({ address }) => address));
   expect(new Set(found.map(([first]) => first?.id)).size).toBe(1);
+}, 60_000);
+
+test('a large file that fails halfway writes nothing, and one that comes twice is stored once', async () => {
+  const server = await startTestServer(ALONE);
+  const homes = farHomes();
+  async function* damaged() {
+    yield homes;
+    yield homes.slice(0, 5000);
+    throw new Error('damaged');
+  }
+  await expect(storeDataset(server.services, { name: 'Far', ownerId: null }, damaged())).rejects.toThrow('damaged');
+  expect(await server.services.db.read.$count(datasets)).toBe(0);
+
+  const { dataset } = await seedMarket(server, homes);
+  const inOtherPieces = [homes.slice(0, 7), homes.slice(7)];
+  expect(await storeDataset(server.services, { name: 'Again', ownerId: null }, inOtherPieces)).toEqual({
+    dataset,
+    isUnchanged: true,
+  });
 }, 60_000);
 
 test('a large import that is swept away says so', async () => {
