@@ -4,6 +4,7 @@ import type { Services } from '../infra/services';
 import { publicLink } from '../infra/settings';
 import { listen } from '../listen';
 import { firstAdminLink } from '../staff/first-admin';
+import { limitHeapGrowth } from './heap-growth';
 
 export const STOP_SIGNALS = ['SIGINT', 'SIGTERM'] as const;
 
@@ -19,6 +20,7 @@ async function offerFirstAdmin(services: Services): Promise<string | null> {
 
 /** `welcome` runs once the features are prepared, and gives a text to print. Resolves after a clean shutdown. */
 export async function serve(services: Services, welcome = offerFirstAdmin): Promise<void> {
+  limitHeapGrowth('server');
   const prepare = async (): Promise<void> => {
     for (const feature of services.features) await feature.prepare?.(services);
   };

@@ -16,7 +16,7 @@ export async function openHelperThread(filename: string, workerData?: string): P
     execArgv: [],
     minThreads: 1,
     maxThreads: 1,
-    resourceLimits: { maxYoungGenerationSizeMb: 12 },
+    resourceLimits: { maxYoungGenerationSizeMb: 24 },
   });
   let lastCall: Promise<unknown> = Promise.resolve();
   return {
