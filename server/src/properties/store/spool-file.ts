@@ -17,12 +17,12 @@ export class SpoolFile {
   private lines: Generator<string> | undefined;
 
   add(entries: readonly SpoolEntry[]): void {
-    for (const [place, parcelId, address, facts] of entries) {
+    const lines = entries.map(([place, parcelId, address, facts]) => {
       const keys = homeKeys({ parcelId, address });
-      const line = `${place}\t${keys.addressKey}\n${withKeys(keys, facts)}`;
-      this.hash.update(line);
-      this.sorter.add(line);
-    }
+      return `${place}\t${keys.addressKey}\n${withKeys(keys, facts)}`;
+    });
+    this.hash.update(lines.join(''));
+    for (const line of lines) this.sorter.add(line);
   }
 
   fingerprint(): string {
