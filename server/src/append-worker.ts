@@ -8,7 +8,7 @@ import { resultOf, type WorkResult } from './infra/jobs/work-result';
 import { CHECKPOINT_WORKER_BUNDLE } from './paths';
 import { append, type Addition } from './properties/store/append';
 
-const LONG_LOG_BYTES = 80_000_000;
+const LONG_LOG_BYTES = 160_000_000;
 
 const dataFolder = workerData as string;
 const file = sqliteFile(dataFolder);

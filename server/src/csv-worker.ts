@@ -2,7 +2,7 @@ import { on } from 'node:events';
 import { parentPort, workerData, type MessagePort } from 'node:worker_threads';
 import type { Options } from 'csv-parse';
 import { csvRows, UnsplittableText } from './imports/tables/csv-rows';
-import type { CsvReply } from './imports/tables/csv-thread';
+import { BETWEEN_CELLS, type CsvReply } from './imports/tables/csv-thread';
 
 const port = parentPort as MessagePort;
 const reply = (message: CsvReply): void => port.postMessage(message);
@@ -15,7 +15,8 @@ async function* texts(): AsyncGenerator<string> {
 }
 
 try {
-  for await (const rows of csvRows(texts(), workerData as Options)) reply({ rows: JSON.stringify(rows) });
+  for await (const rows of csvRows(texts(), workerData as Options))
+    reply({ rows: rows.map((cells) => cells.join(BETWEEN_CELLS)) });
   reply({ ending: 'whole' });
 } catch (error) {
   if (!(error instanceof UnsplittableText)) throw error;

@@ -6,8 +6,10 @@ import { UnsplittableText } from './csv-rows';
 
 const PIECES_AHEAD = 8;
 
-/** Rows travel as JSON, which is quicker to read back than a clone. */
-export type CsvReply = { rows: string } | { ending: 'whole' | 'damaged' };
+/** `textOf` lets none through. Joined cells take half as long to read back as JSON, whose short texts V8 interns. */
+export const BETWEEN_CELLS = '\0';
+
+export type CsvReply = { rows: string[] } | { ending: 'whole' | 'damaged' };
 
 /** `csvRows` on another core: splitting rows takes as long as all that is then done with them. */
 export async function* csvRowsInThread(texts: AsyncIterable<string>, options: Options): AsyncGenerator<string[][]> {
@@ -15,7 +17,7 @@ export async function* csvRowsInThread(texts: AsyncIterable<string>, options: Op
   const replies = on(worker, 'message');
   async function nextRows(): Promise<string[][] | null> {
     const [reply] = (await replies.next()).value as [CsvReply];
-    if ('rows' in reply) return JSON.parse(reply.rows) as string[][];
+    if ('rows' in reply) return reply.rows.map((row) => row.split(BETWEEN_CELLS));
     if (reply.ending === 'damaged') throw new UnsplittableText();
     return null;
   }
