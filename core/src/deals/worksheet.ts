@@ -83,10 +83,14 @@ export interface Analysis {
   result: FlipResult | null;
 }
 
+export function arvInUse({ arvOverride }: Worksheet, compArv: number | null): number | null {
+  return arvOverride ?? compArv;
+}
+
 /** A caller that holds the comps' ARV passes it, which saves sorting them again. */
 export function analyzeWorksheet(worksheet: Worksheet, arvComputed: number | null = compArvOf(worksheet)): Analysis {
   const { purchasePrice, holdMonths, financing, assumptions } = worksheet;
-  const arv = worksheet.arvOverride ?? arvComputed;
+  const arv = arvInUse(worksheet, arvComputed);
   const rehabTotal = rehabTotalOf(worksheet.rehab);
   const flip =
     arv === null || purchasePrice === null

@@ -1,5 +1,5 @@
 import { getEstimate } from '@flipwright/core/api/valuation';
-import type { Worksheet } from '@flipwright/core/deals';
+import { arvInUse, type Worksheet } from '@flipwright/core/deals';
 import { placeInRange, type Opinion, type ValuedHome, type ValueRange } from '@flipwright/core/valuation';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { apiQuery } from '@/api/queries';
@@ -31,8 +31,7 @@ export function useOpinion({ subject, plan }: Worksheet): { query: UseQueryResul
 /** The renovated value, if the ARV in use is above its whole range. */
 export function useRangeBelowArv(worksheet: Worksheet): ValueRange | null {
   const { query, isCurrent } = useOpinion(worksheet);
-  const compArv = useCompArv(worksheet);
-  const arv = worksheet.arvOverride ?? compArv;
+  const arv = arvInUse(worksheet, useCompArv(worksheet));
   const renovated = isCurrent && query.data?.estimate?.renovated;
   return renovated && arv !== null && placeInRange(arv, renovated) === 'above' ? renovated : null;
 }

@@ -1,5 +1,5 @@
 import { formatDate } from '@flipwright/core/calendar';
-import { cashNeeded, usesSampleData, type Analysis } from '@flipwright/core/deals';
+import { arvInUse, cashNeeded, usesSampleData, type Analysis } from '@flipwright/core/deals';
 import { formatMoney, formatPercent, NO_FIGURE } from '@flipwright/core/money';
 import type { ReactNode } from 'react';
 import { useCompArv } from '@/features/valuation/use-comp-arv';
@@ -62,7 +62,7 @@ export function ResultBar(): ReactNode {
   const isCramped = useIsCramped();
   const worksheet = useWorksheet();
   const compArv = useCompArv(worksheet);
-  const arv = worksheet.arvOverride ?? compArv;
+  const arv = arvInUse(worksheet, compArv);
   const isHigh = useRangeBelowArv(worksheet) !== null;
   const { isDated, asOf } = worksheet.compSet;
 
