@@ -33,9 +33,11 @@ export function* termPrefixRounds({ number, words }: AddressQuery): Generator<st
   const tried: string[] = [];
   const isNew = (start: string): boolean => !tried.some((wider) => start.startsWith(wider)) && tried.push(start) > 0;
   const round = (starts: string[]): string[] => starts.filter(isNew).map((start) => indexTerm(door, start));
-  // Once two words are finished, the other streets that share the first are wanted only if nothing fits both.
+  // Once two words of a name are finished, other streets that share the first are wanted only if nothing fits both.
+  // A type or a direction is no such word, as a file may have left it out or put it elsewhere.
   const [first = '', second = '', third] = names[0] ?? [];
-  if (door && third) yield round([`${standardWord(first)} ${standardWord(second)}`]);
+  if (door && third && !isStreetType(second) && !isDirection(second))
+    yield round([`${standardWord(first)} ${standardWord(second)} `]);
   const { oneWord, twoWords } = startsOf(names);
   // With no number to narrow it, one word can begin too many streets.
   if (door) yield round(oneWord.concat(twoWords));

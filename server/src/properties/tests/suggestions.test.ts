@@ -19,7 +19,8 @@ beforeAll(async () => {
   member = await server.addUser();
   const salem = home({ address: '1 Main St', city: 'Salem', state: 'OR', zip: '97301', ...milesNorth(90) });
   const unnumbered = [900, 1100].map((sqft) => home({ address: '3 Tower Pl', parcelId: `${sqft}`, sqft }));
-  await seedMarket(server, [...unnumbered, ...ADDRESSES.map((address) => home({ address })), salem]);
+  const placeless = home({ address: '88 Broadway St', city: null, zip: null, ...milesNorth(40) });
+  await seedMarket(server, [placeless, ...unnumbered, ...ADDRESSES.map((address) => home({ address })), salem]);
 });
 afterAll(() => server.close());
 
@@ -46,8 +47,8 @@ test.each([
   ['40 east south st', '40 E South St'],
   ["O'Neil", "6 O'Neil Ct"],
   ['3138 hazlett', '3136-3138 N Hazlett Av'],
-  ['88 Broadway St', '88 Broadway'],
-  ['88 Broadway St Larkfield', '88 Broadway'],
+  ['88 Broadway St', '88 Broadway St, OH'],
+  ['88 Broadway St Larkfield 43999', '88 Broadway'],
   ['40 South St E Larkfield', '40 South St E'],
   ['70 king dr', '70 Martin Luther King Jr Dr'],
   ['1 Main St, Salem OR', '1 Main St, Salem OR'],
@@ -73,6 +74,7 @@ test.each([
   ['40 South St E', '40 South St E'],
   ['310 W Dells St #4B', '310 W DELLS ST, Unit 4B'],
   ['1 Main St 97301', '1 Main St'],
+  ['88 Broadway St, Larkfield OH 43999', '88 Broadway'],
   ['1 Main St', undefined],
   ['4417 55th St', undefined],
   ['310 W Dells St', undefined],
