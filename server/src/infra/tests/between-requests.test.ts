@@ -13,8 +13,8 @@ async function itemsPerTurn(itemCount: number, waitMs: number) {
       turns.push(0);
     });
   letRequestsIn();
-  for await (const _item of betweenRequests(Array(itemCount).keys())) {
-    now++;
+  for await (const itemMs of betweenRequests<number>(Array(itemCount).fill(1))) {
+    now += itemMs;
     if (turns[turns.length - 1]!++ === 0) letRequestsIn();
   }
   return turns;
