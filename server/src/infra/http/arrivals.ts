@@ -5,7 +5,7 @@ export const MOST_TOGETHER = 24;
 
 /**
  * Gives a wait that ends at the same moment for requests that arrived together. They then take each step one after
- * another, while its code is in the processor's caches, which doubles the rate of short requests on a busy server.
+ * another, while its code is in the processor's caches, which lets a busy server answer about half as many again.
  */
 export function gatherArrivals(): () => Promise<void> {
   let group = { room: 0, start: Promise.resolve() };
