@@ -9,7 +9,7 @@ const ADDRESSES = [
   '4417 S 55TH ST', '4417 N 55TH ST', '4417 S 550TH ST', '4417 S 5TH ST', '2260 E FENWOOD BL', '310 W DELLS ST, Unit 4A',
   '310 W DELLS ST, Unit 4B', '310 W DELLS ST, Unit 4B2', '208 Oak St', '208 1/2 Oak St', '9 Pine St Apt 15E', '9 Pine St E',
   '40 South St E', '40 E South St', '40 S East St', "6 O'Neil Ct", '3136-3138 N Hazlett Av', '88 Broadway', '1 Main St',
-  '70 Martin Luther King Jr Dr', '12 Ash Hill Rd', '12 Ash Mill Rd',
+  '70 Martin Luther King Jr Dr', '12 Ash Hill Rd', '12 Ash Mill Rd', '77 Esplanade',
 ];
 let server: TestServer;
 let member: TestUser;
@@ -19,7 +19,7 @@ beforeAll(async () => {
   member = await server.addUser();
   const salem = home({ address: '1 Main St', city: 'Salem', state: 'OR', zip: '97301', ...milesNorth(90) });
   const unnumbered = [900, 1100].map((sqft) => home({ address: '3 Tower Pl', parcelId: `${sqft}`, sqft }));
-  const placeless = home({ address: '88 Broadway St', city: null, zip: null, ...milesNorth(40) });
+  const placeless = home({ address: '77 Esplanade St', city: null, zip: null, ...milesNorth(40) });
   await seedMarket(server, [placeless, ...unnumbered, ...ADDRESSES.map((address) => home({ address })), salem]);
 });
 afterAll(() => server.close());
@@ -47,8 +47,9 @@ test.each([
   ['40 east south st', '40 E South St'],
   ["O'Neil", "6 O'Neil Ct"],
   ['3138 hazlett', '3136-3138 N Hazlett Av'],
-  ['88 Broadway St', '88 Broadway St, OH'],
-  ['88 Broadway St Larkfield 43999', '88 Broadway'],
+  ['88 Broadway St', '88 Broadway'],
+  ['77 Esplanade St', '77 Esplanade St, OH'],
+  ['77 Esplanade St Larkfield 43999', '77 Esplanade'],
   ['40 South St E Larkfield', '40 South St E'],
   ['70 king dr', '70 Martin Luther King Jr Dr'],
   ['1 Main St, Salem OR', '1 Main St, Salem OR'],
@@ -74,7 +75,7 @@ test.each([
   ['40 South St E', '40 South St E'],
   ['310 W Dells St #4B', '310 W DELLS ST, Unit 4B'],
   ['1 Main St 97301', '1 Main St'],
-  ['88 Broadway St, Larkfield OH 43999', '88 Broadway'],
+  ['77 Esplanade St, Larkfield OH 43999', '77 Esplanade'],
   ['1 Main St', undefined],
   ['4417 55th St', undefined],
   ['310 W Dells St', undefined],
