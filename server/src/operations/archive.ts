@@ -5,7 +5,7 @@ import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import { MEGABYTE } from '@flipwright/core/api/endpoint';
 import { extract, pack } from 'tar-stream';
-import { AppError } from '../infra/errors';
+import { AppError, awaitedLater } from '../infra/errors';
 import { countPiece, pieceSchema, type Piece, type Tally } from './pieces';
 
 const HEADER_NAME = 'flipwright.json';
@@ -56,8 +56,7 @@ export async function writeArchive(path: string, pieces: AsyncIterable<Piece>): 
 /** Only the end shows that the whole was sound. No name in the archive is ever used as a path. */
 export async function* readArchive(path: string): AsyncGenerator<Piece> {
   const [tar, checksum] = [extract(), createHash('sha256')];
-  const reading = pipeline(createReadStream(path), createGunzip({ chunkSize: MEGABYTE }), tar);
-  reading.catch(() => undefined);
+  const reading = awaitedLater(pipeline(createReadStream(path), createGunzip({ chunkSize: MEGABYTE }), tar));
   let [isFirst, isComplete] = [true, false];
   try {
     for await (const entry of tar) {

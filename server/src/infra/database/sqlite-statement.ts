@@ -16,6 +16,7 @@ export type SqliteRunner = (statement: DrizzleStatement) => ((values?: Values) =
 function slotFiller(slot: unknown): (values: Values) => unknown {
   const placeholder = is(slot, Param) ? slot.value : slot;
   if (!is(placeholder, Placeholder)) return () => slot;
+  // A `numberedSlot` is read from a list, where a number is a quicker key than its digits.
   const name: string | number = /^\d+$/.test(placeholder.name) ? Number(placeholder.name) : placeholder.name;
   const encoder = is(slot, Param) ? slot.encoder : undefined;
   return (values) => {
